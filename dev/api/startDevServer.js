@@ -1,0 +1,53 @@
+import { createApp } from '@rehal/server/createApp.js';
+import { openDatabase } from '@rehal/server/database.js';
+import { createLogger } from '@rehal/server/logger.js';
+import { createMailer } from '@rehal/server/mailer.js';
+import { handleError } from '@rehal/server/middleware/handleError.js';
+import { startServer } from '@rehal/server/startServer.js';
+import cors from 'cors';
+import express from 'express';
+import { seedDatabase } from '../seed/index.js';
+import { createDevRouter } from './devRouter.js';
+import { startMailbox } from './mailbox.js';
+import { createSettableClock } from './settableClock.js';
+import { createDevSettings } from './settings.js';
+
+// The preview runs on another port. Other sites must not read the mailbox.
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+const EXPOSED_HEADERS = ['X-Server-Time'];
+
+/** Runs the production app with a local mailbox, a settable clock and the /dev routes. */
+export async function startDevServer({ shouldSeed = true, ...settingOverrides }) {
+  const mailbox = await startMailbox();
+  const settings = createDevSettings({ smtpUrl: mailbox.smtpUrl, ...settingOverrides });
+  const context = {
+    settings,
+    database: await openDatabase(settings),
+    logger: createLogger(settings),
+    clock: createSettableClock(),
+    mailer: createMailer(settings),
+  };
+  if (shouldSeed) await seedDatabase(context);
+
+  async function setClock(now) {
+    context.clock.setNow(now);
+    await server.runDueJobs();
+  }
+
+  const app = express()
+    .disable('x-powered-by')
+    .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: EXPOSED_HEADERS }))
+    .use(createDevRouter({ mailbox, setClock }))
+    .use(createApp(context))
+    .use(handleError);
+  const server = await startServer(context, app);
+  // With port 0 the address is known only after listening.
+  settings.publicUrl ??= `http://localhost:${server.port}`;
+
+  async function stopServer() {
+    await server.stopServer();
+    await mailbox.stopMailbox();
+  }
+
+  return { url: settings.publicUrl, port: server.port, context, mailbox, setClock, stopServer };
+}

@@ -1,0 +1,3 @@
+export async function seedMarketplace() {}
+
+export async function seedJoinableLesson() {}

@@ -1,0 +1,35 @@
+import { setLocale } from 'yup';
+
+// Schemas import yup through this module, so that every error is `{ code, ...values }`.
+// The app translates `validation:<code>`, and the server returns the same object in `error.fields`.
+const INVALID = { code: 'invalid' };
+const REQUIRED = { code: 'required' };
+
+setLocale({
+  mixed: {
+    default: INVALID,
+    notType: INVALID,
+    required: REQUIRED,
+    defined: REQUIRED,
+    notNull: REQUIRED,
+    oneOf: ({ values }) => ({ code: 'not_allowed', allowedValues: values }),
+  },
+  string: {
+    email: { code: 'invalid_email' },
+    matches: INVALID,
+    uuid: INVALID,
+    min: ({ min }) => ({ code: 'too_short', min }),
+    max: ({ max }) => ({ code: 'too_long', max }),
+  },
+  number: {
+    integer: { code: 'not_integer' },
+    min: ({ min }) => ({ code: 'too_small', min }),
+    max: ({ max }) => ({ code: 'too_large', max }),
+  },
+  array: {
+    min: ({ min }) => ({ code: 'too_few', min }),
+    max: ({ max }) => ({ code: 'too_many', max }),
+  },
+});
+
+export { array, boolean, lazy, mixed, number, object, ref, string, ValidationError } from 'yup';

@@ -1,0 +1,81 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const APP_FILES = ['index.js', 'App.js', 'src/**'];
+const RELEASE_PATHS = ['index.js', 'App.js', 'src', 'domain', 'server', 'scripts'];
+
+// `target` must not import from `from`.
+const IMPORT_ZONES = [
+  { target: RELEASE_PATHS, from: ['dev', 'test', 'benchmarks'] },
+  { target: 'domain', from: ['src', 'server', 'scripts'] },
+  { target: 'src', from: ['server', 'scripts'] },
+  { target: 'server', from: ['src', 'scripts'] },
+  { target: 'src/components', from: 'src/screens' },
+  { target: 'src/hooks', from: ['src/screens', 'src/components'] },
+  {
+    target: ['src/api', 'src/store', 'src/data', 'src/services', 'src/utils'],
+    from: ['src/screens', 'src/components', 'src/hooks'],
+  },
+  { target: 'server/services', from: ['server/routes', 'server/middleware', 'server/jobs'] },
+  { target: 'server/models', from: ['server/routes', 'server/services'] },
+];
+
+const HERMES_MESSAGE = 'Hermes does not implement this.';
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { property: 'formatRange' },
+  { property: 'toRelative' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...[
+    'RelativeTimeFormat',
+    'Locale',
+    'ListFormat',
+    'DisplayNames',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+];
+
+export default defineConfig([
+  globalIgnores(['**/.cache', '**/.expo', '**/generated', 'android', 'ios', 'dist', 'data']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
+      ],
+      'max-lines': ['error', 300],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: [...APP_FILES, 'domain/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'crypto', message: HERMES_MESSAGE },
+        'window',
+        'document',
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+  {
+    files: ['server/**', 'scripts/**', 'dev/**', 'test/**', 'benchmarks/**', '*.cjs'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
+]);

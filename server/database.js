@@ -1,0 +1,60 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { Mutex } from 'async-mutex';
+import { Sequelize, Transaction } from 'sequelize';
+import { SequelizeStorage, Umzug } from 'umzug';
+
+export const DATABASE_FILE_NAME = 'rehal.sqlite';
+const OWNER_ONLY_MODE = 0o700;
+
+async function importDirectory(directoryName) {
+  const fileNames = await readdir(path.join(import.meta.dirname, directoryName));
+  const imports = fileNames.sort().map(async (fileName) => ({
+    name: fileName,
+    ...(await import(`./${directoryName}/${fileName}`)),
+  }));
+  return Promise.all(imports);
+}
+
+async function runMigrations(sequelize) {
+  const queryInterface = sequelize.getQueryInterface();
+  // One transaction per migration, so that a failure leaves no half-created tables.
+  const migrations = (await importDirectory('migrations')).map(({ name, applyMigration }) => ({
+    name,
+    up: () =>
+      sequelize.transaction((transaction) => applyMigration(queryInterface, { transaction })),
+  }));
+  await new Umzug({ migrations, storage: new SequelizeStorage({ sequelize }) }).up();
+}
+
+async function defineModels(sequelize) {
+  const modules = await importDirectory('models');
+  for (const { defineModel } of modules) defineModel(sequelize);
+  for (const { defineAssociations } of modules) defineAssociations?.(sequelize.models);
+}
+
+export async function openDatabase({ dataDirectory }) {
+  await mkdir(dataDirectory, { recursive: true, mode: OWNER_ONLY_MODE });
+  const sequelize = new Sequelize({
+    dialect: 'sqlite',
+    storage: path.join(dataDirectory, DATABASE_FILE_NAME),
+    transactionType: Transaction.TYPES.IMMEDIATE,
+    // Timestamps come from the injected clock, not from Sequelize.
+    define: { underscored: true, timestamps: false },
+    logging: false,
+  });
+  await sequelize.query('PRAGMA journal_mode = WAL');
+  await runMigrations(sequelize);
+  await defineModels(sequelize);
+
+  // SQLite has one writer. Writers that wait inside SQLite fill the libuv thread pool and starve
+  // the one that holds the lock, so they wait in this queue instead.
+  const writeQueue = new Mutex();
+  return {
+    sequelize,
+    models: sequelize.models,
+    /** Every write goes through this function. Calls must not be nested. */
+    runTransaction: (callback) => writeQueue.runExclusive(() => sequelize.transaction(callback)),
+    closeDatabase: () => writeQueue.runExclusive(() => sequelize.close()),
+  };
+}

@@ -1,0 +1,4 @@
+import { deleteExpiredSessions } from '../services/account/sessions.js';
+import { deleteOldSignInCodes } from '../services/account/signInCodes.js';
+
+export const ACCOUNT_JOBS = [deleteOldSignInCodes, deleteExpiredSessions];

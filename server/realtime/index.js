@@ -1,0 +1,3 @@
+export function startRealtime() {
+  return { stopRealtime: async () => {} };
+}

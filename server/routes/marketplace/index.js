@@ -1,0 +1,1 @@
+export const MARKETPLACE_ROUTER_FACTORIES = [];

@@ -1,0 +1,41 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { addMinutes, MINUTES_PER_DAY } from '@rehal/domain/time';
+import { Op } from 'sequelize';
+
+const TOKEN_BYTE_COUNT = 32;
+const SESSION_LIFETIME_MINUTES = 180 * MINUTES_PER_DAY;
+
+// A token has 256 random bits, so an unkeyed hash cannot be reversed.
+function hashToken(token) {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession({ database, clock }, userId, transaction) {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const expiresAt = addMinutes(clock.getNow(), SESSION_LIFETIME_MINUTES);
+  await database.models.Session.create(
+    { tokenHash: hashToken(token), userId, expiresAt },
+    { transaction },
+  );
+  return token;
+}
+
+/** Returns null when `token` is unknown, revoked or expired. */
+export async function findSessionUser({ database, clock }, token) {
+  const session = await database.models.Session.findByPk(hashToken(token), { include: 'user' });
+  return session && session.expiresAt > clock.getNow() ? session.user : null;
+}
+
+export async function revokeSession({ database }, token) {
+  await database.runTransaction((transaction) =>
+    database.models.Session.destroy({ where: { tokenHash: hashToken(token) }, transaction }),
+  );
+}
+
+export async function deleteExpiredSessions({ database, clock }) {
+  const where = { expiresAt: { [Op.lte]: clock.getNow() } };
+  await database.runTransaction((transaction) =>
+    database.models.Session.destroy({ where, transaction }),
+  );
+}
