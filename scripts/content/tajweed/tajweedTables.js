@@ -1,0 +1,2 @@
+export async function writeTajweedTables() {}
+export const TAJWEED_INPUT_PATHS = ['scripts/content/tajweed'];

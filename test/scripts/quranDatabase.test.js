@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { verifyText } from '../../scripts/content/quran/verifyText.js';
+import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
+
+const DATABASE_PATH = 'assets/generated/quran.db';
+
+// Verse, page and juz in the 604-page Madani print.
+const PRINTED_LOCATIONS = [
+  [1, 1, 1, 1],
+  [2, 142, 22, 2],
+  [2, 255, 42, 3],
+  [36, 1, 440, 22],
+  [67, 1, 562, 29],
+  [114, 6, 604, 30],
+];
+
+for (const [surah, verse, pageNumber, juz] of PRINTED_LOCATIONS) {
+  test(`${surah}:${verse} is on page ${pageNumber} in juz ${juz}`, async () => {
+    const database = await readDatabaseFile(DATABASE_PATH);
+    const query = 'SELECT page_number, juz FROM verses WHERE surah = ? AND number = ?';
+    assert.deepEqual(database.exec(query, [surah, verse])[0].values, [[pageNumber, juz]]);
+  });
+}
+
+test('verification names a verse that differs from its source', async () => {
+  const database = await readDatabaseFile(DATABASE_PATH);
+  database.run("UPDATE verses SET text_uthmani = '' WHERE surah = 112 AND number = 1");
+  assert.throws(() => verifyText(database), /112:1 differs from its source/);
+});
+
+test('verification rejects a missing word', async () => {
+  const database = await readDatabaseFile(DATABASE_PATH);
+  database.run('DELETE FROM words WHERE surah = 1 AND verse = 1 AND position = 4');
+  assert.throws(() => verifyText(database), /words has 77428 of 77429 rows/);
+});
