@@ -41,7 +41,7 @@ const HERMES_MISSING_PROPERTIES = [
 ];
 
 export default defineConfig([
-  globalIgnores(['**/.cache', '**/.expo', '**/generated', 'android', 'ios', 'dist', 'data']),
+  globalIgnores(['**/.cache', '**/.expo', '**/generated', 'android', 'ios', '**/dist', 'data']),
   expoConfig,
   {
     rules: {

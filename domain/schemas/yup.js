@@ -27,8 +27,8 @@ setLocale({
     max: ({ max }) => ({ code: 'too_large', max }),
   },
   array: {
-    min: ({ min }) => ({ code: 'too_few', min }),
-    max: ({ max }) => ({ code: 'too_many', max }),
+    min: ({ min }) => ({ code: 'too_few_items', min }),
+    max: ({ max }) => ({ code: 'too_many_items', max }),
   },
 });
 

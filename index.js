@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './App';
+import { NATIVE_SERVICES } from './src/services/nativeServices';
+
+const services = { ...NATIVE_SERVICES, serverUrl: process.env.EXPO_PUBLIC_SERVER_URL };
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+registerRootComponent(Root);

@@ -1,0 +1,38 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useServices } from '../services/ServicesContext';
+import { useTokenStore, useUserStore } from '../store/session';
+
+/** Invalidate this key after anything that changes the user's roles. */
+export const ME_QUERY_KEY = ['me'];
+
+function storeUser(user) {
+  if (user.id === useUserStore.getState().user?.id) useUserStore.setState({ user });
+}
+
+/** Keeps the stored user equal to the server's. */
+export function useUserRefresh() {
+  const { api } = useServices();
+  const hasToken = useTokenStore((state) => state.token !== null);
+  const { data } = useQuery({
+    queryKey: ME_QUERY_KEY,
+    queryFn: () => api.get('/me'),
+    enabled: hasToken,
+  });
+  useEffect(() => {
+    if (data) storeUser(data.user);
+  }, [data]);
+}
+
+export function useUpdateUserMutation() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes) => api.patch('/me', changes),
+    async onSuccess(data) {
+      await queryClient.cancelQueries({ queryKey: ME_QUERY_KEY, exact: true });
+      queryClient.setQueryData(ME_QUERY_KEY, data);
+      storeUser(data.user);
+    },
+  });
+}

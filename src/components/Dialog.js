@@ -1,0 +1,45 @@
+import { KeyboardAvoidingView, Modal, ScrollView, TextInput } from 'react-native';
+import { useDirection } from '../hooks/useDirection';
+import { createStyleHook, RADIUS, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { InputComponentContext } from './Input';
+import { DirectionView } from './Layout';
+
+/** A centred modal. For a yes-or-no question, call `requestConfirmation` instead. */
+export function Dialog({ title, message, isOpen, onClose, children }) {
+  const styles = useStyles();
+  const direction = useDirection();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isOpen}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <DirectionView direction={direction} style={styles.dialog}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message && <AppText color="mutedText">{message}</AppText>}
+            <InputComponentContext value={TextInput}>{children}</InputComponentContext>
+          </DirectionView>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
+  dialog: {
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.hero,
+    backgroundColor: colors.surface,
+  },
+}));

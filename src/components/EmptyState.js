@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+
+export function EmptyState({ icon, tone, title, message, actionLabel, onAction }) {
+  return (
+    <Column gap="lg" style={styles.container}>
+      <IconTile isLarge icon={icon} tone={tone} />
+      <Column gap="xs">
+        <AppText isCentered role="heading" variant="header">
+          {title}
+        </AppText>
+        {message && (
+          <AppText isCentered color="mutedText">
+            {message}
+          </AppText>
+        )}
+      </Column>
+      {actionLabel && <Button label={actionLabel} onPress={() => onAction()} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+});

@@ -1,0 +1,73 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES, verifyCodeSchema } from '@rehal/domain/schemas/account';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
+import { useForm } from '../../hooks/useForm';
+import { showToast } from '../../store/toast';
+import { showErrorToast } from '../../utils/errorMessages';
+import { Button, FormTextField } from '../kit';
+import { SignInStep } from './SignInStep';
+
+const CODE_ERROR_CODES = ['code_incorrect', 'code_expired'];
+
+export function CodeStep({ email, onChangeEmail }) {
+  const { t } = useTranslation('signIn');
+  const requestCode = useRequestCodeMutation();
+  const verifyCode = useVerifyCodeMutation();
+  const form = useForm({
+    schema: verifyCodeSchema,
+    initialValues: { email, code: '' },
+    async onSubmit(values, { setErrors }) {
+      try {
+        await verifyCode.mutateAsync(values);
+      } catch (error) {
+        if (!CODE_ERROR_CODES.includes(error.code)) throw error;
+        setErrors({ code: { code: error.code } });
+      }
+    },
+  });
+
+  function handleResend() {
+    requestCode.mutate(email, {
+      onSuccess: () => showToast(t('code.resent')),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <SignInStep
+      title={t('code.title')}
+      message={t('code.message', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+      form={form}
+      submitLabel={t('code.submit')}
+      onBack={onChangeEmail}
+    >
+      <FormTextField
+        autoFocus
+        form={form}
+        name="code"
+        label={t('code.label')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submitForm}
+        style={styles.code}
+      />
+      <Button
+        variant="text"
+        label={t('code.resend')}
+        isLoading={requestCode.isPending}
+        onPress={handleResend}
+      />
+    </SignInStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: 26,
+    fontWeight: '700',
+    letterSpacing: 8,
+    textAlign: 'center',
+    writingDirection: 'ltr',
+  },
+});

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 200;
+
+export function useDebouncedValue(value, delayMs = TYPING_DELAY_MS) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}

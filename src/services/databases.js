@@ -1,0 +1,31 @@
+import { Asset } from 'expo-asset';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { files, getFile } from './files';
+
+/** Returns `{ getRows(sql, parameters), closeDatabase() }` for a path in the files service. */
+async function openDatabaseFile(path) {
+  const file = getFile(path);
+  // SQLite would create a missing file as an empty database.
+  if (!file.exists) throw new Error(`database file does not exist: ${path}`);
+  const options = { finalizeUnusedStatementsBeforeClosing: false };
+  const database = await openDatabaseAsync(file.name, options, file.parentDirectory.uri);
+  return {
+    getRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+    closeDatabase: () => database.closeAsync(),
+  };
+}
+
+/** The copy is named by its content hash, so an app update replaces it. */
+async function openBundledDatabase(assetModule) {
+  const asset = Asset.fromModule(assetModule);
+  const directory = `bundled/${asset.name}`;
+  const path = `${directory}/${asset.hash}.db`;
+  if (!(await files.findFile(path))) {
+    await files.removeDirectory(directory);
+    await asset.downloadAsync();
+    await files.importFile(asset.localUri, path);
+  }
+  return openDatabaseFile(path);
+}
+
+export const databases = { openBundledDatabase, openDatabaseFile };

@@ -1,0 +1,6 @@
+import * as Haptics from 'expo-haptics';
+
+export const haptics = {
+  signalSelection: () => Haptics.selectionAsync(),
+  signalSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};

@@ -1,0 +1,50 @@
+import { create } from 'zustand';
+import { createDeviceStore, loadAccountStores } from './persistence';
+import { loadRecords } from './records';
+import { GUEST_SCOPE, removeStoredScope } from './storage';
+
+// `user` outlives an expired token, so the account's data and queued writes stay available.
+export const useUserStore = createDeviceStore('user', { user: null });
+// The token is saved in the keychain only.
+export const useTokenStore = create(() => ({ token: null }));
+
+/** The directory for files that belong to one account. Signing out removes it. */
+export function getAccountDirectory(user) {
+  return `accounts/${user?.id ?? GUEST_SCOPE}`;
+}
+
+async function activateAccount(user, token) {
+  const scope = user?.id ?? GUEST_SCOPE;
+  // No request may pair one account's token with another account's queued writes.
+  useTokenStore.setState({ token: null });
+  await Promise.all([loadAccountStores(scope), loadRecords(scope)]);
+  useUserStore.setState({ user });
+  useTokenStore.setState({ token });
+}
+
+export async function restoreSession({ tokenStorage }) {
+  const { user } = useUserStore.getState();
+  // The iOS keychain survives an uninstall, so a token without a stored user is obsolete.
+  if (!user) await tokenStorage.removeToken();
+  await activateAccount(user, user ? await tokenStorage.getToken() : null);
+}
+
+export async function startSession({ tokenStorage }, { user, token }) {
+  await tokenStorage.setToken(token);
+  await activateAccount(user, token);
+}
+
+export async function expireSession({ tokenStorage }) {
+  useTokenStore.setState({ token: null });
+  await tokenStorage.removeToken();
+}
+
+/** Removes everything that the phone holds for the account and returns to the guest's data. */
+export async function endSession({ tokenStorage, files }) {
+  const { user } = useUserStore.getState();
+  useUserStore.setState({ user: null });
+  await activateAccount(null, null);
+  await tokenStorage.removeToken();
+  await removeStoredScope(user.id);
+  await files.removeDirectory(getAccountDirectory(user));
+}

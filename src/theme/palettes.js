@@ -1,0 +1,97 @@
+// The same in every theme: the green hero surface and the dark video stage.
+const BRAND = {
+  hero: '#1a5c2e',
+  onHero: '#ffffff',
+  onHeroMuted: '#d5e8d9',
+  heroTrack: '#3f7850',
+  gold: '#e6cf9f',
+  onGold: '#14351d',
+  ornament: '#c9a96e',
+  stage: '#12121f',
+  stageSurface: '#2b2b42',
+  onStage: '#ffffff',
+  stageDanger: '#c62828',
+  scrim: '#0b0b14a6',
+  switchThumb: '#ffffff',
+};
+
+const LIGHT = {
+  ...BRAND,
+  background: '#f8f9f7',
+  surface: '#ffffff',
+  subtleFill: '#eceeec',
+  border: '#e3e6e3',
+  strongBorder: '#8a918c',
+  text: '#1a1a2e',
+  mutedText: '#5f6670',
+  primary: '#1a5c2e',
+  onPrimary: '#ffffff',
+  selectedFill: '#e8f5e9',
+  highlightFill: '#cdebd3',
+  accentText: '#7a5900',
+  accentFill: '#f7efdf',
+  star: '#b8860b',
+  audio: '#336699',
+  audioFill: '#e8f0fe',
+  warning: '#8f3c00',
+  warningFill: '#fff1da',
+  danger: '#c62828',
+  dangerFill: '#fdecec',
+  rose: '#880e4f',
+  roseFill: '#fce4ec',
+  inverseSurface: '#1a1a2e',
+  onInverse: '#ffffff',
+};
+
+const SEPIA = {
+  ...LIGHT,
+  background: '#fbf5e9',
+  surface: '#fffaf0',
+  subtleFill: '#f2ead8',
+  border: '#e8dcc3',
+  text: '#2b1d16',
+  selectedFill: '#f3e9d2',
+  highlightFill: '#dfe6c2',
+  inverseSurface: '#2b1d16',
+};
+
+const NIGHT = {
+  ...BRAND,
+  background: '#1a1a2e',
+  surface: '#23233a',
+  subtleFill: '#2b2b45',
+  border: '#2e2e48',
+  strongBorder: '#74768e',
+  text: '#e8e8e8',
+  mutedText: '#a6a9b8',
+  primary: '#6fd394',
+  onPrimary: '#0d2416',
+  selectedFill: '#1a3a2e',
+  highlightFill: '#1f4d38',
+  accentText: '#d9bd7f',
+  accentFill: '#3a3326',
+  star: '#e2b84f',
+  audio: '#8cacff',
+  audioFill: '#232f52',
+  warning: '#ffb86b',
+  warningFill: '#42301f',
+  danger: '#ff8a80',
+  dangerFill: '#46242c',
+  rose: '#f7a6c6',
+  roseFill: '#45243a',
+  inverseSurface: '#e8e8e8',
+  onInverse: '#1a1a2e',
+};
+
+export const PALETTES = { light: LIGHT, sepia: SEPIA, night: NIGHT };
+
+// A tone pairs a fill token with the text token that has 4.5:1 contrast on it.
+export const TONES = {
+  primary: { fill: 'selectedFill', text: 'primary' },
+  accent: { fill: 'accentFill', text: 'accentText' },
+  audio: { fill: 'audioFill', text: 'audio' },
+  rose: { fill: 'roseFill', text: 'rose' },
+  warning: { fill: 'warningFill', text: 'warning' },
+  danger: { fill: 'dangerFill', text: 'danger' },
+  neutral: { fill: 'subtleFill', text: 'mutedText' },
+};
