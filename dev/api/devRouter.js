@@ -1,13 +1,18 @@
 import { normalizeEmail } from '@rehal/domain/schemas/account';
 import { createInstantField, createNormalizedStringField } from '@rehal/domain/schemas/fields';
-import { object } from '@rehal/domain/schemas/yup';
+import { object, string } from '@rehal/domain/schemas/yup';
 import { parseInput } from '@rehal/server/parseInput.js';
+import { serializeUser } from '@rehal/server/routes/account/serializeUser.js';
+import { createSession } from '@rehal/server/services/account/sessions.js';
 import { json, Router } from 'express';
+import { findOrCreateTestUser } from '../seed/testUsers.js';
+import { TEST_LOGINS } from '../testLogins.js';
 
 const emailQuerySchema = object({ to: createNormalizedStringField(normalizeEmail) });
 const clockSchema = object({ now: createInstantField().required() });
+const loginSchema = object({ loginName: string().oneOf(Object.keys(TEST_LOGINS)) });
 
-export function createDevRouter({ mailbox, setClock }) {
+export function createDevRouter({ context, mailbox, setClock }) {
   const router = Router();
 
   router.get('/dev/emails', (request, response) => {
@@ -19,6 +24,15 @@ export function createDevRouter({ mailbox, setClock }) {
     const { now } = parseInput(clockSchema, request.body);
     await setClock(now);
     response.json({ now });
+  });
+
+  router.post('/dev/sessions/:loginName', async (request, response) => {
+    const { loginName } = parseInput(loginSchema, request.params);
+    const user = await findOrCreateTestUser(context, loginName);
+    const token = await context.database.runTransaction((transaction) =>
+      createSession(context, user.id, transaction),
+    );
+    response.json({ token, user: serializeUser(context, user) });
   });
 
   return router;

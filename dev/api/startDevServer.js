@@ -17,14 +17,18 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 const EXPOSED_HEADERS = ['X-Server-Time'];
 
 /** Runs the production app with a local mailbox, a settable clock and the /dev routes. */
-export async function startDevServer({ shouldSeed = true, ...settingOverrides }) {
+export async function startDevServer({
+  shouldSeed = true,
+  clock = createSettableClock(),
+  ...settingOverrides
+}) {
   const mailbox = await startMailbox();
   const settings = createDevSettings({ smtpUrl: mailbox.smtpUrl, ...settingOverrides });
   const context = {
     settings,
     database: await openDatabase(settings),
     logger: createLogger(settings),
-    clock: createSettableClock(),
+    clock,
     mailer: createMailer(settings),
   };
   if (shouldSeed) await seedDatabase(context);
@@ -37,14 +41,17 @@ export async function startDevServer({ shouldSeed = true, ...settingOverrides })
   const app = express()
     .disable('x-powered-by')
     .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: EXPOSED_HEADERS }))
-    .use(createDevRouter({ mailbox, setClock }))
+    .use(createDevRouter({ context, mailbox, setClock }))
     .use(createApp(context))
     .use(handleError);
   const server = await startServer(context, app);
   // With port 0 the address is known only after listening.
   settings.publicUrl ??= `http://localhost:${server.port}`;
 
+  let isRunning = true;
   async function stopServer() {
+    if (!isRunning) return;
+    isRunning = false;
     await server.stopServer();
     await mailbox.stopMailbox();
   }

@@ -1,0 +1,9 @@
+import './browserPatches';
+import { registerRootComponent } from 'expo';
+import { DesktopPreview } from './DesktopPreview';
+import { PhonePreview } from './PhonePreview';
+
+const MIN_DESKTOP_WIDTH = 720;
+
+// The desktop page loads this same entry in a phone-sized frame.
+registerRootComponent(window.innerWidth >= MIN_DESKTOP_WIDTH ? DesktopPreview : PhonePreview);
