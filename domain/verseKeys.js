@@ -17,6 +17,12 @@ export const SURAH_COUNT = VERSE_COUNTS.length;
 export const SURAH_NUMBERS = VERSE_COUNTS.map((_, index) => index + 1);
 export const TOTAL_VERSE_COUNT = VERSE_COUNTS.reduce((total, count) => total + count);
 export const QURAN_RANGE = { firstVerseKey: '1:1', lastVerseKey: '114:6' };
+export const BASMALA_VERSE_KEY = '1:1';
+
+/** Surah 9 has no basmala, and in surah 1 it is the first verse. */
+export function hasOpeningBasmala(surah) {
+  return surah !== 1 && surah !== 9;
+}
 
 /** Returns 0 when `surah` is not a surah number. */
 export function getVerseCount(surah) {

@@ -42,6 +42,10 @@ function createWord(row) {
   };
 }
 
+export function getVerseText(verse, script) {
+  return verse.words.map((word) => word.text[script]).join(' ');
+}
+
 /** Returns the verses of an inclusive range, each with its words, in both scripts. */
 export async function listVerses(database, { firstVerseKey, lastVerseKey }) {
   const first = parseVerseKey(firstVerseKey);

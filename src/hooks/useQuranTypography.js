@@ -1,32 +1,35 @@
+import { SCRIPT_METRICS } from '@rehal/domain/readerPreferences';
 import { useMemo } from 'react';
 import { QURAN_FONTS } from '../../assets/generated/fonts';
 import { usePreferencesStore } from '../store/preferences';
-
-// In em. A smaller line height clips vowel marks.
-const NATURAL_LINE_HEIGHTS = { uthmani: 1.76, indopak: 2 };
 
 export function isScriptInstalled(script) {
   return script in QURAN_FONTS;
 }
 
+/** A script that is not installed falls back to Uthmani. */
+export function createQuranTypography({
+  script: chosenScript,
+  fontSize,
+  spacing = 1,
+  showTajweed = false,
+}) {
+  const script = isScriptInstalled(chosenScript) ? chosenScript : 'uthmani';
+  const lineHeight = Math.ceil(fontSize * SCRIPT_METRICS[script].lineHeight * spacing);
+  return { script, fontSize, showTajweed, textStyle: { fontFamily: script, fontSize, lineHeight } };
+}
+
 /**
- * Returns `{ script, fontSize, showTajweed, textStyle }` from the user's reader settings. Call it once per
- * passage and pass the result to the words.
+ * Returns `{ script, fontSize, showTajweed, textStyle }` from the user's reader settings. Call it
+ * once per passage and pass the result to the words.
  */
 export function useQuranTypography(overrides = {}) {
-  const chosenScript = usePreferencesStore((state) => overrides.script ?? state.script);
+  const script = usePreferencesStore((state) => overrides.script ?? state.script);
   const fontSize = usePreferencesStore((state) => overrides.fontSize ?? state.fontSize);
   const spacing = usePreferencesStore((state) => overrides.spacing ?? state.spacing);
-  const script = isScriptInstalled(chosenScript) ? chosenScript : 'uthmani';
   const showTajweed = usePreferencesStore((state) => overrides.showTajweed ?? state.showTajweed);
-
-  return useMemo(() => {
-    const lineHeight = Math.ceil(fontSize * NATURAL_LINE_HEIGHTS[script] * spacing);
-    return {
-      script,
-      fontSize,
-      showTajweed,
-      textStyle: { fontFamily: script, fontSize, lineHeight },
-    };
-  }, [script, fontSize, spacing, showTajweed]);
+  return useMemo(
+    () => createQuranTypography({ script, fontSize, spacing, showTajweed }),
+    [script, fontSize, spacing, showTajweed],
+  );
 }

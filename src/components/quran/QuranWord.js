@@ -2,12 +2,15 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, RADIUS } from '../../theme';
 import { Touchable } from '../Touchable';
+import { CorrectionMark } from './CorrectionMark';
 import { WordGlyphs } from './WordGlyphs';
 
+const CORRECTION_HIGHLIGHTS = ['major', 'minor', 'praise'];
+
 /**
- * `highlight` is "active", "major", "minor" or "praise". `isHidden` keeps the word's space but
- * shows a blank. The handlers receive the word; keep them stable, so that `memo` applies.
- * `children` appear below the word.
+ * `highlight` is "active", "verse" (the word's verse is active), "major", "minor" or "praise".
+ * `isHidden` keeps the word's space but shows a blank. The handlers receive the word; keep them
+ * stable, so that `memo` applies. `children` appear below the word.
  */
 export const QuranWord = memo(function QuranWord({
   word,
@@ -17,12 +20,25 @@ export const QuranWord = memo(function QuranWord({
   label,
   onPress,
   onLongPress,
+  style,
   children,
+  ...viewProps
 }) {
   const styles = useStyles();
-  const style = [styles.word, isHidden && styles.blank, styles[highlight]];
-  const content = (
-    <>
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && {
+    'aria-label': label,
+    onPress: () => onPress(word),
+    onLongPress: onLongPress && (() => onLongPress(word)),
+  };
+  return (
+    <Container
+      testID={`word-${word.wordKey}`}
+      aria-selected={highlight === 'active'}
+      style={[styles.word, isHidden && styles.blank, styles[highlight], style]}
+      {...pressProps}
+      {...viewProps}
+    >
       <WordGlyphs
         aria-hidden={isHidden}
         word={word}
@@ -30,33 +46,20 @@ export const QuranWord = memo(function QuranWord({
         style={isHidden && styles.invisible}
       />
       {children}
-    </>
-  );
-  if (!onPress)
-    return (
-      <View testID={`word-${word.wordKey}`} style={style}>
-        {content}
-      </View>
-    );
-  return (
-    <Touchable
-      testID={`word-${word.wordKey}`}
-      aria-label={label}
-      onPress={() => onPress(word)}
-      onLongPress={onLongPress && (() => onLongPress(word))}
-      style={style}
-    >
-      {content}
-    </Touchable>
+      {CORRECTION_HIGHLIGHTS.includes(highlight) && <CorrectionMark kind={highlight} />}
+    </Container>
   );
 });
+
+const UNDERLINED = { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
 
 const useStyles = createStyleHook((colors) => ({
   word: { alignItems: 'center', borderRadius: RADIUS.small },
   blank: { backgroundColor: colors.subtleFill },
   invisible: { opacity: 0 },
   active: { backgroundColor: colors.highlightFill },
-  major: { backgroundColor: colors.dangerFill },
-  minor: { backgroundColor: colors.warningFill },
+  verse: { borderRadius: 0, backgroundColor: colors.subtleFill },
+  major: { ...UNDERLINED, backgroundColor: colors.dangerFill },
+  minor: { ...UNDERLINED, backgroundColor: colors.warningFill },
   praise: { backgroundColor: colors.selectedFill },
 }));

@@ -1,0 +1,24 @@
+import { BASMALA_VERSE_KEY, hasOpeningBasmala } from '@rehal/domain/verseKeys';
+import { StyleSheet } from 'react-native';
+import { getVerseText, useVersesQuery } from '../../data/verses';
+import { QuranText } from './QuranText';
+
+/** The basmala that precedes the surah numbered `surah`. Renders nothing for surahs 1 and 9. */
+export function Basmala({ surah, typography }) {
+  const { data: verses } = useVersesQuery({ firstVerseKey: BASMALA_VERSE_KEY });
+  if (!hasOpeningBasmala(surah)) return null;
+  return (
+    <QuranText
+      testID="basmala"
+      typography={typography}
+      color="accentText"
+      style={[styles.basmala, { minHeight: typography.textStyle.lineHeight }]}
+    >
+      {verses && getVerseText(verses[0], typography.script)}
+    </QuranText>
+  );
+}
+
+const styles = StyleSheet.create({
+  basmala: { textAlign: 'center' },
+});
