@@ -27,7 +27,12 @@ const { result } = concurrently(
     {
       name: 'app',
       command: `expo start dev --dev-client --port ${previewPort} --${options.phone ? 'lan' : 'localhost'}`,
-      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
+      env: {
+        ...EXPO_ENVIRONMENT,
+        EXPO_PUBLIC_SERVER_URL: serverUrl,
+        // Only a phone needs the debugger download and the Bonjour announcement on the LAN.
+        EXPO_UNSTABLE_HEADLESS: String(!options.phone),
+      },
     },
   ],
   { killOthersOn: ['failure', 'success'] },

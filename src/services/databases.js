@@ -2,6 +2,17 @@ import { Asset } from 'expo-asset';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { files, getFile } from './files';
 
+/** SQLite reads a file lazily. Removing a damaged one lets the next attempt install it again. */
+async function removeIfDamaged(database, path) {
+  try {
+    await database.getAllAsync('SELECT count(*) FROM sqlite_master');
+  } catch (error) {
+    await database.closeAsync();
+    await files.removeFile(path);
+    throw error;
+  }
+}
+
 /** Returns `{ getRows(sql, parameters), closeDatabase() }` for a path in the files service. */
 async function openDatabaseFile(path) {
   const file = getFile(path);
@@ -9,6 +20,7 @@ async function openDatabaseFile(path) {
   if (!file.exists) throw new Error(`database file does not exist: ${path}`);
   const options = { finalizeUnusedStatementsBeforeClosing: false };
   const database = await openDatabaseAsync(file.name, options, file.parentDirectory.uri);
+  await removeIfDamaged(database, path);
   return {
     getRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
     closeDatabase: () => database.closeAsync(),

@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { EXPO_ENVIRONMENT } from '../../dev/expoEnvironment.js';
+import { createTemporaryDirectory, removeDirectory } from '../support/temporaryDirectory.js';
+
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'BLUETOOTH_CONNECT',
+  'CAMERA',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
+];
+const IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+// `expo prebuild` rewrites package.json, so it runs on a copy of the project.
+const projectDirectory = await createTemporaryDirectory();
+
+function readProjectFile(relativePath) {
+  return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+function findPermissionElement(permission) {
+  const lines = readProjectFile('android/app/src/main/AndroidManifest.xml').split('\n');
+  return lines.find((line) =>
+    line.includes(`<uses-permission android:name="android.permission.${permission}"`),
+  );
+}
+
+function findInfoPlistValue(key) {
+  const pattern = new RegExp(`<key>${key}</key>(.*?)<key>`, 's');
+  return pattern.exec(readProjectFile('ios/Rehal/Info.plist'))[1];
+}
+
+before(() => {
+  for (const name of ['app.json', 'package.json']) cpSync(name, path.join(projectDirectory, name));
+  for (const name of ['assets', 'node_modules'])
+    symlinkSync(path.resolve(name), path.join(projectDirectory, name));
+  execFileSync('npx', ['expo', 'prebuild', projectDirectory, '--no-install'], {
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+  });
+});
+
+after(() => removeDirectory(projectDirectory));
+
+for (const permission of ANDROID_PERMISSIONS) {
+  test(`Android declares ${permission}`, () => {
+    assert.doesNotMatch(findPermissionElement(permission), /tools:node="remove"/);
+  });
+}
+
+test('Android blocks SYSTEM_ALERT_WINDOW', () => {
+  assert.match(findPermissionElement('SYSTEM_ALERT_WINDOW'), /tools:node="remove"/);
+});
+
+for (const key of IOS_USAGE_KEYS) {
+  test(`iOS has our own text for ${key}`, () => {
+    assert.match(findInfoPlistValue(key), /<string>Rehal /);
+  });
+}
+
+for (const mode of ['audio', 'processing']) {
+  test(`iOS declares the ${mode} background mode`, () => {
+    assert.match(findInfoPlistValue('UIBackgroundModes'), new RegExp(`<string>${mode}</string>`));
+  });
+}
