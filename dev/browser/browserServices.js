@@ -9,6 +9,7 @@ import { liveCall } from './call';
 import { checkout } from './checkout';
 import { databases } from './databases';
 import { files } from './files';
+import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { notifications } from './notifications';
 import { push } from './push';
@@ -24,6 +25,7 @@ export const BROWSER_SERVICES = {
   files,
   haptics,
   identifiers,
+  keepAwake,
   liveCall,
   locale,
   location,

@@ -5,6 +5,7 @@ import { databases } from './databases';
 import { files } from './files';
 import { haptics } from './haptics';
 import { identifiers } from './identifiers';
+import { keepAwake } from './keepAwake';
 import { locale } from './locale';
 import { location } from './location';
 import { network } from './network';
@@ -23,6 +24,7 @@ export const NATIVE_SERVICES = {
   files,
   haptics,
   identifiers,
+  keepAwake,
   liveCall,
   locale,
   location,

@@ -1,10 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { DeviceEventEmitter } from 'react-native';
 import { haptics } from '../../../src/services/haptics';
 import { identifiers } from '../../../src/services/identifiers';
+import { keepAwake } from '../../../src/services/keepAwake';
 import { locale } from '../../../src/services/locale';
 import { network } from '../../../src/services/network';
 import { sharing } from '../../../src/services/sharing';
@@ -15,6 +17,10 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
@@ -70,4 +76,11 @@ test('keeps the splash screen until the app hides it', () => {
   expect(preventAutoHideAsync).toHaveBeenCalled();
   splashScreen.hideSplashScreen();
   expect(hide).toHaveBeenCalledTimes(1);
+});
+
+test('releases a wake lock by the tag that acquired it', async () => {
+  await keepAwake.acquireWakeLock('reader');
+  await keepAwake.releaseWakeLock('reader');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('reader');
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('reader');
 });

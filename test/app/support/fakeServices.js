@@ -29,6 +29,7 @@ export function createFakeServices(overrides) {
     files: { removeDirectory: jest.fn() },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
     identifiers: { createId: () => randomUUID() },
+    keepAwake: { acquireWakeLock: jest.fn(), releaseWakeLock: jest.fn() },
     locale: {
       listLanguageCodes: () => ['en'],
       getTimeZone: () => 'Europe/London',
