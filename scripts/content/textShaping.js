@@ -8,12 +8,13 @@ export function createTextShaper(fontData) {
   const widthsByText = new Map();
 
   /**
-   * Returns `{ glyphId, cluster, advance }` for each glyph, from left to right. `cluster` is the
-   * index in `text` of the first character that the glyph draws.
+   * Returns `{ glyphId, cluster, advance, xOffset, yOffset }` for each glyph, from left to right.
+   * `cluster` is the index in `text` of the first character that the glyph draws.
    */
   function shapeText(text) {
     buffer.reset();
     buffer.addText(text);
+    buffer.setClusterLevel(harfbuzz.ClusterLevel.CHARACTERS);
     buffer.guessSegmentProperties();
     harfbuzz.shape(font, buffer);
     const positions = buffer.getGlyphPositions();
@@ -21,7 +22,16 @@ export function createTextShaper(fontData) {
       glyphId: codepoint,
       cluster,
       advance: positions[index].xAdvance / face.upem,
+      xOffset: positions[index].xOffset / face.upem,
+      yOffset: positions[index].yOffset / face.upem,
     }));
+  }
+
+  /** Returns the glyph's path as SVG `{ type, values }` commands. y grows up from the baseline. */
+  function getGlyphOutline(glyphId) {
+    return font
+      .glyphToJson(glyphId)
+      .map(({ type, values }) => ({ type, values: values.map((value) => value / face.upem) }));
   }
 
   function measureWidth(text) {
@@ -32,5 +42,5 @@ export function createTextShaper(fontData) {
     return widthsByText.get(text);
   }
 
-  return { shapeText, measureWidth };
+  return { shapeText, getGlyphOutline, measureWidth };
 }

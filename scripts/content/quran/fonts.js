@@ -9,11 +9,15 @@ export const UTHMANI_FONT_PATH = getPackageFilePath(
 );
 export const FONT_MODULE_PATH = path.join(GENERATED_ASSETS_DIRECTORY, 'fonts.js');
 
-/** The bundler fails on an import of a missing file, so a generated module lists the fonts. */
-export async function writeFonts(indoPakFont) {
+/** Returns the font data of each installed script. */
+export async function readFonts(indoPakFont) {
   const fonts = { uthmani: await readFile(UTHMANI_FONT_PATH) };
   if (indoPakFont) fonts.indopak = indoPakFont;
+  return fonts;
+}
 
+/** The bundler fails on an import of a missing file, so a generated module lists the fonts. */
+export async function writeFonts(fonts) {
   const scripts = Object.keys(fonts);
   for (const script of scripts) {
     await writeFile(path.join(GENERATED_ASSETS_DIRECTORY, `${script}.ttf`), fonts[script]);

@@ -1,8 +1,9 @@
 import { formatWordKey } from '@rehal/domain/verseKeys';
 import { getAyahMeta } from 'quran-meta/hafs';
-import { readPackageJson } from '../packageFiles.js';
 import { insertRows } from '../sqliteFiles.js';
 import { readSurahs } from './surahs.js';
+import { readTranslation } from './translations.js';
+import { transliterateWord } from './transliteration.js';
 import { readWordData } from './wordData.js';
 
 const SCHEMA = `
@@ -55,7 +56,7 @@ function createSurahRows() {
 }
 
 function createVerseRows({ uthmaniVerses, indoPakVerses }, wordData) {
-  const translations = readPackageJson('@ghoran/translation/json/en/tanzil-sahih.json');
+  const translations = readTranslation('en');
   return uthmaniVerses.map(({ surah, verse, text, quarterMark }, verseIndex) => {
     const { juz, hizbId } = getAyahMeta(verseIndex + 1);
     return {
@@ -78,12 +79,13 @@ function createWordRows({ uthmaniVerses, indoPakVerses }, wordData) {
   return uthmaniVerses.flatMap(({ surah, verse, words }, verseIndex) =>
     words.map((text, wordIndex) => {
       const location = { surah, verse, position: wordIndex + 1 };
-      const word = wordData.get(formatWordKey(location));
+      const wordKey = formatWordKey(location);
+      const word = wordData.get(wordKey);
       return {
         ...location,
         text_uthmani: text,
         text_indopak: indoPakVerses?.[verseIndex].words[wordIndex],
-        transliteration: word.transliteration,
+        transliteration: transliterateWord(text, wordKey),
         meaning: word.meaning,
         page_number: word.pageNumber,
         line_number: word.lineNumber,

@@ -1,1 +1,3 @@
-export const PACK_ROUTER_FACTORIES = [];
+import { createPacksRouter } from './packs.js';
+
+export const PACK_ROUTER_FACTORIES = [createPacksRouter];
