@@ -50,14 +50,20 @@ export const TAJWEED_RULES = {
 
 export const TAJWEED_RULE_IDS = Object.keys(TAJWEED_RULES);
 
+const UNCOLORED = { colorGroup: undefined };
+
 // Causes that change how their rule sounds, keyed by "ruleId/cause".
 const RULE_VARIANTS = {
   'madd_silah/before_hamzah': { colorGroup: 'longMadd', counts: [4, 5] },
   'madd_lazim/opening_ayn': { counts: [4, 6] },
-  'hamzat_wasl/start_fathah': { colorGroup: undefined },
-  'hamzat_wasl/start_dammah': { colorGroup: undefined },
-  'hamzat_wasl/start_kasrah': { colorGroup: undefined },
-  'idgham_mutajanisayn/incomplete': { colorGroup: undefined },
+  'hamzat_wasl/start_fathah': UNCOLORED,
+  'hamzat_wasl/start_dammah': UNCOLORED,
+  'hamzat_wasl/start_kasrah': UNCOLORED,
+  'idgham_mutajanisayn/incomplete': UNCOLORED,
+  'idgham_mutamathilayn/name_of_allah': UNCOLORED,
+  // These two are sounded by a reader who pauses on the word.
+  'silent_letter/tanwin_alif': UNCOLORED,
+  'silent_letter/before_wasl': UNCOLORED,
 };
 
 /** Returns the entry of TAJWEED_RULES as it applies to one occurrence. */

@@ -1,0 +1,35 @@
+// Each letter's character by its id, in alphabetical order. Where two names share a spelling in
+// Latin script, the throat or heavy letter doubles its first consonant.
+export const LETTER_CHARACTERS = {
+  alif: 'ا',
+  ba: 'ب',
+  ta: 'ت',
+  tha: 'ث',
+  jim: 'ج',
+  hha: 'ح',
+  kha: 'خ',
+  dal: 'د',
+  dhal: 'ذ',
+  ra: 'ر',
+  zay: 'ز',
+  sin: 'س',
+  shin: 'ش',
+  sad: 'ص',
+  dad: 'ض',
+  tta: 'ط',
+  zza: 'ظ',
+  ayn: 'ع',
+  ghayn: 'غ',
+  fa: 'ف',
+  qaf: 'ق',
+  kaf: 'ك',
+  lam: 'ل',
+  mim: 'م',
+  nun: 'ن',
+  ha: 'ه',
+  waw: 'و',
+  ya: 'ي',
+  hamzah: 'ء',
+};
+
+export const LETTER_IDS = Object.keys(LETTER_CHARACTERS);

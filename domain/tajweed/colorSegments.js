@@ -1,0 +1,29 @@
+// The format of `words.tajweed_segments`: JSON of `[wordWidth, ...segments]`, where a segment is
+// `[colorGroupIndex, left, top, width, height]` and every length is in hundredths of an em.
+import { COLOR_GROUPS } from './colorGroups.js';
+
+const UNITS_PER_EM = 100;
+
+/**
+ * Lengths are in em. `left` is measured from the word's left edge, and `top` downwards from the
+ * middle of the line.
+ */
+export function encodeSegments({ wordWidth, segments }) {
+  const encodeLength = (length) => Math.round(length * UNITS_PER_EM);
+  const rows = segments.map(({ colorGroup, left, top, width, height }) => [
+    COLOR_GROUPS.indexOf(colorGroup),
+    ...[left, top, width, height].map(encodeLength),
+  ]);
+  return JSON.stringify([encodeLength(wordWidth), ...rows]);
+}
+
+/** Returns what `encodeSegments` received, with lengths in points. */
+export function decodeSegments(encodedSegments, fontSize) {
+  const decodeLength = (length) => (length * fontSize) / UNITS_PER_EM;
+  const [wordWidth, ...rows] = JSON.parse(encodedSegments);
+  const segments = rows.map(([colorGroupIndex, ...lengths]) => {
+    const [left, top, width, height] = lengths.map(decodeLength);
+    return { colorGroup: COLOR_GROUPS[colorGroupIndex], left, top, width, height };
+  });
+  return { wordWidth: decodeLength(wordWidth), segments };
+}
