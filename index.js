@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
+import { registerPeriodicTask } from './src/services/backgroundTasks';
 import { NATIVE_SERVICES } from './src/services/nativeServices';
+import { rescheduleStoredReminders } from './src/utils/reminders/rescheduleReminders';
 
 const services = { ...NATIVE_SERVICES, serverUrl: process.env.EXPO_PUBLIC_SERVER_URL };
 
@@ -13,4 +15,5 @@ function Root() {
   );
 }
 
+registerPeriodicTask('reschedule-reminders', () => rescheduleStoredReminders(services));
 registerRootComponent(Root);

@@ -1,1 +1,7 @@
-export function useReminderEffects() {}
+import { useNotificationTaps } from './useNotificationTaps';
+import { useReminderScheduler } from './useReminderScheduler';
+
+export function useReminderEffects() {
+  useReminderScheduler();
+  useNotificationTaps();
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { isHighLatitude } from '@rehal/domain/prayer/methods';
+import { hasCorrections } from '@rehal/domain/prayerTimes';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme';
+import { AppText, Touchable } from '../kit';
+
+const SEPARATOR = ' · ';
+
+/** Names every setting that affects the times, and opens those settings. */
+export function CalculationSummary({ settings }) {
+  const { t } = useTranslation('prayer');
+  const navigation = useNavigation();
+  const adjustments = [
+    isHighLatitude(settings.lat) && t(`highLatitude.${settings.highLatitudeRule}.name`),
+    hasCorrections(settings) && t('corrections.applied'),
+  ].filter(Boolean);
+  return (
+    <Touchable onPress={() => navigation.navigate('PrayerSettings')} style={styles.summary}>
+      <AppText isCentered variant="caption" color="mutedText">
+        {t(`methods.${settings.method}`) + SEPARATOR + t(`asr.${settings.asrSchool}.name`)}
+      </AppText>
+      {adjustments.length > 0 && (
+        <AppText isCentered variant="caption" color="mutedText">
+          {adjustments.join(SEPARATOR)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', marginVertical: -SPACING.sm },
+});
