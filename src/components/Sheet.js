@@ -49,8 +49,9 @@ function SheetTitle({ title, onClose }) {
 /**
  * A modal bottom sheet that fits its content, or has a fixed height with `isTall`. It renders at
  * the root of the app, so its children do not see contexts provided by the screen.
+ * A new `contentKey` scrolls back to the top.
  */
-export function Sheet({ title, isOpen, isTall, onClose, children }) {
+export function Sheet({ title, isOpen, isTall, contentKey, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { sheetRef, markDismissed } = useSheetPresentation(isOpen);
@@ -76,7 +77,7 @@ export function Sheet({ title, isOpen, isTall, onClose, children }) {
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView key={contentKey} keyboardShouldPersistTaps="handled">
         <Column
           role="dialog"
           aria-modal
