@@ -5,6 +5,7 @@ import { parseInput } from '@rehal/server/parseInput.js';
 import { serializeUser } from '@rehal/server/routes/account/serializeUser.js';
 import { createSession } from '@rehal/server/services/account/sessions.js';
 import { json, Router } from 'express';
+import { createTestTonesRouter } from '../audio/testTonesRouter.js';
 import { findOrCreateTestUser } from '../seed/testUsers.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
@@ -14,6 +15,7 @@ const loginSchema = object({ loginName: string().oneOf(Object.keys(TEST_LOGINS))
 
 export function createDevRouter({ context, mailbox, setClock }) {
   const router = Router();
+  router.use(createTestTonesRouter(context));
 
   router.get('/dev/emails', (request, response) => {
     const { to } = parseInput(emailQuerySchema, request.query);

@@ -1,1 +1,3 @@
-export const AUDIO_ROUTER_FACTORIES = [];
+import { createAudioRouter } from './audio.js';
+
+export const AUDIO_ROUTER_FACTORIES = [createAudioRouter];
