@@ -1,0 +1,64 @@
+// Values derived from a state of the playback machine.
+import { getNextVerseKey, parseVerseKey } from '../verseKeys.js';
+import { getQueuePlayCount, getVersePlayCount } from './repeat.js';
+import { findWordKeyAt } from './timeline.js';
+
+export function getVerseKey({ verseKeys, index }) {
+  return verseKeys[index];
+}
+
+export function getQueueRange({ verseKeys }) {
+  return { firstVerseKey: verseKeys[0], lastVerseKey: verseKeys.at(-1) };
+}
+
+/** Requires a loaded timeline. */
+export function getVerseTiming(state) {
+  return state.timeline.verses[parseVerseKey(getVerseKey(state)).verse - 1];
+}
+
+export function isPlayingWholeSurah({ playlistName, repeat }) {
+  return playlistName === null && (repeat.mode === 'off' || repeat.mode === 'surah');
+}
+
+export function endsAfterVerse({ repeat, playlistName }) {
+  return repeat.mode === 'verse' && playlistName === null;
+}
+
+/** A playlist and a range end at their last verse; any other queue leads on to the next surah. */
+export function hasNextVerse(state) {
+  if (state.index < state.verseKeys.length - 1) return true;
+  const isBounded = state.playlistName !== null || state.repeat.mode === 'range';
+  return !isBounded && getNextVerseKey(getVerseKey(state)) !== null;
+}
+
+/** No word is highlighted during the pause to recite back, when the listener sets the pace. */
+export function getHighlight(state) {
+  if (state.phase === 'ended') return { verseKey: null, wordKey: null };
+  const hasWord = state.timeline !== null && !state.isRecitingBack;
+  return {
+    verseKey: getVerseKey(state),
+    wordKey: hasWord ? findWordKeyAt(getVerseTiming(state), state.positionMs) : null,
+  };
+}
+
+function getVerseFraction(state) {
+  if (!state.timeline) return 0;
+  if (state.phase === 'ended' || state.isRecitingBack) return 1;
+  const { startMs, endMs } = getVerseTiming(state);
+  return Math.max(0, Math.min(1, (state.positionMs - startMs) / (endMs - startMs)));
+}
+
+/** The played part of the queue, from 0 to 1. Every verse has the same weight. */
+export function getQueueFraction(state) {
+  return (state.index + getVerseFraction(state)) / state.verseKeys.length;
+}
+
+/** Returns `{ playNumber, playCount }` of the innermost repeat, or null when nothing repeats. */
+export function getRepeatProgress({ phase, repeat, versePlayNumber, queuePlayNumber }) {
+  if (phase === 'ended') return null;
+  const counters = [
+    { playNumber: versePlayNumber, playCount: getVersePlayCount(repeat) },
+    { playNumber: queuePlayNumber, playCount: getQueuePlayCount(repeat) },
+  ];
+  return counters.find(({ playCount }) => playCount > 1) ?? null;
+}

@@ -1,0 +1,29 @@
+import { listReciters } from '@rehal/domain/playback/reciters';
+import { createDeviceStore } from '../persistence';
+
+/** The server's last catalog, kept so that the lists work offline. */
+export const useCatalogStore = createDeviceStore('audioCatalog', { catalog: null });
+
+/** `downloads` is a list of `{ reciter: { id, name, nameArabic }, surah, sizeBytes }`. */
+export const useDownloadStore = createDeviceStore('audioDownloads', { downloads: [] });
+
+export function getReciters() {
+  const { catalog } = useCatalogStore.getState();
+  return listReciters(catalog?.reciters ?? [], useDownloadStore.getState().downloads);
+}
+
+export function getRecitationKey({ reciter, surah }) {
+  return `${reciter.id}/${surah}`;
+}
+
+export function unregisterDownload(item) {
+  const key = getRecitationKey(item);
+  useDownloadStore.setState(({ downloads }) => ({
+    downloads: downloads.filter((download) => getRecitationKey(download) !== key),
+  }));
+}
+
+export function registerDownload({ reciter: { id, name, nameArabic }, surah, sizeBytes }) {
+  const download = { reciter: { id, name, nameArabic }, surah, sizeBytes };
+  useDownloadStore.setState(({ downloads }) => ({ downloads: [...downloads, download] }));
+}
