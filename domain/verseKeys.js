@@ -119,3 +119,17 @@ export function listVerseKeys({ firstVerseKey, lastVerseKey }) {
   }
   return verseKeys;
 }
+
+/** `range` may be null. An end that would precede the start moves to the end of its surah. */
+export function setRangeStart(range, firstVerseKey) {
+  const keepsEnd = range && compareVerseKeys(firstVerseKey, range.lastVerseKey) <= 0;
+  const { lastVerseKey } = keepsEnd ? range : getSurahRange(parseVerseKey(firstVerseKey).surah);
+  return { firstVerseKey, lastVerseKey };
+}
+
+/** `range` may be null. A start that would follow the end moves to the start of its surah. */
+export function setRangeEnd(range, lastVerseKey) {
+  const keepsStart = range && compareVerseKeys(range.firstVerseKey, lastVerseKey) <= 0;
+  const { firstVerseKey } = keepsStart ? range : getSurahRange(parseVerseKey(lastVerseKey).surah);
+  return { firstVerseKey, lastVerseKey };
+}

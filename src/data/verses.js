@@ -1,19 +1,53 @@
+import { DEFAULT_LANGUAGE } from '@rehal/domain/languages';
 import { formatVerseKey, formatWordKey, parseVerseKey } from '@rehal/domain/verseKeys';
 import QURAN_DATABASE from '../../assets/generated/quran.db';
 import { useContentQuery } from './useContentQuery';
 
 export { QURAN_DATABASE };
 
-const VERSES_QUERY = `
+// A verse's words arrive as one JSON string, so a long surah is parsed only as it is displayed.
+const VERSE_ROWS_QUERY = `
   SELECT surah, number AS verse, marker_uthmani, marker_indopak, quarter_mark, translation,
-    page_number, juz, hizb
-  FROM verses WHERE (surah, number) BETWEEN (?, ?) AND (?, ?) ORDER BY surah, number`;
+    page_number, juz, hizb,
+    (SELECT json_group_array(json_array(
+        position, text_uthmani, text_indopak, transliteration, meaning, line_number, tajweed_segments
+      )) FROM words w WHERE w.surah = v.surah AND w.verse = v.number) AS words
+  FROM verses v WHERE (surah, number) BETWEEN (?, ?) AND (?, ?) ORDER BY surah, number`;
 
-const WORDS_QUERY = `
-  SELECT * FROM words
-  WHERE (surah, verse) BETWEEN (?, ?) AND (?, ?) ORDER BY surah, verse, position`;
+/** Returns the four parameters of `(surah, verse) BETWEEN (?, ?) AND (?, ?)`. */
+export function getRangeParameters({ firstVerseKey, lastVerseKey }) {
+  const first = parseVerseKey(firstVerseKey);
+  const last = parseVerseKey(lastVerseKey);
+  return [first.surah, first.verse, last.surah, last.verse];
+}
 
-function createVerse(row) {
+export function listVerseRows(database, range) {
+  return database.getRows(VERSE_ROWS_QUERY, getRangeParameters(range));
+}
+
+function createWords(row) {
+  const translatedMeanings = JSON.parse(row.word_meanings ?? '[]');
+  return JSON.parse(row.words).map((values) => {
+    const [position, uthmani, indopak, transliteration, meaning, lineNumber, tajweedSegments] =
+      values;
+    const translatedMeaning = translatedMeanings[position - 1];
+    return {
+      wordKey: formatWordKey({ surah: row.surah, verse: row.verse, position }),
+      verseKey: formatVerseKey(row),
+      position,
+      text: { uthmani, indopak },
+      transliteration,
+      meaning: translatedMeaning || meaning,
+      meaningLanguage: translatedMeaning ? row.language : DEFAULT_LANGUAGE,
+      pageNumber: row.page_number,
+      lineNumber,
+      tajweedSegments,
+    };
+  });
+}
+
+/** `row` is from `listVerseRows`. A language pack adds `language` and `word_meanings` to it. */
+export function createVerse(row) {
   return {
     verseKey: formatVerseKey(row),
     surah: row.surah,
@@ -21,24 +55,11 @@ function createVerse(row) {
     marker: { uthmani: row.marker_uthmani, indopak: row.marker_indopak },
     quarterMark: row.quarter_mark,
     translation: row.translation,
+    translationLanguage: row.language ?? DEFAULT_LANGUAGE,
     pageNumber: row.page_number,
     juz: row.juz,
     hizb: row.hizb,
-    words: [],
-  };
-}
-
-function createWord(row) {
-  return {
-    wordKey: formatWordKey(row),
-    verseKey: formatVerseKey(row),
-    position: row.position,
-    text: { uthmani: row.text_uthmani, indopak: row.text_indopak },
-    transliteration: row.transliteration,
-    meaning: row.meaning,
-    pageNumber: row.page_number,
-    lineNumber: row.line_number,
-    tajweedSegments: row.tajweed_segments,
+    words: createWords(row),
   };
 }
 
@@ -47,18 +68,8 @@ export function getVerseText(verse, script) {
 }
 
 /** Returns the verses of an inclusive range, each with its words, in both scripts. */
-export async function listVerses(database, { firstVerseKey, lastVerseKey }) {
-  const first = parseVerseKey(firstVerseKey);
-  const last = parseVerseKey(lastVerseKey);
-  const bounds = [first.surah, first.verse, last.surah, last.verse];
-  const [verseRows, wordRows] = await Promise.all([
-    database.getRows(VERSES_QUERY, bounds),
-    database.getRows(WORDS_QUERY, bounds),
-  ]);
-  const verses = verseRows.map(createVerse);
-  const versesByKey = new Map(verses.map((verse) => [verse.verseKey, verse]));
-  for (const word of wordRows.map(createWord)) versesByKey.get(word.verseKey).words.push(word);
-  return verses;
+export async function listVerses(database, range) {
+  return (await listVerseRows(database, range)).map(createVerse);
 }
 
 export function useVersesQuery({ firstVerseKey, lastVerseKey = firstVerseKey }, options) {

@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../services/ServicesContext';
+import { getPackPath, setInstalledPack, useInstalledPacksStore } from '../store/packs';
+import { CONTENT_QUERY_ROOT, useContentQuery } from './useContentQuery';
+import { QURAN_DATABASE } from './verses';
+
+function getDatabaseQueryKey(packId) {
+  return [CONTENT_QUERY_ROOT, 'packDatabase', packId];
+}
+
+/** Returns null when the file has gone, as it can after a restore from a backup. */
+async function openPackDatabase({ databases, files }, queryClient, packId) {
+  const queryKey = getDatabaseQueryKey(packId);
+  if (!queryClient.getQueryData(queryKey) && !(await files.findFile(getPackPath(packId)))) {
+    setInstalledPack(packId, null);
+    return null;
+  }
+  const queryFn = () => databases.openDatabaseFile(getPackPath(packId));
+  return queryClient.ensureQueryData({ queryKey, queryFn, gcTime: Infinity });
+}
+
+/** Runs `readData(quranDatabase, packDatabase)`. `packDatabase` is null until it is installed. */
+export function usePackQuery(packId, queryKey, readData, options) {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const isInstalled = useInstalledPacksStore((packs) => Boolean(packs[packId]));
+  return useContentQuery(
+    QURAN_DATABASE,
+    [packId, isInstalled, ...queryKey],
+    async (database) =>
+      readData(
+        database,
+        isInstalled ? await openPackDatabase(services, queryClient, packId) : null,
+      ),
+    options,
+  );
+}
+
+export function usePackRemover() {
+  const { files } = useServices();
+  const queryClient = useQueryClient();
+  return async function removePack(packId) {
+    const queryKey = getDatabaseQueryKey(packId);
+    const database = queryClient.getQueryData(queryKey);
+    setInstalledPack(packId, null);
+    queryClient.removeQueries({ queryKey });
+    await database?.closeDatabase();
+    await files.removeFile(getPackPath(packId));
+  };
+}

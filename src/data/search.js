@@ -1,0 +1,49 @@
+import { APP_LANGUAGES } from '@rehal/domain/languages';
+import { searchLocations } from '@rehal/domain/search/locationSearch';
+import { getSurahRange } from '@rehal/domain/verseKeys';
+import { useMemo } from 'react';
+import { getDivisionRange } from './divisions';
+import { useLanguageQuery } from './translatedVerses';
+import { useContentQuery } from './useContentQuery';
+import { QURAN_DATABASE } from './verses';
+
+const SURAH_NAMES_QUERY = 'SELECT surah, name_key AS nameKey FROM surah_names';
+const BUNDLED_TEXTS_QUERY = 'SELECT * FROM verse_search';
+const PACK_TEXTS_QUERY = 'SELECT search_text FROM translations ORDER BY surah, verse';
+
+/** Returns the surahs, verses, juz and pages that `queryText` names. */
+export function useLocationSearch(queryText) {
+  const { data: surahNames } = useContentQuery(QURAN_DATABASE, ['surahNames'], (database) =>
+    database.getRows(SURAH_NAMES_QUERY),
+  );
+  return useMemo(() => searchLocations(queryText, surahNames ?? []), [queryText, surahNames]);
+}
+
+export function getLocationVerseKey({ kind, number, verseKey }) {
+  if (kind === 'verse') return verseKey;
+  return (kind === 'surah' ? getSurahRange(number) : getDivisionRange(kind, number)).firstVerseKey;
+}
+
+function createEdition(kind, isArabicScript, rows, column) {
+  return { kind, isArabicScript, searchTexts: rows.map((row) => row[column]) };
+}
+
+async function readSearchIndex({ database, packDatabase, language }) {
+  const rows = await database.getRows(BUNDLED_TEXTS_QUERY);
+  const packRows = (await packDatabase?.getRows(PACK_TEXTS_QUERY)) ?? [];
+  const isPackArabicScript = APP_LANGUAGES[language].direction === 'rtl';
+  return {
+    verseKeys: rows.map((row) => row.verse_key),
+    editions: [
+      createEdition('quran', true, rows, 'modern'),
+      createEdition('quran', true, rows, 'uthmani'),
+      createEdition('translation', isPackArabicScript, packRows, 'search_text'),
+      createEdition('english', false, rows, 'translation'),
+    ],
+  };
+}
+
+/** Gives `{ verseKeys, editions }` for `searchVerses`. It leaves memory with the search screen. */
+export function useSearchIndexQuery() {
+  return useLanguageQuery(['searchIndex'], readSearchIndex, { gcTime: 0 });
+}
