@@ -14,7 +14,7 @@ const IMPORT_ZONES = [
   { target: 'src/components', from: 'src/screens' },
   { target: 'src/hooks', from: ['src/screens', 'src/components'] },
   {
-    target: ['src/api', 'src/store', 'src/data', 'src/services', 'src/utils'],
+    target: ['src/api', 'src/audio', 'src/store', 'src/data', 'src/services', 'src/utils'],
     from: ['src/screens', 'src/components', 'src/hooks'],
   },
   { target: 'server/services', from: ['server/routes', 'server/middleware', 'server/jobs'] },

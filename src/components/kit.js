@@ -9,6 +9,7 @@ export { ChipGroup } from './ChipGroup';
 export { CountBadge } from './CountBadge';
 export { Dialog } from './Dialog';
 export { DiamondDivider, Divider } from './Divider';
+export { DownloadRow } from './DownloadRow';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
