@@ -3,9 +3,12 @@ import path from 'node:path';
 import { Mutex } from 'async-mutex';
 import { Sequelize, Transaction } from 'sequelize';
 import { SequelizeStorage, Umzug } from 'umzug';
+import { createWriteQueue } from './writeQueue.js';
 
 export const DATABASE_FILE_NAME = 'rehal.sqlite';
 const OWNER_ONLY_MODE = 0o700;
+// Browsing reads every tutor's profile and open slots, which do not fit in SQLite's default 2 MiB.
+const READ_CACHE_KIB = 64 * 1024;
 
 async function importDirectory(directoryName) {
   const fileNames = await readdir(path.join(import.meta.dirname, directoryName));
@@ -44,17 +47,23 @@ export async function openDatabase({ dataDirectory }) {
     logging: false,
   });
   await sequelize.query('PRAGMA journal_mode = WAL');
+  await sequelize.query(`PRAGMA cache_size = -${READ_CACHE_KIB}`);
   await runMigrations(sequelize);
   await defineModels(sequelize);
 
-  // SQLite has one writer. Writers that wait inside SQLite fill the libuv thread pool and starve
-  // the one that holds the lock, so they wait in this queue instead.
-  const writeQueue = new Mutex();
+  const { runTransaction, waitForWrites } = createWriteQueue(sequelize);
+  const taskQueue = new Mutex();
+  const runAfterWrites = (runTask) => taskQueue.runExclusive(() => waitForWrites().then(runTask));
   return {
     sequelize,
     models: sequelize.models,
     /** Every write goes through this function. Calls must not be nested. */
-    runTransaction: (callback) => writeQueue.runExclusive(() => sequelize.transaction(callback)),
-    closeDatabase: () => writeQueue.runExclusive(() => sequelize.close()),
+    runTransaction,
+    /**
+     * Runs tasks one at a time, each after the writes queued before it have committed. It replaces
+     * `transaction.afterCommit`, which fires early on a savepoint. A write must not await it.
+     */
+    runAfterWrites,
+    closeDatabase: () => runAfterWrites(() => sequelize.close()),
   };
 }
