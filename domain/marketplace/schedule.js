@@ -1,0 +1,78 @@
+import { DateTime } from 'luxon';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  getEpochMs,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  resolveZoneName,
+} from '../time.js';
+
+// An interval is `{ startMs, endMs }` in epoch milliseconds, and endMs is exclusive.
+// A wall-clock value is a local date and time, encoded as the same date and time in UTC.
+
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+export function convertToWallClockMs(instant, tz) {
+  const dateTime = DateTime.fromMillis(getEpochMs(instant), { zone: resolveZoneName(tz) });
+  return dateTime.toMillis() + dateTime.offset * MINUTE_MS;
+}
+
+export function convertFromWallClockMs(wallClockMs, tz) {
+  return DateTime.fromMillis(wallClockMs, { zone: 'utc' })
+    .setZone(resolveZoneName(tz), { keepLocalTime: true })
+    .toMillis();
+}
+
+export function getLessonInterval({ startAt, durationMin }) {
+  const startMs = getEpochMs(startAt);
+  return { startMs, endMs: startMs + durationMin * MINUTE_MS };
+}
+
+/** A rule whose endMin is less than its startMin ends on the next day. */
+function splitRuleAtMidnight({ weekday, startMin, endMin }) {
+  if (startMin < endMin) return [{ weekday, startMin, endMin }];
+  return [
+    { weekday, startMin, endMin: MINUTES_PER_DAY },
+    { weekday: (weekday + 1) % DAYS_PER_WEEK, startMin: 0, endMin },
+  ];
+}
+
+function mergeIntervals(intervals) {
+  const mergedIntervals = [];
+  for (const interval of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
+    const previous = mergedIntervals.at(-1);
+    if (previous && interval.startMs <= previous.endMs) {
+      previous.endMs = Math.max(previous.endMs, interval.endMs);
+    } else {
+      mergedIntervals.push({ ...interval });
+    }
+  }
+  return mergedIntervals;
+}
+
+/** Returns the merged intervals that `rules` cover on each local date from `from` to `until`. */
+export function expandWeeklyRules({ tz, rules, blockedDates = [] }, from, until) {
+  const dayRules = rules.flatMap(splitRuleAtMidnight);
+  const firstDateMs = Math.floor(convertToWallClockMs(from, tz) / DAY_MS) * DAY_MS;
+  const lastWallClockMs = convertToWallClockMs(until, tz);
+  const intervals = [];
+  for (let dateMs = firstDateMs; dateMs <= lastWallClockMs; dateMs += DAY_MS) {
+    const date = new Date(dateMs);
+    if (blockedDates.includes(date.toISOString().slice(0, ISO_DATE_LENGTH))) continue;
+    for (const rule of dayRules.filter(({ weekday }) => weekday === date.getUTCDay())) {
+      intervals.push({
+        startMs: convertFromWallClockMs(dateMs + rule.startMin * MINUTE_MS, tz),
+        endMs: convertFromWallClockMs(dateMs + rule.endMin * MINUTE_MS, tz),
+      });
+    }
+  }
+  return mergeIntervals(intervals.filter(({ startMs, endMs }) => startMs < endMs));
+}
+
+export function isWithinSchedule(schedule, lesson) {
+  const { startMs, endMs } = getLessonInterval(lesson);
+  return expandWeeklyRules(schedule, startMs, endMs).some(
+    (interval) => interval.startMs <= startMs && endMs <= interval.endMs,
+  );
+}

@@ -1,0 +1,58 @@
+import { LESSON_DURATIONS, SPECIALITIES } from '../marketplace/tutors.js';
+import { MAX_WEEK_COUNT } from '../marketplace/weeklyRepeats.js';
+import {
+  createIdField,
+  createInstantField,
+  createIntegerField,
+  createMultilineField,
+  createSingleLineField,
+} from './fields.js';
+import { pageQuerySchema } from './paging.js';
+import { boolean, number, object, string } from './yup.js';
+
+export const MAX_LEARNER_LABEL_LENGTH = 60;
+export const MAX_GOAL_NOTE_LENGTH = 500;
+export const MAX_REVIEW_LENGTH = 1000;
+export const MAX_RATING = 5;
+const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
+
+const durationField = number().oneOf(LESSON_DURATIONS);
+const learnerLabelField = createSingleLineField(MAX_LEARNER_LABEL_LENGTH);
+
+export const idempotencyHeaderSchema = object({
+  'idempotency-key': string().min(1).max(MAX_IDEMPOTENCY_KEY_LENGTH),
+});
+
+export const learnerSchema = object({ label: learnerLabelField.required(), isChild: boolean() });
+
+export const slotQuerySchema = object({
+  durationMin: durationField.default(LESSON_DURATIONS[0]),
+  learnerId: createIdField(),
+  includeLaterWeeks: boolean(),
+});
+
+export const bookingSchema = object({
+  tutorId: createIdField().required(),
+  startAt: createInstantField().required(),
+  durationMin: durationField.required(),
+  learnerId: createIdField().nullable(),
+  learnerLabel: learnerLabelField.nullable(),
+  isChild: boolean(),
+  goalNote: createMultilineField(MAX_GOAL_NOTE_LENGTH).nullable(),
+  speciality: string().oneOf(SPECIALITIES).nullable(),
+  weekCount: createIntegerField(1, MAX_WEEK_COUNT).default(1),
+  isTrial: boolean().default(false),
+});
+
+export const lessonQuerySchema = pageQuerySchema.shape({
+  role: string().oneOf(['student', 'tutor']),
+  period: string().oneOf(['upcoming', 'past']),
+  learnerId: createIdField(),
+});
+
+export const rescheduleSchema = bookingSchema.pick(['startAt']);
+
+export const ratingSchema = object({
+  rating: createIntegerField(1, MAX_RATING).required(),
+  comment: createMultilineField(MAX_REVIEW_LENGTH).nullable(),
+});
