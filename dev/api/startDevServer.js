@@ -3,9 +3,12 @@ import { openDatabase } from '@rehal/server/database.js';
 import { createLogger } from '@rehal/server/logger.js';
 import { createMailer } from '@rehal/server/mailer.js';
 import { handleError } from '@rehal/server/middleware/handleError.js';
+import { createPushService } from '@rehal/server/pushService.js';
 import { startServer } from '@rehal/server/startServer.js';
 import cors from 'cors';
 import express from 'express';
+import { createCheckoutRouter } from '../payments/checkoutRouter.js';
+import { createFakePaymentService } from '../payments/fakePaymentService.js';
 import { seedDatabase } from '../seed/index.js';
 import { createDevRouter } from './devRouter.js';
 import { startMailbox } from './mailbox.js';
@@ -16,7 +19,7 @@ import { createDevSettings } from './settings.js';
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 const EXPOSED_HEADERS = ['X-Server-Time'];
 
-/** Runs the production app with a local mailbox, a settable clock and the /dev routes. */
+/** Runs the production app with a mailbox, a settable clock, a fake processor and /dev routes. */
 export async function startDevServer({
   shouldSeed = true,
   clock = createSettableClock(),
@@ -24,12 +27,15 @@ export async function startDevServer({
 }) {
   const mailbox = await startMailbox();
   const settings = createDevSettings({ smtpUrl: mailbox.smtpUrl, ...settingOverrides });
+  const database = await openDatabase(settings);
   const context = {
     settings,
-    database: await openDatabase(settings),
+    database,
     logger: createLogger(settings),
     clock,
     mailer: createMailer(settings),
+    paymentService: createFakePaymentService(settings),
+    pushService: createPushService(database),
   };
   if (shouldSeed) await seedDatabase(context);
 
@@ -42,6 +48,7 @@ export async function startDevServer({
     .disable('x-powered-by')
     .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: EXPOSED_HEADERS }))
     .use(createDevRouter({ context, mailbox, setClock }))
+    .use(createCheckoutRouter(context.paymentService))
     .use(createApp(context))
     .use(handleError);
   const server = await startServer(context, app);

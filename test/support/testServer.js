@@ -1,11 +1,13 @@
 import { addMinutes } from '@rehal/domain/time';
 import { createDevSettings } from '../../dev/api/settings.js';
+import { createFakePaymentService } from '../../dev/payments/fakePaymentService.js';
 import { createApp } from '../../server/createApp.js';
 import { openDatabase } from '../../server/database.js';
 import { createLogger } from '../../server/logger.js';
 import { startServer } from '../../server/startServer.js';
 import { createFakeClock } from '../fakes/fakeClock.js';
 import { createFakeMailer } from '../fakes/fakeMailer.js';
+import { createFakePushService } from '../fakes/fakePushService.js';
 import { createApiClient } from './apiClient.js';
 import { createTemporaryDirectory, removeDirectory } from './temporaryDirectory.js';
 
@@ -20,12 +22,15 @@ export async function startTestServer(
   const dataDirectory = await createTemporaryDirectory();
   const settings = createDevSettings({ dataDirectory, logLevel: 'info', ...settingOverrides });
   const logLines = [];
+  const database = await openDatabase(settings);
   const context = {
     settings,
-    database: await openDatabase(settings),
+    database,
     logger: createLogger(settings, { write: (line) => logLines.push(line) }),
     clock: createFakeClock(TEST_START_INSTANT),
     mailer: createFakeMailer(),
+    paymentService: createFakePaymentService(settings),
+    pushService: createFakePushService(database),
     ...services,
   };
   const { port, runDueJobs, stopServer } = await startServer(context, createApp(context));

@@ -6,7 +6,7 @@ const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_MINUTES = 180 * MINUTES_PER_DAY;
 
 // A token has 256 random bits, so an unkeyed hash cannot be reversed.
-function hashToken(token) {
+export function hashToken(token) {
   return createHash('sha256').update(token).digest('hex');
 }
 

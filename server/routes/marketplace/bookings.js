@@ -1,0 +1,43 @@
+import { bookingSchema } from '@rehal/domain/schemas/bookings';
+import { Router } from 'express';
+import { requireUser } from '../../middleware/authentication.js';
+import { parseInput } from '../../parseInput.js';
+import { createBooking } from '../../services/marketplace/bookings.js';
+import { confirmBooking, getOwnBookingDetails } from '../../services/marketplace/checkout.js';
+import { readIdempotencyKey } from './readIdempotencyKey.js';
+import { serializeLessons } from './serializeLesson.js';
+
+function serializeBooking(context, { booking, lessons }) {
+  return {
+    id: booking.id,
+    state: booking.state,
+    checkoutUrl: booking.checkoutUrl,
+    amountMinor: booking.amountMinor,
+    currency: booking.currency,
+    expiresAt: booking.expiresAt,
+    lessons: serializeLessons(context, lessons, booking.studentId),
+  };
+}
+
+export function createBookingRouter(context) {
+  const router = Router();
+
+  router.post('/bookings', requireUser, async (request, response) => {
+    const input = parseInput(bookingSchema, request.body);
+    const idempotencyKey = readIdempotencyKey(request);
+    const details = await createBooking(context, request.user.id, input, idempotencyKey);
+    response.status(201).json({ booking: serializeBooking(context, details) });
+  });
+
+  router.get('/bookings/:id', requireUser, async ({ user, params }, response) => {
+    const details = await getOwnBookingDetails(context, user.id, params.id);
+    response.json({ booking: serializeBooking(context, details) });
+  });
+
+  router.post('/bookings/:id/confirm', requireUser, async ({ user, params }, response) => {
+    const details = await confirmBooking(context, user.id, params.id);
+    response.json({ booking: serializeBooking(context, details) });
+  });
+
+  return router;
+}

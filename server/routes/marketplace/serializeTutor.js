@@ -1,0 +1,75 @@
+import path from 'node:path';
+
+/** `profile` is null once the tutor has deleted the account. Each photo has its own URL. */
+export function getPhotoUrl({ settings }, profile) {
+  if (!profile?.photoKey) return null;
+  const version = path.parse(profile.photoKey).name;
+  return `${settings.publicUrl}/api/tutors/${profile.userId}/photo?version=${version}`;
+}
+
+export function serializeSlots(slots) {
+  return slots.map((slotMs) => new Date(slotMs).toISOString());
+}
+
+function serializeProfile(context, profile) {
+  return {
+    id: profile.userId,
+    displayName: profile.user.displayName,
+    photoUrl: getPhotoUrl(context, profile),
+    bio: profile.bio,
+    gender: profile.gender,
+    languages: profile.languages,
+    specialities: profile.specialities,
+    tz: profile.tz,
+    rate30Minor: profile.rate30Minor,
+    rate45Minor: profile.rate45Minor,
+    rate60Minor: profile.rate60Minor,
+    currency: profile.currency,
+    offersTrial: profile.offersTrial,
+    isVerified: profile.isVerified,
+    ijazah: profile.ijazah,
+    isIjazahVerified: profile.ijazah !== '' && profile.ijazah === profile.verifiedIjazah,
+    ratingAvg: profile.ratingAvg,
+    ratingCount: profile.ratingCount,
+    lessonCount: profile.lessonCount,
+  };
+}
+
+/** The public view, in which a suspension looks like a pause. */
+export function serializeTutor(context, { profile, nextSlotMs }) {
+  return {
+    ...serializeProfile(context, profile),
+    active: profile.active && !profile.isSuspended,
+    nextSlotAt: nextSlotMs ? new Date(nextSlotMs) : null,
+  };
+}
+
+/** The view of the tutor and of administrators. */
+export function serializePrivateTutor(context, profile) {
+  return {
+    ...serializeProfile(context, profile),
+    active: profile.active,
+    isSuspended: profile.isSuspended,
+    payoutAccountId: profile.payoutAccountId,
+    certificateStatus: profile.certificateStatus,
+    certificateMimeType: profile.certificateMimeType,
+    certificateNote: profile.certificateNote,
+    createdAt: profile.createdAt,
+  };
+}
+
+export function serializeAvailability(profile) {
+  const { tz, rules, blockedDates, bufferMinutes, minNoticeMinutes } = profile;
+  return { tz, rules, blockedDates, bufferMinutes, minNoticeMinutes };
+}
+
+/** A review is public, so it has the account holder's first name and nothing about the learner. */
+export function serializeReview(lesson) {
+  return {
+    id: lesson.id,
+    authorName: lesson.student.displayName?.split(' ')[0] ?? null,
+    rating: lesson.rating,
+    comment: lesson.ratingComment,
+    createdAt: lesson.ratedAt,
+  };
+}

@@ -1,0 +1,41 @@
+import { availabilitySchema, tutorProfileSchema } from '@rehal/domain/schemas/tutors';
+import { Router } from 'express';
+import { requireUser } from '../../middleware/authentication.js';
+import { parseInput } from '../../parseInput.js';
+import {
+  findTutorProfile,
+  saveAvailability,
+  saveTutorProfile,
+} from '../../services/marketplace/tutorProfiles.js';
+import { serializeLessons } from './serializeLesson.js';
+import { serializeAvailability, serializePrivateTutor } from './serializeTutor.js';
+
+export function createTutorProfileRouter(context) {
+  const router = Router();
+
+  router.get('/me/tutor-profile', requireUser, async ({ user }, response) => {
+    const profile = await findTutorProfile(context, user.id);
+    response.json({ tutor: serializePrivateTutor(context, profile) });
+  });
+
+  router.put('/me/tutor-profile', requireUser, async ({ user, body }, response) => {
+    const profile = await saveTutorProfile(context, user, parseInput(tutorProfileSchema, body));
+    response.json({ tutor: serializePrivateTutor(context, profile) });
+  });
+
+  router.get('/me/availability', requireUser, async ({ user }, response) => {
+    const profile = await findTutorProfile(context, user.id);
+    response.json({ availability: serializeAvailability(profile) });
+  });
+
+  router.put('/me/availability', requireUser, async ({ user, body }, response) => {
+    const schedule = parseInput(availabilitySchema, body);
+    const { profile, affectedLessons } = await saveAvailability(context, user.id, schedule);
+    response.json({
+      availability: serializeAvailability(profile),
+      affectedLessons: serializeLessons(context, affectedLessons, user.id),
+    });
+  });
+
+  return router;
+}
