@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-import { getEpochMs, resolveZoneName } from '../time.js';
 import { isCancellationFree } from './lessons.js';
 
 // The processor's checkout page ends by opening this link.
@@ -15,8 +13,7 @@ export function calculatePlatformFee(priceMinor, feePercent) {
   return Math.round((priceMinor * feePercent) / 100);
 }
 
-/** Returns YYYY-MM in the tutor's zone. */
-export function getEarningsMonth(instant, tz) {
-  const dateTime = DateTime.fromMillis(getEpochMs(instant), { zone: resolveZoneName(tz) });
-  return dateTime.toISODate().slice(0, 'YYYY-MM'.length);
+/** The amount that an administrator can still refund: what was kept for a lesson that is over. */
+export function calculateRefundableAmount({ state, priceMinor, refundedMinor }) {
+  return ['completed', 'cancelled_student'].includes(state) ? priceMinor - refundedMinor : 0;
 }

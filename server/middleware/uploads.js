@@ -1,10 +1,12 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { object, string } from '@rehal/domain/schemas/yup';
 import { normalizeSingleLineText } from '@rehal/domain/textInput';
 import { MAX_UPLOAD_BYTE_COUNT } from '@rehal/domain/uploads';
 import { fileTypeFromBuffer } from 'file-type';
 import multer from 'multer';
 import { ApiError } from '../errors.js';
+import { parseInput } from '../parseInput.js';
 import { limitRequestsByUser } from './rateLimits.js';
 
 const UPLOADS_PER_MINUTE = 30;
@@ -33,6 +35,8 @@ const FILE_TYPES = {
   opus: OGG_AUDIO,
 };
 
+const nameSchema = object({ name: string() });
+
 function convertParserError(error, maxByteCount) {
   return error.code === 'LIMIT_FILE_SIZE'
     ? new ApiError(413, 'payload_too_large', `file must have at most ${maxByteCount} bytes`)
@@ -48,12 +52,16 @@ function sanitizeFileName(originalName, extension) {
   return `${baseName || 'file'}.${extension}`;
 }
 
-async function describeUpload({ buffer, originalname }, kinds) {
+async function describeUpload({ file: { buffer, originalname }, body }, kinds) {
   const fileType = FILE_TYPES[(await fileTypeFromBuffer(buffer))?.ext];
   if (!kinds.includes(fileType?.kind)) {
     throw new ApiError(415, 'unsupported_file', `file content must be one of ${kinds.join(', ')}`);
   }
-  const name = sanitizeFileName(originalname, fileType.extension);
+  // A phone's picker copies the file under a random name, so the field "name" can give the real one.
+  const name = sanitizeFileName(
+    parseInput(nameSchema, body).name ?? originalname,
+    fileType.extension,
+  );
   return { ...fileType, buffer, name, byteCount: buffer.length };
 }
 
@@ -75,7 +83,7 @@ export function acceptUpload({ kinds, maxByteCount = MAX_UPLOAD_BYTE_COUNT }) {
       throw convertParserError(error, maxByteCount);
     });
     if (!request.file) throw new ApiError(400, 'invalid_input', 'multipart field file is required');
-    request.upload = await describeUpload(request.file, kinds);
+    request.upload = await describeUpload(request, kinds);
     next();
   }
 

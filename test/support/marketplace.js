@@ -1,9 +1,10 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { WEEKDAYS } from '@rehal/domain/marketplace/timesOfDay';
 import { addMinutes, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from '@rehal/domain/time';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { completeLesson } from '../../server/services/marketplace/lessonCompletion.js';
-import { signInUser } from './apiClient.js';
+import { createApiClient, signInUser } from './apiClient.js';
 
 // `server` comes from startTestServer or startDevServer. A `student` or a `tutor` is the result of
 // signInUser: `{ user, token, api }`.
@@ -119,5 +120,36 @@ export async function attendLesson(server, lesson) {
   const attendance = { mediaConnectedMs: lesson.durationMin * MINUTE_MS };
   await server.context.database.runTransaction((transaction) =>
     completeLesson(server.context, { lessonId: lesson.id, attendance }, transaction),
+  );
+}
+
+export async function listTutorSlots(server, tutor, query) {
+  const { body } = await createApiClient(server.url)
+    .get(`/tutors/${tutor.user.id}/slots`)
+    .query({ durationMin: 30, ...query })
+    .expect(200);
+  return body.slots;
+}
+
+export async function openThread(student, tutor) {
+  const { body } = await student.api.post('/threads').send({ tutorId: tutor.user.id }).expect(200);
+  return body.thread;
+}
+
+/** Returns the supertest request. */
+export function sendMessage(sender, thread, text) {
+  return sender.api.post(`/threads/${thread.id}/messages`).send({ text });
+}
+
+/** Returns the supertest request. `subject` has a `lessonId`, a `threadId` or a `userId`. */
+export function reportProblem(reporter, subject) {
+  return reporter.api.post('/problem-reports').send({ reason: 'other', ...subject });
+}
+
+export async function assertApiError(request, expectedStatus, expectedCode) {
+  const { status, body } = await request;
+  assert.deepEqual(
+    { status, code: body.error?.code },
+    { status: expectedStatus, code: expectedCode },
   );
 }

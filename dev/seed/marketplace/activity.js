@@ -1,4 +1,4 @@
-import { getEarningsMonth } from '@rehal/domain/marketplace/payments';
+import { getEarningsMonth } from '@rehal/domain/marketplace/earnings';
 import { addMinutes } from '@rehal/domain/time';
 
 const MESSAGES = [

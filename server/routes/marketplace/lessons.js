@@ -2,6 +2,7 @@ import { lessonQuerySchema, ratingSchema, rescheduleSchema } from '@rehal/domain
 import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { parseInput } from '../../parseInput.js';
+import { renderLessonCalendar } from '../../services/marketplace/calendar.js';
 import { cancelLesson } from '../../services/marketplace/cancellations.js';
 import { findParticipantLesson, listLessonPage } from '../../services/marketplace/lessons.js';
 import { rateLesson } from '../../services/marketplace/ratings.js';
@@ -42,6 +43,11 @@ export function createLessonRouter(context) {
   router.post('/lessons/:id/rating', requireUser, async ({ user, params, body }, response) => {
     const lesson = await rateLesson(context, user.id, params.id, parseInput(ratingSchema, body));
     response.json({ lesson: serializeLesson(context, lesson, user.id) });
+  });
+
+  router.get('/lessons/:id/calendar.ics', requireUser, async ({ user, params }, response) => {
+    const calendar = await renderLessonCalendar(context, user, params.id);
+    response.attachment('rehal-lesson.ics').send(calendar);
   });
 
   return router;

@@ -3,8 +3,8 @@ import path from 'node:path';
 /** `profile` is null once the tutor has deleted the account. Each photo has its own URL. */
 export function getPhotoUrl({ settings }, profile) {
   if (!profile?.photoKey) return null;
-  const version = path.parse(profile.photoKey).name;
-  return `${settings.publicUrl}/api/tutors/${profile.userId}/photo?version=${version}`;
+  const fileName = path.basename(profile.photoKey);
+  return `${settings.publicUrl}/api/tutors/${profile.userId}/photos/${fileName}`;
 }
 
 export function serializeSlots(slots) {

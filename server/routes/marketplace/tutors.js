@@ -2,7 +2,9 @@ import { slotQuerySchema } from '@rehal/domain/schemas/bookings';
 import { pageQuerySchema } from '@rehal/domain/schemas/paging';
 import { tutorSearchSchema } from '@rehal/domain/schemas/tutors';
 import { Router } from 'express';
+import { sendStoredFile } from '../../fileStorage.js';
 import { parseInput } from '../../parseInput.js';
+import { findPhoto } from '../../services/marketplace/tutorFiles.js';
 import {
   getTutorDetails,
   listTutorReviews,
@@ -10,6 +12,9 @@ import {
 } from '../../services/marketplace/tutors.js';
 import { searchTutors } from '../../services/marketplace/tutorSearch.js';
 import { serializeReview, serializeSlots, serializeTutor } from './serializeTutor.js';
+
+// A new photo gets a new URL.
+const PHOTO_CACHE_CONTROL = 'private, max-age=31536000, immutable';
 
 export function createTutorRouter(context) {
   const router = Router();
@@ -36,6 +41,11 @@ export function createTutorRouter(context) {
     const { cursor } = parseInput(pageQuerySchema, query);
     const { rows, nextCursor } = await listTutorReviews(context, user, params.id, cursor);
     response.json({ reviews: rows.map(serializeReview), nextCursor });
+  });
+
+  router.get('/tutors/:id/photos/:fileName', async ({ params }, response) => {
+    const photo = await findPhoto(context, params.id, params.fileName);
+    sendStoredFile(context, response.set('Cache-Control', PHOTO_CACHE_CONTROL), photo);
   });
 
   return router;

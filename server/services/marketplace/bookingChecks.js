@@ -3,16 +3,14 @@ import { BOOKING_DAY_COUNT, EXTENDED_DAY_COUNT } from '@rehal/domain/marketplace
 import { TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
 import { DAY_MS } from '@rehal/domain/time';
 import { ApiError } from '../../errors.js';
-import { assertPairNotBlocked } from './contacts.js';
+import { assertDifferentUsers, assertPairNotBlocked } from './contacts.js';
 import { countUpcomingLessons } from './lessons.js';
 import { createSlotUnavailableError, listOpenSlots } from './slots.js';
 import { isTrialAvailable, isTutorListed } from './tutors.js';
 
 function assertTutorAccepts({ profile, studentId, learner, isChild }) {
   const tutorId = profile.userId;
-  if (tutorId === studentId) {
-    throw new ApiError(403, 'own_profile', 'tutorId must differ from the id of the student');
-  }
+  assertDifferentUsers(studentId, tutorId);
   if (!isTutorListed(profile)) {
     throw new ApiError(409, 'tutor_unavailable', `tutor ${tutorId} is paused or suspended`);
   }

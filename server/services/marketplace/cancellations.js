@@ -65,11 +65,11 @@ export async function previewFutureCancellations(context, { userId, where }, tra
     .filter(({ lesson, isAllowed }) => isAllowed || lesson.state === 'pending_payment');
 }
 
-/** Cancels as `userId` under the refund rules. The `settlePayments` job sends the refunds. */
+/** Cancels as `userId` under the refund rules, and returns the lessons. A job sends the refunds. */
 export async function cancelFutureLessons(context, selection, transaction) {
   const cancellations = await previewFutureCancellations(context, selection, transaction);
   for (const cancellation of cancellations) {
     await applyCancellation(context, cancellation, transaction);
   }
-  return cancellations;
+  return cancellations.map(({ lesson }) => lesson);
 }

@@ -23,9 +23,35 @@ export async function isPairBlocked(context, [userId, otherUserId], transaction)
   return (await listBlockedUserIds(context, userId, transaction)).includes(otherUserId);
 }
 
+/** True after a block in either direction, the tutor's suspension or either account's deletion. */
+export async function isContactClosed(context, { tutorId, studentId }, transaction) {
+  const { TutorProfile, User } = context.database.models;
+  const userIds = [tutorId, studentId];
+  return (
+    (await isPairBlocked(context, userIds, transaction)) ||
+    (await TutorProfile.count({ where: { userId: tutorId, isSuspended: true }, transaction })) >
+      0 ||
+    (await User.count({ where: { id: userIds, deletedAt: { [Op.not]: null } }, transaction })) > 0
+  );
+}
+
+function createBlockedError(userIds) {
+  return new ApiError(403, 'blocked', `contact between users ${userIds.join(' and ')} is closed`);
+}
+
 export async function assertPairNotBlocked(context, userIds, transaction) {
-  if (await isPairBlocked(context, userIds, transaction)) {
-    throw new ApiError(403, 'blocked', `a block exists between users ${userIds.join(' and ')}`);
+  if (await isPairBlocked(context, userIds, transaction)) throw createBlockedError(userIds);
+}
+
+export async function assertContactOpen(context, { tutorId, studentId }, transaction) {
+  if (await isContactClosed(context, { tutorId, studentId }, transaction)) {
+    throw createBlockedError([tutorId, studentId]);
+  }
+}
+
+export function assertDifferentUsers(userId, otherUserId) {
+  if (userId === otherUserId) {
+    throw new ApiError(403, 'own_profile', `the other user must not be the caller, ${userId}`);
   }
 }
 

@@ -1,4 +1,4 @@
-import { getEarningsMonth } from '@rehal/domain/marketplace/payments';
+import { getEarningsMonth } from '@rehal/domain/marketplace/earnings';
 
 /** `amountsByKind` maps an entry kind to its amount in minor units. Zero amounts are left out. */
 export function buildLedgerEntries(lesson, amountsByKind, createdAt) {

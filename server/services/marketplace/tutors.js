@@ -3,7 +3,7 @@ import { BOOKING_DAY_COUNT, EXTENDED_DAY_COUNT } from '@rehal/domain/marketplace
 import { LESSON_DURATIONS } from '@rehal/domain/marketplace/tutors';
 import { DAY_MS } from '@rehal/domain/time';
 import { createNotFoundError } from '../../errors.js';
-import { hasPairHistory, isPairBlocked } from './contacts.js';
+import { assertDifferentUsers, hasPairHistory, isPairBlocked } from './contacts.js';
 import { findOwnLearner } from './learners.js';
 import { countUpcomingLessons } from './lessons.js';
 import { listReviewPage } from './ratings.js';
@@ -22,6 +22,13 @@ export async function findVisibleTutor(context, viewer, tutorId) {
   if (isTutorListed(profile) || viewer?.id === tutorId) return profile;
   if (viewer && (await hasPairHistory(context, [viewer.id, tutorId]))) return profile;
   throw createNotFoundError('TutorProfile');
+}
+
+/** Throws 404 unless `otherUserId` is a listed tutor or has a history with `user`. */
+export async function assertUserVisible(context, user, otherUserId) {
+  assertDifferentUsers(user.id, otherUserId);
+  if (await hasPairHistory(context, [user.id, otherUserId])) return;
+  await findVisibleTutor(context, null, otherUserId);
 }
 
 export async function isTrialAvailable({ database }, profile, studentId, transaction) {

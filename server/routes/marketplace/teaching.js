@@ -1,0 +1,53 @@
+import { pageQuerySchema } from '@rehal/domain/schemas/paging';
+import { Router } from 'express';
+import { requireUser } from '../../middleware/authentication.js';
+import { parseInput } from '../../parseInput.js';
+import { getDashboard } from '../../services/marketplace/dashboard.js';
+import { getEarnings } from '../../services/marketplace/earnings.js';
+import { findStudent, listStudentPage } from '../../services/marketplace/students.js';
+import {
+  serializeLearner,
+  serializeLesson,
+  serializeLessons,
+  serializePerson,
+} from './serializeLesson.js';
+import { serializePrivateTutor } from './serializeTutor.js';
+
+function serializeStudent({ learner, ...history }) {
+  return {
+    learner: serializeLearner(learner),
+    name: learner.label ?? learner.user.displayName,
+    account: serializePerson(learner.user),
+    ...history,
+  };
+}
+
+export function createTeachingRouter(context) {
+  const router = Router();
+
+  router.get('/me/dashboard', requireUser, async ({ user }, response) => {
+    const { profile, nextLesson, todayLessons, ...summary } = await getDashboard(context, user);
+    response.json({
+      ...summary,
+      tutor: serializePrivateTutor(context, profile),
+      nextLesson: nextLesson && serializeLesson(context, nextLesson, user.id),
+      todayLessons: serializeLessons(context, todayLessons, user.id),
+    });
+  });
+
+  router.get('/me/students', requireUser, async ({ user, query }, response) => {
+    const page = await listStudentPage(context, user.id, parseInput(pageQuerySchema, query));
+    response.json({ ...page, students: page.students.map(serializeStudent) });
+  });
+
+  router.get('/me/students/:learnerId', requireUser, async ({ user, params }, response) => {
+    const student = await findStudent(context, user.id, params.learnerId);
+    response.json({ student: serializeStudent(student) });
+  });
+
+  router.get('/me/earnings', requireUser, async ({ user }, response) => {
+    response.json(await getEarnings(context, user.id));
+  });
+
+  return router;
+}
