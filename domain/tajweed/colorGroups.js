@@ -25,8 +25,8 @@ function listColoredOffsets(wordText, { start, end }, isTanwinOnly) {
   });
 }
 
-function listColoredLetters(span) {
-  const { colorGroup } = getAppliedRule(span);
+function listColoredLetters(span, defaultGroup) {
+  const { colorGroup = defaultGroup } = getAppliedRule(span);
   if (!colorGroup) return [];
   const ownLetter = { colorGroup, letter: span.letter, isTanwinOnly: span.cause === 'tanwin' };
   // The hum of an idgham is held on the letter that receives the nun.
@@ -35,12 +35,15 @@ function listColoredLetters(span) {
     : [ownLetter];
 }
 
-/** Returns, for each of `words`, the colour group (or null) of each of its characters. */
-export function assignColorGroups(words, spans) {
+/**
+ * Returns, for each of `words`, the colour group (or null) of each of its characters.
+ * `defaultGroup`, if given, colours the rules that have no colour of their own.
+ */
+export function assignColorGroups(words, spans, defaultGroup) {
   const groupsByWord = words.map((wordText) => Array(wordText.length).fill(null));
   const getPriority = ({ colorGroup }) => COLOR_GROUPS.indexOf(colorGroup);
   const coloredLetters = spans
-    .flatMap(listColoredLetters)
+    .flatMap((span) => listColoredLetters(span, defaultGroup))
     .sort((first, second) => getPriority(first) - getPriority(second));
   for (const { colorGroup, letter, isTanwinOnly } of coloredLetters) {
     const wordIndex = letter.position - 1;

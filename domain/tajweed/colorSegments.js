@@ -2,6 +2,10 @@
 // `[colorGroupIndex, left, top, width, height]` and every length is in hundredths of an em.
 import { COLOR_GROUPS } from './colorGroups.js';
 
+/** Marks the letter that a course example is about, when no rule gives it a colour. */
+export const FOCUS_GROUP = 'focus';
+
+const SEGMENT_GROUPS = [...COLOR_GROUPS, FOCUS_GROUP];
 const UNITS_PER_EM = 100;
 
 /**
@@ -11,7 +15,7 @@ const UNITS_PER_EM = 100;
 export function encodeSegments({ wordWidth, segments }) {
   const encodeLength = (length) => Math.round(length * UNITS_PER_EM);
   const rows = segments.map(({ colorGroup, left, top, width, height }) => [
-    COLOR_GROUPS.indexOf(colorGroup),
+    SEGMENT_GROUPS.indexOf(colorGroup),
     ...[left, top, width, height].map(encodeLength),
   ]);
   return JSON.stringify([encodeLength(wordWidth), ...rows]);
@@ -23,7 +27,7 @@ export function decodeSegments(encodedSegments, fontSize) {
   const [wordWidth, ...rows] = JSON.parse(encodedSegments);
   const segments = rows.map(([colorGroupIndex, ...lengths]) => {
     const [left, top, width, height] = lengths.map(decodeLength);
-    return { colorGroup: COLOR_GROUPS[colorGroupIndex], left, top, width, height };
+    return { colorGroup: SEGMENT_GROUPS[colorGroupIndex], left, top, width, height };
   });
   return { wordWidth: decodeLength(wordWidth), segments };
 }

@@ -51,9 +51,9 @@ function linkSoundedLetters(letters) {
 
 function findSpellingSilence(letter) {
   const { id, vowel, previous, next } = letter;
-  if (letter.hasRoundZero) return 'round_zero';
+  if (letter.hasRoundZero) return 'never_read';
   if (!next) return letter.isSmall && previous.id === 'ha' ? 'pronoun_at_stop' : null;
-  if (letter.hasOvalZero) return 'oval_zero';
+  if (letter.hasOvalZero) return 'read_at_stop';
   if (id === 'alif' && previous.hasTanwin) return 'tanwin_alif';
   if (id === 'waw' && !vowel && next.id === 'alif' && next.isSmall) return 'seat';
   if (id === 'alif' && next.id === 'hamzah' && next.hasSukun) return 'seat';

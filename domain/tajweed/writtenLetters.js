@@ -45,8 +45,9 @@ const VOWELS = {
   [MARKS.imalah]: 'imalah',
 };
 
+const LETTER_RANGES = '\u0621-\u064a\u0670\u0671\u06e5\u06e6';
 // A letter and its marks. A small alif is a letter of its own, except on an alif maqsurah.
-const LETTER_PATTERN = /(?:\u0649\u0670|[\p{L}\u0670])(?:(?!\u0670)\p{M})*/gu;
+const LETTER_PATTERN = new RegExp(`(?:\u0649\u0670|[${LETTER_RANGES}])[^${LETTER_RANGES} ]*`, 'g');
 
 function findMappedMark(text, valuesByMark) {
   return valuesByMark[[...text].find((character) => character in valuesByMark)] ?? null;

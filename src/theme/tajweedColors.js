@@ -8,6 +8,7 @@ const ON_LIGHT = {
   stopMadd: '#a85d00',
   longMadd: '#d81e1e',
   longestMadd: '#b8119c',
+  focus: '#c64600',
 };
 
 const ON_DARK = {
@@ -18,6 +19,7 @@ const ON_DARK = {
   stopMadd: '#f5b73d',
   longMadd: '#ff7a66',
   longestMadd: '#ff7ae0',
+  focus: '#ff9d52',
 };
 
 // By theme and colour group. The hues follow printed Tajweed copies of the Quran.
