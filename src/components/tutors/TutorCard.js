@@ -1,0 +1,78 @@
+import { LESSON_DURATIONS } from '@rehal/domain/marketplace/tutors';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getServerNowMs } from '../../store/serverClock';
+import { SPACING } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText, Avatar, Badge, Card, Column, Divider, Icon, Row } from '../kit';
+import { TutorName } from './TutorName';
+
+function NextSlotRow({ nextSlotAt }) {
+  const { t } = useTranslation('tutors');
+  const { formatRelativeDay, formatTime } = useFormatters();
+  const color = nextSlotAt ? 'primary' : 'mutedText';
+  const label = nextSlotAt
+    ? t('card.nextFree', {
+        day: formatRelativeDay(nextSlotAt, getServerNowMs()),
+        time: formatTime(nextSlotAt),
+      })
+    : t('card.noSlots');
+  return (
+    <Row>
+      <Icon name="calendar-outline" size="small" color={color} />
+      <Column isFlexible>
+        <AppText variant="captionStrong" color={color}>
+          {label}
+        </AppText>
+      </Column>
+      <Icon name="chevron-forward" size="small" color={color} />
+    </Row>
+  );
+}
+
+export function TutorCard({ tutor, onPress }) {
+  const { t } = useTranslation('tutors');
+  const { formatDuration } = useFormatters();
+  const { formatLanguages, formatPrice, formatRating, getTutorName } = useTutorLabels();
+  const isRated = tutor.ratingCount > 0;
+  const ratingText = isRated
+    ? `${formatRating(tutor.ratingAvg)} (${tutor.ratingCount})`
+    : t('newTutor');
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row gap="md">
+        <Avatar size="large" name={getTutorName(tutor)} photoUrl={tutor.photoUrl} />
+        <Column isFlexible>
+          <TutorName variant="header" tutor={tutor} />
+          <AppText variant="caption" color="mutedText">
+            {isRated && <Icon name="star" size="tiny" color="star" />}
+            {isRated && ' '}
+            {joinDetails([ratingText, formatLanguages(tutor.languages)])}
+          </AppText>
+        </Column>
+        <Column style={styles.price}>
+          <AppText variant="header">{formatPrice(tutor.rate30Minor, tutor.currency)}</AppText>
+          <AppText variant="caption" color="mutedText">
+            {formatDuration(LESSON_DURATIONS[0])}
+          </AppText>
+        </Column>
+      </Row>
+      <Row isWrapping gap="xs">
+        {tutor.isIjazahVerified && <Badge tone="accent" label={t('ijazah.short')} />}
+        {tutor.offersTrial && <Badge tone="primary" label={t('freeTrial')} />}
+        {tutor.specialities.map((speciality) => (
+          <Badge key={speciality} label={t(`specialities.${speciality}`)} />
+        ))}
+      </Row>
+      {onPress && <Divider />}
+      {onPress && <NextSlotRow nextSlotAt={tutor.nextSlotAt} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: SPACING.md },
+  price: { alignItems: 'flex-end' },
+});
