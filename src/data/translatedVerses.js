@@ -1,4 +1,5 @@
 import { getLanguagePackId } from '@rehal/domain/packs';
+import { getSurahRange } from '@rehal/domain/verseKeys';
 import { useTranslation } from 'react-i18next';
 import { usePackQuery } from './packDatabases';
 import { createVerse, getRangeParameters, listVerseRows } from './verses';
@@ -36,5 +37,12 @@ export function useTranslatedVersesQuery({ firstVerseKey, lastVerseKey = firstVe
     async (sources) =>
       (await listTranslatedRows(sources, { firstVerseKey, lastVerseKey })).map(createVerse),
     options,
+  );
+}
+
+/** Gives a surah's rows, for a list that calls `createVerse` on those that it displays. */
+export function useSurahRowsQuery(surah) {
+  return useLanguageQuery(['surahRows', surah], (sources) =>
+    listTranslatedRows(sources, getSurahRange(surah)),
   );
 }

@@ -9,6 +9,7 @@ export { QURAN_DATABASE };
 const VERSE_ROWS_QUERY = `
   SELECT surah, number AS verse, marker_uthmani, marker_indopak, quarter_mark, translation,
     page_number, juz, hizb,
+    (SELECT max(position) FROM words w WHERE w.surah = v.surah AND w.verse = v.number) AS word_count,
     (SELECT json_group_array(json_array(
         position, text_uthmani, text_indopak, transliteration, meaning, line_number, tajweed_segments
       )) FROM words w WHERE w.surah = v.surah AND w.verse = v.number) AS words

@@ -1,15 +1,7 @@
+import { TRANSLATION_EDITIONS } from '@rehal/domain/packs';
 import { readPackageJson } from '../packageFiles.js';
 
-// Arabic readers get the short tafsir Al-Muyassar in the translation's position.
-const EDITION_NAMES = {
-  en: 'sahih',
-  ar: 'muyassar',
-  ur: 'jalandhry',
-  id: 'indonesian',
-  fr: 'hamidullah',
-};
-
 /** Returns one text per verse, in order. */
-export function readTranslation(language, editionName = EDITION_NAMES[language]) {
+export function readTranslation(language, editionName = TRANSLATION_EDITIONS[language].name) {
   return readPackageJson(`@ghoran/translation/json/${language}/tanzil-${editionName}.json`);
 }

@@ -14,6 +14,7 @@ const CATALOG_PATH = path.join(PACKS_DIRECTORY, 'catalog.json');
 export const inputPaths = [
   'scripts/content/packs',
   'scripts/content/quran/translations.js',
+  'domain/packs.js',
   'domain/search/verseSearch.js',
   'domain/textInput.js',
 ];

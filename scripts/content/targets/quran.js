@@ -24,6 +24,7 @@ export const inputPaths = [
   'scripts/content/quran',
   'scripts/content/packs',
   'scripts/content/textShaping.js',
+  'domain/packs.js',
   'domain/printedPages.js',
   'domain/search',
   'domain/textInput.js',

@@ -4,7 +4,7 @@ import { getVerseText, useVersesQuery } from '../../data/verses';
 import { QuranText } from './QuranText';
 
 /** The basmala that precedes the surah numbered `surah`. Renders nothing for surahs 1 and 9. */
-export function Basmala({ surah, typography }) {
+export function Basmala({ surah, typography, style }) {
   const { data: verses } = useVersesQuery({ firstVerseKey: BASMALA_VERSE_KEY });
   if (!hasOpeningBasmala(surah)) return null;
   return (
@@ -12,7 +12,7 @@ export function Basmala({ surah, typography }) {
       testID="basmala"
       typography={typography}
       color="accentText"
-      style={[styles.basmala, { minHeight: typography.textStyle.lineHeight }]}
+      style={[styles.basmala, { minHeight: typography.textStyle.lineHeight }, style]}
     >
       {verses && getVerseText(verses[0], typography.script)}
     </QuranText>

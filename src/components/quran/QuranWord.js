@@ -21,6 +21,7 @@ export const QuranWord = memo(function QuranWord({
   onPress,
   onLongPress,
   style,
+  glyphStyle,
   children,
   ...viewProps
 }) {
@@ -43,7 +44,7 @@ export const QuranWord = memo(function QuranWord({
         aria-hidden={isHidden}
         word={word}
         typography={typography}
-        style={isHidden && styles.invisible}
+        style={[glyphStyle, isHidden && styles.invisible]}
       />
       {children}
       {CORRECTION_HIGHLIGHTS.includes(highlight) && <CorrectionMark kind={highlight} />}

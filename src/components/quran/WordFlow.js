@@ -1,25 +1,36 @@
+import { hasQuarterMark } from '@rehal/domain/printedPages';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../Layout';
 import { QuranText } from './QuranText';
 import { QuranWord } from './QuranWord';
 
-export function VerseMarker({ verse, typography }) {
+// Android clips a glyph that overhangs its Text, as the pause marks above a verse marker do.
+function padGlyphs(text) {
+  return `\u00a0${text}\u00a0`;
+}
+
+export function VerseMarker({ verse, typography, style }) {
   return (
-    <QuranText typography={typography} color="primary">
-      {verse.marker[typography.script]}
+    <QuranText typography={typography} color="primary" style={style}>
+      {padGlyphs(verse.marker[typography.script])}
+    </QuranText>
+  );
+}
+
+export function QuarterMark({ verse, typography, style }) {
+  return (
+    <QuranText aria-hidden typography={typography} color="accentText" style={style}>
+      {padGlyphs(verse.quarterMark)}
     </QuranText>
   );
 }
 
 function VerseWords({ verse, typography, renderWord }) {
-  const showsQuarterMark = typography.script === 'uthmani' && verse.quarterMark !== null;
   return (
     <>
-      {showsQuarterMark && (
-        <QuranText aria-hidden typography={typography} color="accentText">
-          {verse.quarterMark}
-        </QuranText>
+      {hasQuarterMark(verse, typography.script) && (
+        <QuarterMark verse={verse} typography={typography} />
       )}
       {verse.words.slice(0, -1).map((word) => (
         <Fragment key={word.position}>{renderWord(word)}</Fragment>

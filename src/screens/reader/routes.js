@@ -1,1 +1,21 @@
-export const READER_ROUTES = [];
+import { BookmarksScreen } from './BookmarksScreen';
+import { PackDownloadsScreen } from './PackDownloadsScreen';
+import { QuranSearchScreen } from './QuranSearchScreen';
+import { ReaderScreen } from './ReaderScreen';
+import { ReaderSettingsScreen } from './ReaderSettingsScreen';
+
+// On iOS 26 a swipe anywhere goes back by default, which would take over page turns and sliders.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
+export const READER_ROUTES = [
+  { name: 'Reader', component: ReaderScreen, link: 'reader/:verseKey', options: EDGE_SWIPE_ONLY },
+  {
+    name: 'ReaderSettings',
+    component: ReaderSettingsScreen,
+    link: 'reader-settings',
+    options: EDGE_SWIPE_ONLY,
+  },
+  { name: 'QuranSearch', component: QuranSearchScreen, link: 'search' },
+  { name: 'Bookmarks', component: BookmarksScreen, link: 'bookmarks' },
+  { name: 'PackDownloads', component: PackDownloadsScreen, link: 'packs' },
+];

@@ -1,0 +1,94 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReaderSettings } from '../../hooks/reader/useReaderSettings';
+import {
+  createReaderView,
+  ReaderViewContext,
+  useReaderView,
+  useReaderViewActions,
+} from '../../hooks/reader/useReaderView';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { usePlayerStore } from '../../store/player';
+import { useReadingStore } from '../../store/reading';
+import { createStyleHook } from '../../theme';
+import { Column } from '../kit';
+import { MiniPlayer } from '../listen/MiniPlayer';
+import { FallbackNotice } from './FallbackNotice';
+import { FollowButton } from './FollowButton';
+import { PagePager } from './layouts/PagePager';
+import { VerseList } from './layouts/VerseList';
+import { ReaderHeader } from './ReaderHeader';
+import { ReaderSheets } from './ReaderSheets';
+import { WordTooltip } from './WordTooltip';
+
+function ReaderText({ settings }) {
+  const { hideTooltip } = useReaderViewActions();
+  const jumpCount = useReaderView((view) => view.jumpCount);
+  const Layout = settings.layout === 'page' ? PagePager : VerseList;
+  useEffect(hideTooltip, [hideTooltip, settings]);
+
+  // Any touch closes the tooltip. Returning false leaves the touch to its target.
+  function handleTouchStart() {
+    hideTooltip();
+    return false;
+  }
+
+  // A new key reopens the layout at the verse in view, whose offset every setting changes.
+  return (
+    <Column isFlexible onStartShouldSetResponderCapture={handleTouchStart}>
+      <Layout key={JSON.stringify([jumpCount, settings])} settings={settings} />
+    </Column>
+  );
+}
+
+function PositionRecorder() {
+  const verseKey = useReaderView((view) => view.verseKey);
+  useEffect(() => {
+    useReadingStore.setState({ lastVerseKey: verseKey });
+  }, [verseKey]);
+  return null;
+}
+
+function PlayerDock() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isPlayerOpen = usePlayerStore((player) => player.verseKey !== null);
+  return (
+    <View style={[isPlayerOpen && styles.dock, { paddingBottom: insets.bottom }]}>
+      <MiniPlayer />
+    </View>
+  );
+}
+
+/** The Reader, opened at `verseKey`. */
+export function ReaderView({ verseKey }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const settings = useReaderSettings();
+  const [readerView] = useState(() => createReaderView(verseKey));
+  const { viewportRef } = readerView;
+  const showsTranslation = settings.showTranslation && settings.layout !== 'page';
+  useKeepAwake();
+  return (
+    <ReaderViewContext value={readerView}>
+      <View style={[styles.screen, { paddingTop: insets.top }]}>
+        <ReaderHeader layout={settings.layout} />
+        {showsTranslation && <FallbackNotice layout={settings.layout} />}
+        <Column isFlexible ref={viewportRef} collapsable={false}>
+          <ReaderText settings={settings} />
+          <FollowButton />
+          <WordTooltip showTajweed={settings.showTajweed} />
+        </Column>
+        <PlayerDock />
+      </View>
+      <ReaderSheets />
+      <PositionRecorder />
+    </ReaderViewContext>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  dock: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,26 @@
+import { getVerseText } from '../../data/verses';
+import { useQuranTypography } from '../../hooks/useQuranTypography';
+import { createStyleHook, RADIUS, SPACING } from '../../theme';
+import { DirectionView } from '../kit';
+import { QuranText } from '../quran/QuranText';
+
+const TYPOGRAPHY_OVERRIDES = { fontSize: 22, spacing: 1 };
+const MAX_LINE_COUNT = 2;
+
+/** The opening of a verse, which identifies it at the top of a sheet. */
+export function VerseExcerpt({ verse }) {
+  const styles = useStyles();
+  const typography = useQuranTypography(TYPOGRAPHY_OVERRIDES);
+  return (
+    <DirectionView direction="rtl" style={styles.excerpt}>
+      <QuranText typography={typography} numberOfLines={MAX_LINE_COUNT} style={styles.text}>
+        {getVerseText(verse, typography.script)}
+      </QuranText>
+    </DirectionView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  excerpt: { padding: SPACING.sm, borderRadius: RADIUS.card, backgroundColor: colors.background },
+  text: { textAlign: 'center' },
+}));

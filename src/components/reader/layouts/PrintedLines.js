@@ -1,0 +1,94 @@
+import { fitPrintedLines, listLineItems, MIN_WORD_GAP } from '@rehal/domain/printedPages';
+import { SCRIPT_METRICS } from '@rehal/domain/readerPreferences';
+import { StyleSheet, View } from 'react-native';
+import { createQuranTypography } from '../../../hooks/useQuranTypography';
+import { DirectionView } from '../../kit';
+import { Basmala } from '../../quran/Basmala';
+import { SurahBanner } from '../../quran/SurahBanner';
+import { QuarterMark, VerseMarker } from '../../quran/WordFlow';
+import { ReaderWord } from '../ReaderWord';
+
+// The banner's font size as a fraction of the line height, which leaves room for its border.
+const BANNER_FONT_FRACTION = 0.44;
+
+function measurePage(lines, area, settings) {
+  const { script } = createQuranTypography(settings);
+  const widestLineWidth = Math.max(...lines.map((line) => line.width[script]));
+  const { fontSize, lineWidth, lineHeight } = fitPrintedLines(widestLineWidth, area, settings);
+  const typography = createQuranTypography({ ...settings, fontSize, spacing: 1 });
+  // Negative margins cancel the space around a word's glyphs, which still overhang unclipped.
+  const glyphStyle = {
+    marginHorizontal: (MIN_WORD_GAP / 2 - SCRIPT_METRICS[script].spaceWidth) * fontSize,
+    marginVertical: Math.min(0, (lineHeight - typography.textStyle.lineHeight) / 2),
+  };
+  return { typography, glyphStyle, lineWidth, lineHeight };
+}
+
+/** The items share the spare width, so the gaps are equal and each belongs to a touch target. */
+function getJustifiedStyle(index, itemCount) {
+  if (index === 0) return styles.firstItem;
+  return index === itemCount - 1 ? styles.lastItem : styles.middleItem;
+}
+
+function TextLine({ line, verses, metrics: { typography, glyphStyle } }) {
+  const items = listLineItems(verses, line.lineNumber, typography.script);
+  return items.map(({ kind, verse, word }, index) => {
+    const style = line.isCentered ? undefined : getJustifiedStyle(index, items.length);
+    if (kind === 'word') {
+      return (
+        <ReaderWord
+          key={index}
+          isVerseTinted
+          word={word}
+          typography={typography}
+          glyphStyle={glyphStyle}
+          style={style}
+        />
+      );
+    }
+    const Ornament = kind === 'marker' ? VerseMarker : QuarterMark;
+    return (
+      <View key={index} style={style}>
+        <Ornament verse={verse} typography={typography} style={glyphStyle} />
+      </View>
+    );
+  });
+}
+
+/** A page with the line breaks of the print, sized to fit `area`. */
+export function PrintedLines({ page: { lines, verses }, area, settings }) {
+  const metrics = measurePage(lines, area, settings);
+  const { typography, glyphStyle, lineWidth, lineHeight } = metrics;
+  return (
+    <DirectionView direction="rtl" style={styles.page}>
+      {lines.map((line) => (
+        <View
+          key={line.lineNumber}
+          testID="printed-line"
+          style={[styles.line, { width: lineWidth, height: lineHeight }]}
+        >
+          {line.kind === 'banner' && (
+            <SurahBanner
+              surah={line.surah}
+              fontSize={(lineHeight / settings.spacing) * BANNER_FONT_FRACTION}
+              style={styles.banner}
+            />
+          )}
+          {line.kind === 'basmala' && (
+            <Basmala surah={line.surah} typography={typography} style={glyphStyle} />
+          )}
+          {line.kind === 'text' && <TextLine line={line} verses={verses} metrics={metrics} />}
+        </View>
+      ))}
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  banner: { flex: 1 },
+  firstItem: { flexGrow: 1, alignItems: 'flex-start' },
+  middleItem: { flexGrow: 2, alignItems: 'center' },
+  lastItem: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,77 @@
+import { getTafsirPackId } from '@rehal/domain/packs';
+import { useTranslation } from 'react-i18next';
+import { usePackCatalogQuery } from '../../../api/packs';
+import { listTafsirWorks } from '../../../data/tafsir';
+import { useInstalledPacksStore } from '../../../store/packs';
+import { useReadingStore } from '../../../store/reading';
+import { AppText, Chip, ChipGroup, ListCard, Notice, QueryView, Sheet } from '../../kit';
+import { PackRow } from '../PackRow';
+import { TafsirEntry } from './TafsirEntry';
+
+function WorkDownload({ work }) {
+  const { t } = useTranslation('reader');
+  const query = usePackCatalogQuery();
+  return (
+    <>
+      <AppText color="mutedText">{t('tafsir.downloadHint')}</AppText>
+      <QueryView query={query}>
+        {(catalog) => (
+          <ListCard>
+            <PackRow
+              icon="library-outline"
+              title={work.title}
+              packId={getTafsirPackId(work.id)}
+              catalog={catalog}
+            />
+          </ListCard>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation('reader');
+  const installedPacks = useInstalledPacksStore();
+  const chosenWorkId = useReadingStore((state) => state.tafsirWorkId);
+  const works = listTafsirWorks(language);
+  const isOnDevice = ({ id, isBundled }) =>
+    isBundled || Boolean(installedPacks[getTafsirPackId(id)]);
+  const currentWork = works.find(({ id }) => id === chosenWorkId) ?? works.find(isOnDevice);
+
+  function renderChip(work) {
+    const languageSuffix =
+      work.language === language ? '' : ` · ${t(`languages.${work.language}`)}`;
+    return (
+      <Chip
+        key={work.id}
+        role="radio"
+        label={work.title + languageSuffix}
+        icon={isOnDevice(work) ? undefined : 'arrow-down-circle-outline'}
+        isSelected={work === currentWork}
+        onPress={() => useReadingStore.setState({ tafsirWorkId: work.id })}
+      />
+    );
+  }
+
+  return (
+    <Sheet isTall title={t('tafsir.title')} isOpen={isOpen} onClose={onClose}>
+      <ChipGroup isScrollable>{works.map(renderChip)}</ChipGroup>
+      {currentWork.language !== language && (
+        <Notice
+          icon="language"
+          tone="accent"
+          message={t('fallback.tafsir', { language: t(`languages.${currentWork.language}`) })}
+        />
+      )}
+      {isOnDevice(currentWork) ? (
+        <TafsirEntry work={currentWork} verseKey={verseKey} onVerseChange={onVerseChange} />
+      ) : (
+        <WorkDownload work={currentWork} />
+      )}
+    </Sheet>
+  );
+}

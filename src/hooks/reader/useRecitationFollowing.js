@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { usePlayerStore } from '../../store/player';
+import { ReaderViewContext, useReaderViewActions } from './useReaderView';
+
+// A word that is scrolled into view lands this far down the viewport.
+const REVEAL_FRACTION = 0.2;
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+/** Holds `revealWord` from the `useWordScroller` of the nearest scroll view. */
+export const WordScrollerContext = createContext(null);
+
+/** The verse that was current when the calling layout mounted. */
+export function useOpeningVerseKey() {
+  const { store } = useContext(ReaderViewContext);
+  const [verseKey] = useState(() => store.getState().verseKey);
+  return verseKey;
+}
+
+/** Calls `showVerse(verseKey)` when a followed recitation reaches another verse. */
+export function useRecitedVerseEffect(showVerse) {
+  const { store } = useContext(ReaderViewContext);
+  useFocusEffect(
+    useCallback(
+      () =>
+        usePlayerStore.subscribe(({ verseKey }, previousState) => {
+          const isNewVerse = verseKey !== null && verseKey !== previousState.verseKey;
+          if (isNewVerse && store.getState().isFollowing) showVerse(verseKey);
+        }),
+      [store, showVerse],
+    ),
+  );
+}
+
+/** Returns the props that report a scroll view's movement along `axis`, "x" or "y". */
+export function useScrollTracking(axis) {
+  const { markAutomaticScroll, recordScroll, setDragging } = useReaderViewActions();
+  const offsetRef = useRef(0);
+  // A list scrolls to its opening position after it mounts.
+  useEffect(markAutomaticScroll, [markAutomaticScroll]);
+
+  function handleScroll({ nativeEvent }) {
+    if (nativeEvent.contentOffset[axis] === offsetRef.current) return;
+    offsetRef.current = nativeEvent.contentOffset[axis];
+    recordScroll();
+  }
+
+  const scrollProps = {
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    onScroll: handleScroll,
+    onScrollBeginDrag: () => setDragging(true),
+    onScrollEndDrag: () => setDragging(false),
+  };
+  return { offsetRef, scrollProps };
+}
+
+/** For a vertical scroll view of words. `scrollToOffset({ offset, animated })` must be stable. */
+export function useWordScroller(scrollToOffset) {
+  const { store, measureWord } = useContext(ReaderViewContext);
+  const { offsetRef, scrollProps } = useScrollTracking('y');
+
+  const revealWord = useCallback(
+    async (wordView, { isOpening = false } = {}) => {
+      const { x, y, height, viewport } = await measureWord(wordView);
+      const { isFollowing, resumeFollowing, markAutomaticScroll } = store.getState();
+      if (y >= 0 && y + height <= viewport.height) {
+        const isOnCurrentPage = x >= 0 && x < viewport.width;
+        if (isOnCurrentPage && !isOpening) resumeFollowing();
+      } else if (isFollowing || isOpening) {
+        markAutomaticScroll();
+        const offset = Math.max(0, offsetRef.current + y - viewport.height * REVEAL_FRACTION);
+        scrollToOffset({ offset, animated: !isOpening });
+      }
+    },
+    [store, measureWord, offsetRef, scrollToOffset],
+  );
+
+  return { revealWord, scrollProps };
+}
