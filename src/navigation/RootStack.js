@@ -1,19 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountGate } from '../components/signIn/AccountGate';
+import { ONBOARDING_ROUTES } from '../screens/onboarding/routes';
+import { usePreferencesStore } from '../store/preferences';
 import { HomeTabs } from './HomeTabs';
 import { STACK_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
+const APP_ROUTES = [
+  { name: 'Home', component: HomeTabs },
+  ...STACK_ROUTES.filter((route) => !ONBOARDING_ROUTES.includes(route)),
+];
 
 function renderAccountGate({ children }) {
   return <AccountGate>{children}</AccountGate>;
 }
 
 export function RootStack() {
+  const hasCompletedOnboarding = usePreferencesStore((state) => state.hasCompletedOnboarding);
+  const routes = hasCompletedOnboarding ? APP_ROUTES : ONBOARDING_ROUTES;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Home" component={HomeTabs} />
-      {STACK_ROUTES.map(({ name, component, options, requiresAccount }) => (
+      {routes.map(({ name, component, options, requiresAccount }) => (
         <Stack.Screen
           key={name}
           name={name}
