@@ -66,14 +66,24 @@ function applyCorrections(times, corrections) {
   );
 }
 
+// A time that is derived from an estimate is an estimate too.
+function listEstimatedKeys({ estimatedKeys }, nextDay) {
+  const isNightEstimated =
+    estimatedKeys.includes('maghrib') || nextDay.estimatedKeys.includes('fajr');
+  return [
+    ...(estimatedKeys.includes('fajr') ? ['imsak'] : []),
+    ...estimatedKeys,
+    ...(isNightEstimated ? ['midnight', 'lastThird'] : []),
+  ];
+}
+
 function createPrayerDay(solarDay, nextSolarDay, { lat, corrections }) {
   const day = isHighLatitude(lat) ? limitIsha(solarDay, nextSolarDay) : solarDay;
-  const { estimatedKeys } = day;
   const times = applyCorrections(day.times, corrections);
   const nextFajr = applyCorrections(nextSolarDay.times, corrections).fajr;
   return {
     ...day,
-    estimatedKeys: estimatedKeys.includes('fajr') ? ['imsak', ...estimatedKeys] : estimatedKeys,
+    estimatedKeys: listEstimatedKeys(day, nextSolarDay),
     times: {
       imsak: addMinutes(times.fajr, -IMSAK_LEAD_MINUTES),
       ...times,

@@ -8,7 +8,7 @@ import { Button, Chip, ChipGroup, Sheet, Stepper, SwitchRow } from '../kit';
 import { NotificationsDeniedNotice } from './NotificationsDeniedNotice';
 import { PRAYER_ICONS } from './prayerIcons';
 
-const PRESET_OFFSET_MINUTES = [-30, -15, -10, -5, 0, 10];
+const PRESET_OFFSET_MINUTES = [-30, -20, -10, 0, 10];
 
 export function ReminderSheet({ prayerKey, time, tz, isOpen, onClose }) {
   const { t } = useTranslation('prayer');

@@ -2,10 +2,11 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
-function openNotificationScreen(navigation, { lessonId, prayerKey }) {
+function openNotificationScreen(navigation, { lessonId, threadId, prayerKey }) {
   // Leaving the call screen would interrupt the lesson.
   if (navigation.getCurrentRoute().name === 'Call') return;
   if (lessonId) navigation.navigate('LessonDetail', { lessonId });
+  if (threadId) navigation.navigate('Thread', { threadId });
   if (prayerKey) navigation.navigate('Home', { screen: 'Prayer' }, { pop: true });
 }
 
