@@ -39,14 +39,14 @@ export function getSurahQueue(verseKey) {
 
 /** `previousState` lends its timeline, so that a loaded surah is not loaded again. */
 export function createPlayback(
-  { verseKeys, index = 0, repeat, playlistName = null, pausesToReciteBack = false },
+  { verseKeys, index = 0, repeat, playlistId = null, pausesToReciteBack = false },
   previousState,
 ) {
   return seekToVerse({
     verseKeys,
     index,
     repeat,
-    playlistName,
+    playlistId,
     pausesToReciteBack,
     ...FIRST_VERSE_PLAY,
     queuePlayNumber: 1,
@@ -75,10 +75,13 @@ export function failPlayback(state) {
   return { ...state, ...UNLOADED, phase: 'failed', isPlaying: false };
 }
 
+function hasStopped({ phase }) {
+  return phase === 'ended' || phase === 'failed';
+}
+
 export function moveToIndex(state, index) {
   const clampedIndex = Math.max(0, Math.min(index, state.verseKeys.length - 1));
-  const hasStopped = state.phase === 'ended' || state.phase === 'failed';
-  const restart = hasStopped && { isPlaying: true, queuePlayNumber: 1 };
+  const restart = hasStopped(state) && { isPlaying: true, queuePlayNumber: 1 };
   return seekToVerse({ ...state, ...FIRST_VERSE_PLAY, ...restart, index: clampedIndex });
 }
 
@@ -105,10 +108,15 @@ export function setReciteBackPause(state, pausesToReciteBack) {
   return { ...state, pausesToReciteBack };
 }
 
-/** The current verse plays on when `verseKeys` has it. Both counts start again. */
-export function changeRepeat(state, repeat, verseKeys) {
+/** The current verse plays on when `verseKeys` has it; otherwise `fallbackIndex` replaces it. */
+export function replaceQueue(state, verseKeys, fallbackIndex = state.index) {
   const index = verseKeys.indexOf(getVerseKey(state));
-  const changedState = { ...state, repeat, verseKeys, versePlayNumber: 1, queuePlayNumber: 1 };
-  if (index >= 0) return { ...changedState, index };
-  return state.phase === 'ended' ? { ...changedState, index: 0 } : moveToIndex(changedState, 0);
+  if (index >= 0) return { ...state, verseKeys, index };
+  if (hasStopped(state)) return { ...state, ...UNLOADED, verseKeys, index: 0 };
+  return moveToIndex({ ...state, verseKeys }, fallbackIndex);
+}
+
+/** Both counts start again, with the play in progress as the first. */
+export function changeRepeat(state, repeat, verseKeys) {
+  return replaceQueue({ ...state, repeat, versePlayNumber: 1, queuePlayNumber: 1 }, verseKeys, 0);
 }

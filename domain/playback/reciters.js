@@ -39,3 +39,14 @@ export function findReciterOfSurah(reciters, surah, preferredId) {
     null
   );
 }
+
+/**
+ * Returns `{ reciter, surah, sizeBytes, isDownloaded }` for each of `surahs` that any reciter has,
+ * by the reciter that `findReciterOfSurah` gives.
+ */
+export function listRecitations(reciters, surahs, preferredId) {
+  return surahs.flatMap((surah) => {
+    const reciter = findReciterOfSurah(reciters, surah, preferredId);
+    return reciter ? [{ reciter, surah, ...reciter.surahs[surah] }] : [];
+  });
+}

@@ -3,12 +3,17 @@ import { getNextVerseKey, parseVerseKey } from '../verseKeys.js';
 import { getQueuePlayCount, getVersePlayCount } from './repeat.js';
 import { findWordKeyAt } from './timeline.js';
 
+const DEFAULT_RANGE_LENGTH = 3;
+
 export function getVerseKey({ verseKeys, index }) {
   return verseKeys[index];
 }
 
-export function getQueueRange({ verseKeys }) {
-  return { firstVerseKey: verseKeys[0], lastVerseKey: verseKeys.at(-1) };
+/** The range that is repeating or, in another mode, the one to offer: a few verses from here. */
+export function getRepeatRange({ verseKeys, index, repeat }) {
+  const rangeKeys =
+    repeat.mode === 'range' ? verseKeys : verseKeys.slice(index, index + DEFAULT_RANGE_LENGTH);
+  return { firstVerseKey: rangeKeys[0], lastVerseKey: rangeKeys.at(-1) };
 }
 
 /** Requires a loaded timeline. */
@@ -16,19 +21,23 @@ export function getVerseTiming(state) {
   return state.timeline.verses[parseVerseKey(getVerseKey(state)).verse - 1];
 }
 
-export function isPlayingWholeSurah({ playlistName, repeat }) {
-  return playlistName === null && (repeat.mode === 'off' || repeat.mode === 'surah');
+export function isPlayingWholeSurah({ playlistId, repeat }) {
+  return playlistId === null && (repeat.mode === 'off' || repeat.mode === 'surah');
 }
 
-export function endsAfterVerse({ repeat, playlistName }) {
-  return repeat.mode === 'verse' && playlistName === null;
+export function endsAfterVerse({ repeat, playlistId }) {
+  return repeat.mode === 'verse' && playlistId === null;
 }
 
-/** A playlist and a range end at their last verse; any other queue leads on to the next surah. */
+/** True for a playlist and for a range. Every other queue is one whole surah. */
+export function hasCustomQueue({ playlistId, repeat }) {
+  return playlistId !== null || repeat.mode === 'range';
+}
+
+/** A surah leads on to the next one; a custom queue ends at its last verse. */
 export function hasNextVerse(state) {
   if (state.index < state.verseKeys.length - 1) return true;
-  const isBounded = state.playlistName !== null || state.repeat.mode === 'range';
-  return !isBounded && getNextVerseKey(getVerseKey(state)) !== null;
+  return !hasCustomQueue(state) && getNextVerseKey(getVerseKey(state)) !== null;
 }
 
 /** No word is highlighted during the pause to recite back, when the listener sets the pace. */

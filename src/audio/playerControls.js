@@ -66,13 +66,14 @@ export function createPlayerControls(context) {
       startPlayback({ verseKeys: listVerseKeys(range), repeat });
     },
 
-    playPlaylist({ name, verseKeys }, index = 0) {
-      startPlayback({ verseKeys, index, playlistName: name, repeat: getDefaultRepeat() });
+    playPlaylist({ id, verseKeys }, index = 0) {
+      startPlayback({ verseKeys, index, playlistId: id, repeat: getDefaultRepeat() });
     },
 
     togglePlayback: () => applyTransition(machine.setPlaying, !getPlayback()?.isPlaying),
     skipToPreviousVerse: () => applyTransition(machine.skipToPreviousVerse),
     skipToNextVerse: () => applyTransition(machine.skipToNextVerse),
+    replaceQueue: (verseKeys) => applyTransition(machine.replaceQueue, verseKeys),
     moveToIndex: (index) => applyTransition(machine.moveToIndex, index),
 
     /** `range` is required for the mode "range". */
@@ -80,7 +81,7 @@ export function createPlayerControls(context) {
       const isRange = repeat.mode === 'range';
       const playback = getPlayback();
       const { verseKeys } =
-        playback.playlistName === null ? machine.getSurahQueue(getVerseKey(playback)) : playback;
+        playback.playlistId === null ? machine.getSurahQueue(getVerseKey(playback)) : playback;
       usePlaybackStore.setState({ defaultRepeat: isRange ? NO_REPEAT : repeat });
       applyTransition(machine.changeRepeat, repeat, isRange ? listVerseKeys(range) : verseKeys);
     },

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useFileSizeFormatter } from '../hooks/useFileSizeFormatter';
 import { requestConfirmation } from '../store/confirmation';
 import { MIN_TARGET_SIZE, SPACING } from '../theme';
-import { getErrorMessage } from '../utils/errorMessages';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -47,6 +46,15 @@ function DownloadActions({ title, status, onDownload, onCancel, onDelete }) {
   );
 }
 
+export function DownloadError({ error }) {
+  const { t } = useTranslation('listen');
+  return (
+    <AppText role="alert" variant="caption" color="danger" style={styles.detail}>
+      {t([`errors:${error?.code}`, `errors.${error?.code}`, 'download.failed'])}
+    </AppText>
+  );
+}
+
 /**
  * `status` is "available", "queued", "downloading", "failed" or "downloaded", and `fraction` is
  * from 0 to 1. `onDownload` also retries, `onCancel` also dismisses a failure, and the optional
@@ -86,11 +94,7 @@ export function DownloadRow({
       {status === 'downloading' && (
         <ProgressBar label={title} fraction={fraction} style={styles.detail} />
       )}
-      {status === 'failed' && (
-        <AppText role="alert" variant="caption" color="danger" style={styles.detail}>
-          {error?.code ? getErrorMessage(error) : t('download.failed')}
-        </AppText>
-      )}
+      {status === 'failed' && <DownloadError error={error} />}
     </Column>
   );
 }

@@ -47,8 +47,8 @@ function Subtitle() {
         </AppText>
       )}
       {statusText && (
-        <AppText variant="captionStrong" color="audio" numberOfLines={1}>
-          {statusText}
+        <AppText variant="caption" color="audio" numberOfLines={1} style={styles.status}>
+          {`· ${statusText}`}
         </AppText>
       )}
     </Row>
@@ -101,4 +101,5 @@ const useStyles = createStyleHook((colors) => ({
   summary: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   subtitle: { overflow: 'hidden' },
   reciter: { flexShrink: 1 },
+  status: { flexShrink: 0 },
 }));

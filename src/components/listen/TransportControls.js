@@ -64,7 +64,7 @@ export function TransportControls({ isLarge }) {
 
 const useStyles = createStyleHook((colors) => ({
   controls: { flexDirection: 'row', alignItems: 'center' },
-  largeControls: { gap: SPACING.md },
+  largeControls: { justifyContent: 'center', gap: SPACING.xl },
   playButton: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

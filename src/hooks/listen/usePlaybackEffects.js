@@ -4,9 +4,10 @@ import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useLastPlayedStore } from '../../store/listen/listenSettings';
 import { usePlaybackStore } from '../../store/listen/playback';
-import { useUserStore } from '../../store/session';
 import { showErrorToast } from '../../utils/errorMessages';
+import { usePlayback } from './usePlayback';
 import { usePlayerControls } from './usePlayerControls';
+import { usePlaylist } from './usePlaylists';
 
 function saveListeningPosition({ playback }) {
   if (!playback?.timeline || !isPlayingWholeSurah(playback)) return;
@@ -16,23 +17,24 @@ function saveListeningPosition({ playback }) {
     useLastPlayedStore.setState({ verseKey });
 }
 
+/** Applies edits of the playing playlist, and closes the player when that playlist is gone. */
+function usePlaylistUpdates() {
+  const { replaceQueue, stopPlayback } = usePlayerControls();
+  const playlistId = usePlayback((playback) => playback.playlistId);
+  const verseKeys = usePlaylist(playlistId)?.verseKeys;
+  useEffect(() => {
+    if (playlistId === null) return;
+    if (verseKeys?.length > 0) replaceQueue(verseKeys);
+    else stopPlayback();
+  }, [playlistId, verseKeys, replaceQueue, stopPlayback]);
+}
+
 /** Mounted once. */
 export function usePlaybackEffects() {
   const { audio } = useServices();
-  const { stopPlayback } = usePlayerControls();
-
   useEffect(() => {
     audio.setSessionMode('playback').catch(showErrorToast);
   }, [audio]);
-
   useEffect(() => usePlaybackStore.subscribe(saveListeningPosition), []);
-
-  // The player can show an account's playlist, so it closes when that account leaves the phone.
-  useEffect(
-    () =>
-      useUserStore.subscribe(({ user }, { user: previousUser }) => {
-        if (previousUser && user?.id !== previousUser.id) stopPlayback();
-      }),
-    [stopPlayback],
-  );
+  usePlaylistUpdates();
 }

@@ -28,3 +28,7 @@ export function usePlaylists() {
   const itemRecords = useCollectionRecords(PLAYLIST_ITEMS_COLLECTION.name);
   return useMemo(() => joinPlaylists(playlistRecords, itemRecords), [playlistRecords, itemRecords]);
 }
+
+export function usePlaylist(playlistId) {
+  return usePlaylists().find(({ id }) => id === playlistId) ?? null;
+}

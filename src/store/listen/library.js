@@ -16,6 +16,10 @@ export function getRecitationKey({ reciter, surah }) {
   return `${reciter.id}/${surah}`;
 }
 
+export function sumSizeBytes(items) {
+  return items.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
+
 export function unregisterDownload(item) {
   const key = getRecitationKey(item);
   useDownloadStore.setState(({ downloads }) => ({

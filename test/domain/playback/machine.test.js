@@ -33,7 +33,7 @@ test('there is no verse after 114:6', () => {
 });
 
 test('there is no verse after the last item of a playlist', () => {
-  assert.equal(hasNextVerse(startPlayback({ verseKeys: ['1:2'], playlistName: 'Evening' })), false);
+  assert.equal(hasNextVerse(startPlayback({ verseKeys: ['1:2'], playlistId: 'evening' })), false);
 });
 
 test('skipping while paused stays paused', () => {

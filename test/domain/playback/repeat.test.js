@@ -51,7 +51,7 @@ test('an endless repeat continues past the largest count', () => {
 
 test('a playlist moves to its next item, in another surah, when the count is reached', () => {
   const repeat = { mode: 'verse', count: 2 };
-  const plays = listPlays({ verseKeys: ['112:4', '1:2'], playlistName: 'Evening', repeat });
+  const plays = listPlays({ verseKeys: ['112:4', '1:2'], playlistId: 'evening', repeat });
   assert.deepEqual(plays, ['112:4', '112:4', '1:2', '1:2']);
 });
 

@@ -1,0 +1,6 @@
+import { useAudioEngine } from './useAudioEngine';
+
+/** Returns `{ startDownloads, cancelDownload, deleteDownload }`. */
+export function useDownloadQueue() {
+  return useAudioEngine().downloadQueue;
+}

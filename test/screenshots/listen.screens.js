@@ -1,0 +1,97 @@
+import { createToneFile, createToneTimings } from '../../dev/audio/testTones.js';
+import { addRecitation } from '../support/audioLibrary.js';
+import { addPlaylistVerse, createPlaylist, playSurah } from '../support/listenSteps.js';
+import { setPhoneOffline } from '../support/preview.js';
+import { test } from '../support/screenshotFixtures.js';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+test('the Listen tab and the player', async ({ openPhone, captureScreen, t }) => {
+  const page = await openPhone('/listen');
+  await page.getByRole('searchbox').waitFor();
+  await captureScreen(page, 'listen');
+  await clickButton(page, t('listen:reciters.change'));
+  await captureScreen(page, 'listen-reciters');
+  await page.getByRole('dialog').getByRole('radio').first().click();
+
+  await playSurah(page, 113);
+  await page.getByRole('searchbox').clear();
+  await clickButton(page, t('listen:player.next'));
+  await clickButton(page, t('listen:player.open'));
+  await clickButton(page, t('listen:repeat.title'));
+  await page.getByRole('radio', { name: t('listen:repeat.modes.range') }).click();
+  await page.getByRole('radio', { name: '20' }).first().click();
+  await captureScreen(page, 'player-repeat');
+  await clickButton(page, t('close'));
+  await captureScreen(page, 'player');
+  await clickButton(page, t('listen:options.speed'));
+  await captureScreen(page, 'player-options');
+  await clickButton(page, t('close'));
+  await clickButton(page, t('listen:playlists.addTo'));
+  await captureScreen(page, 'player-add-to-playlist');
+  await clickButton(page, t('close'));
+  await clickButton(page, t('listen:player.collapse'));
+  await captureScreen(page, 'listen-playing');
+});
+
+test('playlists', async ({ openPhone, server, captureScreen, t }) => {
+  const timings = createToneTimings(1);
+  const recitation = { surah: 1, timings, recording: createToneFile(timings) };
+  await addRecitation(server, { reciterId: 'husary', name: 'Al-Husary', ...recitation });
+  const page = await openPhone('/listen', { preferences: { reciterId: 'husary' } });
+  await page.getByRole('radio', { name: t('listen:home.sections.playlists') }).click();
+  await captureScreen(page, 'playlists-empty');
+  await clickButton(page, t('listen:playlists.new'));
+  await captureScreen(page, 'playlist-name');
+  await clickButton(page, t('cancel'));
+
+  await createPlaylist(page, t, 'Evening');
+  await captureScreen(page, 'playlist-empty');
+  for (const verseKey of ['2:255', '2:286', '112:1', '94:5']) {
+    await addPlaylistVerse(page, t, verseKey);
+  }
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'playlist');
+  await clickButton(page, t('listen:playlists.playAll'));
+  await page.getByRole('alert').last().waitFor();
+  await captureScreen(page, 'playlist-missing-surah');
+  await clickButton(page, t('listen:player.stop'));
+  await clickButton(page, t('listen:playlists.options'));
+  await captureScreen(page, 'playlist-menu');
+  await clickButton(page, t('close'));
+  await page.getByRole('button', { name: t('back'), exact: true }).click();
+  await captureScreen(page, 'playlists');
+});
+
+test('downloads and offline', async ({ openPhone, captureScreen, t }) => {
+  const page = await openPhone('/listen');
+  await clickButton(page, t('listen:downloads.title'));
+  await captureScreen(page, 'audio-downloads-empty');
+  await page.getByRole('button', { name: t('back'), exact: true }).click();
+
+  let requestCount = 0;
+  // Two downloads succeed, the third fails and the fourth never answers.
+  await page.route(/\.(mp3|wav)$/, async (route) => {
+    requestCount += 1;
+    if (requestCount <= 2) await route.continue();
+    else if (requestCount === 3) await route.abort();
+  });
+  for (let index = 0; index < 5; index += 1) {
+    await page
+      .getByTestId(/^recitation-/)
+      .nth(index)
+      .getByRole('button')
+      .last()
+      .click();
+  }
+  await captureScreen(page, 'listen-downloading');
+  await clickButton(page, t('listen:downloads.title'));
+  await captureScreen(page, 'audio-downloads');
+  await page.getByRole('button', { name: t('back'), exact: true }).click();
+
+  await setPhoneOffline(page, true);
+  await playSurah(page, 114);
+  await captureScreen(page, 'listen-offline');
+});
