@@ -1,0 +1,37 @@
+import { CORRECTION_CATEGORIES, MISTAKE_CATEGORIES, SEVERITIES } from '../corrections.js';
+import { LETTER_IDS } from '../tajweed/alphabet.js';
+import { TAJWEED_RULE_IDS, TAJWEED_RULES } from '../tajweed/rules.js';
+import { createIdField, createMultilineField, createWordKeyField } from './fields.js';
+import { pageQuerySchema } from './paging.js';
+import { boolean, object, string } from './yup.js';
+
+export const MAX_CORRECTION_NOTE_LENGTH = 300;
+
+function listRuleIds(category) {
+  return TAJWEED_RULE_IDS.filter((ruleId) => TAJWEED_RULES[ruleId].category === category);
+}
+
+export const correctionIdSchema = object({ id: createIdField().lowercase().required() });
+
+export const correctionNoteSchema = object({
+  note: createMultilineField(MAX_CORRECTION_NOTE_LENGTH).nullable(),
+});
+
+export const correctionSchema = correctionNoteSchema.shape({
+  learnerId: createIdField().required(),
+  lessonId: createIdField().nullable().default(null),
+  wordKey: createWordKeyField().required(),
+  category: string().oneOf(CORRECTION_CATEGORIES).required(),
+  ruleId: string()
+    .nullable()
+    .default(null)
+    .when('category', ([category], field) => field.oneOf([...listRuleIds(category), null])),
+  letterId: string().oneOf(LETTER_IDS).nullable().default(null),
+  severity: string().oneOf(SEVERITIES).nullable(),
+});
+
+export const resolutionSchema = object({ isResolved: boolean().required() });
+
+export const correctionQuerySchema = pageQuerySchema.shape({
+  category: string().oneOf(MISTAKE_CATEGORIES),
+});

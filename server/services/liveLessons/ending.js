@@ -1,0 +1,92 @@
+import { getEndOptions } from '@rehal/domain/liveLessons/attendance';
+import { getLessonDeadlines } from '@rehal/domain/marketplace/lessons';
+import { ApiError } from '../../errors.js';
+import { completeLesson } from '../marketplace/lessonCompletion.js';
+import { findParticipantLesson, findStudentLesson } from '../marketplace/lessons.js';
+import { settlePayments } from '../marketplace/paymentOperations.js';
+import { assertLessonTutor } from './lessonAccess.js';
+import { broadcastEvent, closeRoom, countAttendance, getRooms, writeRooms } from './rooms.js';
+
+async function finishLesson(context, lessonId, attendance) {
+  const room = getRooms(context).get(lessonId);
+  const lesson = await context.database.runTransaction(async (transaction) => {
+    if (room) {
+      countAttendance(context, room);
+      await writeRooms(context, [room], transaction);
+    }
+    return completeLesson(context, { lessonId, attendance }, transaction);
+  });
+  closeRoom(context, lessonId);
+  await settlePayments(context, { lessonId });
+  return lesson;
+}
+
+async function findTutorLesson(context, userId, lessonId) {
+  const lesson = await findParticipantLesson(context, userId, lessonId);
+  assertLessonTutor(lesson, userId);
+  return lesson;
+}
+
+function calculateEndOptions(context, lesson) {
+  if (lesson.state !== 'live') {
+    throw new ApiError(409, 'lesson_not_live', `lesson ${lesson.id} is ${lesson.state}`);
+  }
+  const room = getRooms(context).get(lesson.id);
+  if (room) countAttendance(context, room);
+  return getEndOptions({ ...lesson.get(), ...room?.attendance }, context.clock.getNow());
+}
+
+export async function findEndOptions(context, userId, lessonId) {
+  return calculateEndOptions(context, await findTutorLesson(context, userId, lessonId));
+}
+
+/** Returns a lesson that is already completed unchanged. */
+export async function endLesson(context, userId, lessonId) {
+  const lesson = await findTutorLesson(context, userId, lessonId);
+  if (lesson.state === 'completed') return lesson;
+  const { canEnd, halfwayAt } = calculateEndOptions(context, lesson);
+  if (!canEnd) {
+    const message = `ending before ${halfwayAt.toISOString()} needs the student's agreement`;
+    throw new ApiError(409, 'agreement_required', message);
+  }
+  return finishLesson(context, lesson.id);
+}
+
+function setEndRequested(room, isEndRequested) {
+  room.isEndRequested = isEndRequested;
+  broadcastEvent(room, 'endRequest', { isEndRequested });
+}
+
+export async function requestEarlyEnd(context, userId, lessonId) {
+  const lesson = await findTutorLesson(context, userId, lessonId);
+  const room = getRooms(context).get(lesson.id);
+  if (!room?.participants.student) {
+    throw new ApiError(409, 'student_not_present', `lesson ${lessonId} has no student in its room`);
+  }
+  setEndRequested(room, true);
+}
+
+export async function answerEndRequest(context, userId, lessonId, { isAgreed }) {
+  const lesson = await findStudentLesson(context, userId, lessonId);
+  if (lesson.state === 'completed') return lesson;
+  const room = getRooms(context).get(lesson.id);
+  if (!room?.isEndRequested) {
+    throw new ApiError(409, 'end_not_requested', `lesson ${lessonId} has no open end request`);
+  }
+  if (isAgreed) return finishLesson(context, lesson.id, { hasStudentAgreedToEnd: true });
+  setEndRequested(room, false);
+  return lesson;
+}
+
+/** Closes the room of each lesson that is overdue, or was cancelled or completed elsewhere. */
+export async function closeFinishedRooms(context) {
+  const lessons = await context.database.models.Lesson.findAll({
+    attributes: ['id', 'state', 'startAt', 'durationMin'],
+    where: { id: [...getRooms(context).keys()] },
+  });
+  for (const lesson of lessons) {
+    const isOverdue = context.clock.getNow() >= getLessonDeadlines(lesson).joinClosesAt;
+    if (lesson.state !== 'live') closeRoom(context, lesson.id);
+    else if (isOverdue) await finishLesson(context, lesson.id);
+  }
+}
