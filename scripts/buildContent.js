@@ -9,7 +9,7 @@ import { hashFiles } from './hashFiles.js';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 
 const TARGETS_PATH = 'scripts/content/targets';
-const COMMON_INPUT_PATHS = ['content/sources.json', 'package-lock.json'];
+const COMMON_INPUT_PATHS = ['content/sources.json', 'package.json'];
 const STAMP_DIRECTORY = path.join(CACHE_DIRECTORY, 'content');
 
 const { values: options } = parseArgs({ options: { strict: { type: 'boolean' } } });

@@ -5,13 +5,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { QURAN_FONTS } from '../../assets/generated/fonts';
 import { followLanguagePreference } from '../i18n';
 import { useServices } from '../services/ServicesContext';
-import { loadDeviceStores } from '../store/persistence';
-import { restoreSession } from '../store/session';
-
-async function loadStoredData(services) {
-  await loadDeviceStores();
-  await restoreSession(services);
-}
+import { loadStoredData } from '../store/session';
 
 /** Returns true once the fonts and the stored data are loaded. The splash screen covers the wait. */
 export function useStartup() {

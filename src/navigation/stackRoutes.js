@@ -6,7 +6,6 @@ import { HOMEWORK_ROUTES } from '../screens/homework/routes';
 import { LESSON_ROUTES } from '../screens/lessons/routes';
 import { LISTEN_ROUTES } from '../screens/listen/routes';
 import { MESSAGE_ROUTES } from '../screens/messages/routes';
-import { ONBOARDING_ROUTES } from '../screens/onboarding/routes';
 import { PRAYER_ROUTES } from '../screens/prayer/routes';
 import { READER_ROUTES } from '../screens/reader/routes';
 import { REPORT_ROUTES } from '../screens/reports/routes';
@@ -21,7 +20,6 @@ import { TUTOR_ROUTES } from '../screens/tutors/routes';
  * linking configuration under the rehal:// scheme.
  */
 export const STACK_ROUTES = [
-  ...ONBOARDING_ROUTES,
   ...READER_ROUTES,
   ...LISTEN_ROUTES,
   ...PRAYER_ROUTES,

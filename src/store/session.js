@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { createDeviceStore, loadAccountStores } from './persistence';
+import { createDeviceStore, loadAccountStores, loadDeviceStores } from './persistence';
 import { loadRecords } from './records';
 import { GUEST_SCOPE, removeStoredScope } from './storage';
 
@@ -27,6 +27,19 @@ export async function restoreSession({ tokenStorage }) {
   // The iOS keychain survives an uninstall, so a token without a stored user is obsolete.
   if (!user) await tokenStorage.removeToken();
   await activateAccount(user, user ? await tokenStorage.getToken() : null);
+}
+
+let storedDataPromise = null;
+
+/** Loads once per process, because a background task can start at the same time as the app. */
+export function loadStoredData(services) {
+  storedDataPromise ??= loadDeviceStores()
+    .then(() => restoreSession(services))
+    .catch((error) => {
+      storedDataPromise = null;
+      throw error;
+    });
+  return storedDataPromise;
 }
 
 export async function startSession({ tokenStorage }, { user, token }) {
