@@ -1,4 +1,9 @@
-import { formatWordKey, getVerseKeyOfWord, parseVerseKey } from '@rehal/domain/verseKeys';
+import {
+  formatVerseKey,
+  formatWordKey,
+  getVerseKeyOfWord,
+  parseVerseKey,
+} from '@rehal/domain/verseKeys';
 import { useContentQuery } from './useContentQuery';
 import { QURAN_DATABASE } from './verses';
 
@@ -8,6 +13,7 @@ const SPANS_QUERY = `
 
 function createSpan(row) {
   return {
+    verseKey: formatVerseKey(row),
     wordKey: formatWordKey(row),
     ruleId: row.rule_id,
     cause: row.cause,

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTajweedColors } from '../../theme/tajweedColors';
 import { QuranText } from './QuranText';
 
-// Android clips a glyph that overhangs the edge of its Text, whatever the padding.
 const NO_BREAK_SPACE = '\u00a0';
 // In points, on each side. A platform may round a word's width up, and the word must not wrap.
 const WIDTH_TOLERANCE = 4;
+
+/** Android clips a glyph that overhangs the edge of its Text, whatever the padding. */
+export function padGlyphs(text) {
+  return NO_BREAK_SPACE + text + NO_BREAK_SPACE;
+}
 
 /** Each colour is a copy of the whole word, clipped to a rectangle from the content build. */
 function ColoredGlyphs({ text, encodedSegments, typography, style, ...textProps }) {
@@ -41,7 +45,7 @@ function ColoredGlyphs({ text, encodedSegments, typography, style, ...textProps 
 
 /** A word's letters, always in one Text: splitting a word breaks letter joining on Android. */
 export function WordGlyphs({ word, typography, ...textProps }) {
-  const text = NO_BREAK_SPACE + word.text[typography.script] + NO_BREAK_SPACE;
+  const text = padGlyphs(word.text[typography.script]);
   if (typography.showTajweed && typography.script === 'uthmani' && word.tajweedSegments) {
     return (
       <ColoredGlyphs

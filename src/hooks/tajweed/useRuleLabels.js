@@ -28,6 +28,7 @@ function createRuleLabels(t) {
   return {
     getRuleName: (ruleId) => t(`rules.${ruleId}`),
     getLetterName,
+    formatLetter,
     formatCounts,
     explainSpan,
   };

@@ -1,0 +1,104 @@
+import { isSearch } from '@rehal/domain/courses/exercises';
+import { EXERCISE_COUNT } from '@rehal/domain/courses/progress';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useExerciseAttempt } from '../../../hooks/tajweed/useExerciseAttempt';
+import { useExerciseText } from '../../../hooks/tajweed/useExerciseText';
+import { useVerseLabels } from '../../../hooks/useVerseLabels';
+import { AppText, Button, Card, Notice, Row } from '../../kit';
+import { UnitLayout } from '../courses/UnitLayout';
+import { CourseText } from '../study/CourseText';
+import { Glyphs } from '../study/Glyphs';
+import { ChoiceOptions } from './ChoiceOptions';
+import { ExerciseVerse } from './ExerciseVerse';
+import { VersePractice } from './VersePractice';
+
+const GLYPHS_FONT_SIZE = 64;
+
+function QuestionCard({ attempt, prompt, glyphs }) {
+  const { formatVerseRange } = useVerseLabels();
+  const { type, verse } = attempt.exercise;
+  const Prompt = type === 'quiz' ? CourseText : AppText;
+  return (
+    <Card>
+      <Prompt role="heading" variant="header">
+        {prompt}
+      </Prompt>
+      {glyphs && (
+        <Glyphs text={glyphs} fontSize={GLYPHS_FONT_SIZE} color="primary" style={styles.glyphs} />
+      )}
+      {verse && (
+        <>
+          <ExerciseVerse attempt={attempt} />
+          <AppText isCentered variant="caption" color="mutedText">
+            {formatVerseRange({ firstVerseKey: verse.verseKey })}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+function ExerciseFooter({
+  attempt: { response, isCorrect, checkResponse, advanceExercise },
+  explanation,
+}) {
+  const { t } = useTranslation('courses');
+  if (isCorrect === null) {
+    return (
+      <Button
+        label={t('exercise.check')}
+        isDisabled={response.length === 0}
+        onPress={checkResponse}
+      />
+    );
+  }
+  return (
+    <>
+      <ScrollView style={styles.feedback}>
+        <Notice
+          tone={isCorrect ? 'primary' : 'warning'}
+          icon={isCorrect ? 'checkmark-circle' : 'bulb'}
+          title={t(isCorrect ? 'exercise.correct' : 'exercise.incorrect')}
+          message={explanation}
+        />
+      </ScrollView>
+      <Button label={t('common:continue')} onPress={advanceExercise} />
+    </>
+  );
+}
+
+/** `onFinish` receives the number of correct answers. */
+export function UnitExercises({ unit, verses, onFinish }) {
+  const { t } = useTranslation('courses');
+  const attempt = useExerciseAttempt({ definitions: unit.exercises, verses, onFinish });
+  const { exercise, exerciseIndex } = attempt;
+  const { prompt, glyphs, explanation, describeOption } = useExerciseText(exercise);
+  return (
+    <UnitLayout
+      key={exerciseIndex}
+      unit={unit}
+      stepIndex={unit.pages.length + exerciseIndex}
+      footer={<ExerciseFooter attempt={attempt} explanation={explanation} />}
+    >
+      <Row>
+        <AppText variant="captionStrong" color="mutedText" style={styles.caption}>
+          {t('exercise.title')}
+        </AppText>
+        <AppText variant="captionStrong" color="primary">
+          {t('position', { number: exerciseIndex + 1, total: EXERCISE_COUNT })}
+        </AppText>
+      </Row>
+      <QuestionCard attempt={attempt} prompt={prompt} glyphs={glyphs} />
+      {!isSearch(exercise) && <ChoiceOptions attempt={attempt} describeOption={describeOption} />}
+      {exercise.verse && <VersePractice verse={exercise.verse} />}
+    </UnitLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flex: 1, textTransform: 'uppercase' },
+  glyphs: { alignSelf: 'center' },
+  // A long explanation scrolls, so that the question stays in view on a small phone.
+  feedback: { maxHeight: 184 },
+});
