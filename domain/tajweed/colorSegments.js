@@ -21,13 +21,19 @@ export function encodeSegments({ wordWidth, segments }) {
   return JSON.stringify([encodeLength(wordWidth), ...rows]);
 }
 
-/** Returns what `encodeSegments` received, with lengths in points. */
-export function decodeSegments(encodedSegments, fontSize) {
+/** Returns what `encodeSegments` received, in points and with `top` from the top of the line. */
+export function decodeSegments(encodedSegments, { fontSize, lineHeight }) {
   const decodeLength = (length) => (length * fontSize) / UNITS_PER_EM;
   const [wordWidth, ...rows] = JSON.parse(encodedSegments);
   const segments = rows.map(([colorGroupIndex, ...lengths]) => {
     const [left, top, width, height] = lengths.map(decodeLength);
-    return { colorGroup: SEGMENT_GROUPS[colorGroupIndex], left, top, width, height };
+    return {
+      colorGroup: SEGMENT_GROUPS[colorGroupIndex],
+      left,
+      top: lineHeight / 2 + top,
+      width,
+      height,
+    };
   });
   return { wordWidth: decodeLength(wordWidth), segments };
 }

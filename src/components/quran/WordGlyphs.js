@@ -15,7 +15,7 @@ export function padGlyphs(text) {
 /** Each colour is a copy of the whole word, clipped to a rectangle from the content build. */
 function ColoredGlyphs({ text, encodedSegments, typography, style, ...textProps }) {
   const tajweedColors = useTajweedColors();
-  const { wordWidth, segments } = decodeSegments(encodedSegments, typography.fontSize);
+  const { wordWidth, segments } = decodeSegments(encodedSegments, typography.textStyle);
   // Every copy has the same frame, so that their glyphs coincide.
   const frame = { width: Math.ceil(wordWidth) + 2 * WIDTH_TOLERANCE, textAlign: 'center' };
   const frameLeft = (wordWidth - frame.width) / 2;
