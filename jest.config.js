@@ -14,6 +14,8 @@ const COMMON_CONFIG = {
   // The published builds of these libraries lack the worklet transform.
   moduleNameMapper: {
     '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
+      '<rootDir>/node_modules/$1/src/components/$2',
   },
 };
 

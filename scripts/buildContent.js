@@ -9,7 +9,19 @@ import { hashFiles } from './hashFiles.js';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 
 const TARGETS_PATH = 'scripts/content/targets';
-const COMMON_INPUT_PATHS = ['content/sources.json', 'package.json'];
+// A data package's manifest changes with its version.
+const DATA_PACKAGE_NAMES = [
+  '@ghoran/text',
+  '@ghoran/translation',
+  '@kmaslesa/holy-quran-word-by-word-full-data',
+  'city-timezones',
+  'quran-json',
+  'quran-meta',
+];
+const COMMON_INPUT_PATHS = [
+  'content/sources.json',
+  ...DATA_PACKAGE_NAMES.map((name) => `node_modules/${name}/package.json`),
+];
 const STAMP_DIRECTORY = path.join(CACHE_DIRECTORY, 'content');
 
 const { values: options } = parseArgs({ options: { strict: { type: 'boolean' } } });
