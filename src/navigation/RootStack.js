@@ -6,10 +6,7 @@ import { HomeTabs } from './HomeTabs';
 import { STACK_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
-const APP_ROUTES = [
-  { name: 'Home', component: HomeTabs },
-  ...STACK_ROUTES.filter((route) => !ONBOARDING_ROUTES.includes(route)),
-];
+const APP_ROUTES = [{ name: 'Home', component: HomeTabs }, ...STACK_ROUTES];
 
 function renderAccountGate({ children }) {
   return <AccountGate>{children}</AccountGate>;

@@ -5,10 +5,8 @@ import {
   useNotificationPermissionStore,
   useNotificationSettingsStore,
 } from '../../store/notificationSettings';
-import { loadAccountStores, loadDeviceStores } from '../../store/persistence';
 import { resolvePrayerSettings, usePrayerSettingsStore } from '../../store/prayerSettings';
-import { useUserStore } from '../../store/session';
-import { GUEST_SCOPE } from '../../store/storage';
+import { loadStoredData } from '../../store/session';
 import { createReminderNotifications, getChannelNames } from './reminderNotifications';
 
 let previousRun = Promise.resolve();
@@ -56,10 +54,7 @@ export function rescheduleReminders(services) {
 
 /** For the background task, which can run before the app has loaded its stores. */
 export async function rescheduleStoredReminders(services) {
-  if (!useLessonRemindersStore.persist.hasHydrated()) {
-    await loadDeviceStores();
-    await loadAccountStores(useUserStore.getState().user?.id ?? GUEST_SCOPE);
-  }
+  await loadStoredData(services);
   applyLanguagePreference(services.locale);
   await rescheduleReminders(services);
 }
