@@ -4,9 +4,11 @@ import {
   createSearchKey,
 } from '@rehal/domain/prayer/locations';
 import { normalizeSearchText } from '@rehal/domain/textInput';
+import { getZoneCityName } from '@rehal/domain/time';
 
 const MAX_RESULT_COUNT = 20;
-const SUGGESTION_COUNT = 6;
+const CITY_SUGGESTION_COUNT = 6;
+const ZONE_SUGGESTION_COUNT = 10;
 const MAX_REGION_WORD_COUNT = 3;
 
 const SELECT_CITIES = `
@@ -25,10 +27,10 @@ const REGION_QUERY = `${SELECT_CITIES}
 const PHONETIC_QUERY = `${SELECT_CITIES}
   WHERE instr(phonetic_keys, '|' || ?1 || '|') ORDER BY id LIMIT ${MAX_RESULT_COUNT}`;
 
-const ZONE_CITIES_QUERY = `${SELECT_CITIES} ORDER BY tz != ?1, id LIMIT ${SUGGESTION_COUNT}`;
+const ZONE_CITIES_QUERY = `${SELECT_CITIES} ORDER BY tz != ?1, id LIMIT ${CITY_SUGGESTION_COUNT}`;
 
 const LARGEST_CITY_PER_ZONE_QUERY = `${SELECT_CITIES}
-  WHERE id IN (SELECT min(id) FROM cities GROUP BY tz) ORDER BY id LIMIT ${MAX_RESULT_COUNT}`;
+  WHERE id IN (SELECT min(id) FROM cities GROUP BY tz) ORDER BY id LIMIT ${ZONE_SUGGESTION_COUNT}`;
 
 // Orders by the equirectangular distance, with longitudes compared across the antimeridian.
 const LONGITUDE_DISTANCE = '(min(abs(lng - ?2), 360 - abs(lng - ?2)) * ?3)';
@@ -80,6 +82,13 @@ export function listZoneCities(database, tz) {
 
 export function listLargestCityPerZone(database) {
   return readCities(database, LARGEST_CITY_PER_ZONE_QUERY, []);
+}
+
+/** The city after which `tz` is named, if the list has it. */
+export async function findZoneCity(database, tz) {
+  const nameKey = `|${createSearchKey(getZoneCityName(tz))}|`;
+  const cities = await readCities(database, NAME_QUERY, [nameKey, '']);
+  return cities[0] ?? null;
 }
 
 export async function findNearestCity(database, { lat, lng }) {

@@ -11,25 +11,25 @@ beforeEach(() => {
   updatePrayerSettings({ location: LONDON });
 });
 
-test('rounds the countdown up to a whole minute', () => {
+test('rounds the countdown up to a whole minute', async () => {
   renderScreen(NextPrayerCard);
-  expect(screen.getByRole('button')).toHaveTextContent(/Asr at 13:53.*in 1 min/);
+  expect(await screen.findByRole('button')).toHaveTextContent(/Asr at 13:53.*in 1 min/);
 });
 
-test('moves to the following prayer when one begins', () => {
+test('moves to the following prayer when one begins', async () => {
   renderScreen(NextPrayerCard);
   act(() => jest.advanceTimersByTime(MINUTE_MS));
-  expect(screen.getByText('Maghrib at 16:10')).toBeOnTheScreen();
+  expect(await screen.findByText('Maghrib at 16:10')).toBeOnTheScreen();
 });
 
-test("follows the phone's 12-hour clock", () => {
+test("follows the phone's 12-hour clock", async () => {
   const locale = { ...createFakeServices().locale, uses24HourClock: () => false };
   renderScreen(NextPrayerCard, { services: { locale } });
-  expect(screen.getByText('Asr at 1:53 pm')).toBeOnTheScreen();
+  expect(await screen.findByText('Asr at 1:53 pm')).toBeOnTheScreen();
 });
 
-test('asks for a location when none is saved', () => {
+test('asks for a location when none is saved', async () => {
   updatePrayerSettings({ location: null });
   renderScreen(NextPrayerCard);
-  expect(screen.getByText('Choose your location')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose your location')).toBeOnTheScreen();
 });

@@ -10,7 +10,9 @@ async function pressButtons(page, names) {
   for (const name of names) await page.getByRole('button', { name, exact: true }).click();
 }
 
-test('a guest chooses a city, which is still there after a restart', async ({ openPhone }) => {
+test('a guest chooses a city and finds its countdown on Home after a restart', async ({
+  openPhone,
+}) => {
   const page = await openPhone('/');
   await pressButtons(page, ['Get started', 'Continue', 'Continue', 'Search for a city']);
   await page.getByRole('searchbox').fill('mecca');
@@ -18,8 +20,7 @@ test('a guest chooses a city, which is still there after a restart', async ({ op
   await page.getByRole('tab', { name: 'Read' }).waitFor();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Prayer' }).click();
-  await expect(page.getByRole('button', { name: /^Makkah/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /at \d\d:\d\d Makkah in \d/ })).toBeVisible();
 });
 
 test("preselects the phone's language, and mirrors at once for Urdu", async ({ openPhone }) => {

@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import { IANAZone } from 'luxon';
 import { wrapSqlJsDatabase } from '../../dev/browser/sqlJsDatabase.js';
 import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
-import { findNearestCity, listZoneCities, searchCities } from '../../src/data/cityQueries.js';
+import {
+  findNearestCity,
+  findZoneCity,
+  listZoneCities,
+  searchCities,
+} from '../../src/data/cityQueries.js';
 
 const database = wrapSqlJsDatabase(await readDatabaseFile('assets/generated/cities.db'));
 
@@ -58,6 +63,11 @@ for (const [name, expectedTz] of [
 test('suggests the largest cities of a zone', async () => {
   const [first, second] = await listZoneCities(database, 'Asia/Karachi');
   assert.deepEqual([first.name, second.name], ['Karachi', 'Lahore']);
+});
+
+test('finds the city that names a zone, by its whole name only', async () => {
+  assert.equal((await findZoneCity(database, 'Asia/Calcutta')).name, 'Kolkata');
+  assert.equal(await findZoneCity(database, 'UTC'), null);
 });
 
 test('finds the nearest city', async () => {

@@ -1,6 +1,6 @@
 import { coordinatesSchema } from '@rehal/domain/schemas/coordinates';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { usePointLocator } from '../../data/cities';
 import { useForm } from '../../hooks/useForm';
 import { Button, FormTextField, Sheet } from '../kit';
@@ -35,6 +35,7 @@ export function CoordinatesSheet({ isOpen, onClose, onLocate }) {
           keyboardType={KEYBOARD_TYPE}
           autoCorrect={false}
           onSubmitEditing={form.submitForm}
+          style={styles.input}
         />
       ))}
       <Button
@@ -45,3 +46,8 @@ export function CoordinatesSheet({ isOpen, onClose, onLocate }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a minus sign before the digits in Arabic and Urdu.
+  input: { writingDirection: 'ltr' },
+});

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatUtcOffset } from '@rehal/domain/prayer/calendar';
-import { getZoneCityName, MINUTE_MS } from '@rehal/domain/time';
+import { MINUTE_MS } from '@rehal/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useZoneCityName } from '../../data/cities';
 import { useDeviceNow } from '../../hooks/useNow';
 import { updatePrayerSettings, usePrayerSettingsStore } from '../../store/prayerSettings';
 import { getLocationLabel } from '../../utils/locationLabels';
@@ -13,6 +14,7 @@ export function LocationSection() {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
   const location = usePrayerSettingsStore((state) => state.location);
+  const city = useZoneCityName(location.tz);
   const offset = formatUtcOffset(useDeviceNow(MINUTE_MS), location.tz);
   const [isZonePickerOpen, setIsZonePickerOpen] = useState(false);
   return (
@@ -28,7 +30,7 @@ export function LocationSection() {
           icon="globe-outline"
           tone="audio"
           title={t('timeZone.title')}
-          subtitle={t('zoneCaption', { city: getZoneCityName(location.tz), offset })}
+          subtitle={t('zoneCaption', { city, offset })}
           onPress={() => setIsZonePickerOpen(true)}
         />
       </ListCard>

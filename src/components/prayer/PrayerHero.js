@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatUtcOffset } from '@rehal/domain/prayer/calendar';
-import { getZoneCityName } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useZoneCityName } from '../../data/cities';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme';
@@ -13,11 +13,12 @@ import { AppText, HeroCard, Icon, Row } from '../kit';
 function ZoneCaption({ tz, time }) {
   const { t } = useTranslation('prayer');
   const { locale } = useServices();
+  const city = useZoneCityName(tz);
   const offset = formatUtcOffset(time.getTime(), tz);
   if (offset === formatUtcOffset(time.getTime(), locale.getTimeZone())) return null;
   return (
     <AppText isCentered variant="captionStrong" color="gold" style={styles.zone}>
-      {t('zoneCaption', { city: getZoneCityName(tz), offset })}
+      {t('zoneCaption', { city, offset })}
     </AppText>
   );
 }

@@ -1,8 +1,9 @@
 import { formatUtcOffset } from '@rehal/domain/prayer/calendar';
-import { getZoneCityName, MINUTE_MS } from '@rehal/domain/time';
+import { MINUTE_MS } from '@rehal/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useZoneCityName } from '../../data/cities';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDeviceNow } from '../../hooks/useNow';
 import { useServices } from '../../services/ServicesContext';
@@ -24,6 +25,7 @@ function ZoneClock({ tz, nowMs }) {
 function ZoneSearch({ onSelect }) {
   const { t } = useTranslation('prayer');
   const phoneTz = useServices().locale.getTimeZone();
+  const phoneCityName = useZoneCityName(phoneTz);
   const nowMs = useDeviceNow(MINUTE_MS);
   const [searchText, setSearchText] = useState('');
   return (
@@ -38,7 +40,7 @@ function ZoneSearch({ onSelect }) {
           <ListRow
             icon="phone-portrait-outline"
             title={t('timeZone.phone')}
-            subtitle={getZoneCityName(phoneTz)}
+            subtitle={phoneCityName}
             trailing={<ZoneClock tz={phoneTz} nowMs={nowMs} />}
             onPress={() => onSelect(phoneTz)}
           />
