@@ -26,6 +26,7 @@ export { ListCard } from './ListCard';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
 export { Logo } from './Logo';
+export { MonthCalendar } from './MonthCalendar';
 export { Notice } from './Notice';
 export { OptionRow } from './OptionRow';
 export { PagedList } from './PagedList';

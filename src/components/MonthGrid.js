@@ -1,24 +1,25 @@
 import { getHijriDate } from '@rehal/domain/prayer/calendar';
 import { View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { createStyleHook, RADIUS } from '../../theme';
-import { AppText, Touchable } from '../kit';
+import { useFormatters } from '../hooks/useFormatters';
+import { createStyleHook, RADIUS } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 const CELL_HEIGHT = 48;
 const MAX_WEEK_COUNT = 6;
 // Seven columns must fit side by side on a small phone.
 const CELL_TEXT_PROPS = { isCentered: true, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-function DayCell({ date, isSelected, isToday, onSelect }) {
+function DayCell({ date, isSelected, isToday, onSelect, ...touchableProps }) {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   return (
     <Touchable
-      role="radio"
       aria-checked={isSelected}
       aria-label={formatDate(date, 'full', 'UTC')}
       onPress={() => onSelect(date)}
       style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
+      {...touchableProps}
     >
       <AppText {...CELL_TEXT_PROPS} variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
         {new Date(date).getUTCDate()}
@@ -31,7 +32,7 @@ function DayCell({ date, isSelected, isToday, onSelect }) {
 }
 
 /** Each day shows its Gregorian number above its Hijri number. */
-export function MonthGrid({ weeks, selectedDate, today, onSelect }) {
+export function MonthGrid({ weeks, role = 'radio', selectedDates, today, minDate, onSelect }) {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const fullWeek = weeks.find((week) => week.every(Boolean));
@@ -54,7 +55,9 @@ export function MonthGrid({ weeks, selectedDate, today, onSelect }) {
                 {date && (
                   <DayCell
                     date={date}
-                    isSelected={date === selectedDate}
+                    role={role}
+                    isSelected={selectedDates.includes(date)}
+                    isDisabled={minDate !== undefined && date < minDate}
                     isToday={date === today}
                     onSelect={onSelect}
                   />
