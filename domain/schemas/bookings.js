@@ -44,6 +44,13 @@ export const bookingSchema = object({
   isTrial: boolean().default(false),
 });
 
+// The form always names its learner, where the API defaults to the account holder.
+export const bookingFormSchema = bookingSchema.shape({
+  learnerLabel: learnerLabelField.when('learnerId', ([learnerId], field) =>
+    learnerId ? field : field.required(),
+  ),
+});
+
 export const lessonQuerySchema = pageQuerySchema.shape({
   role: string().oneOf(['student', 'tutor']),
   period: string().oneOf(['upcoming', 'past']),

@@ -1,0 +1,68 @@
+import { DateTime } from 'luxon';
+import { DAY_MS, DAYS_PER_WEEK, getEpochMs, HOUR_MS, MINUTE_MS, resolveZoneName } from '../time.js';
+import { convertToWallClockMs } from './schedule.js';
+import { TIME_OF_DAY_HOURS } from './timesOfDay.js';
+import { isMovedByClockChange, listWeeklyStarts } from './weeklyRepeats.js';
+
+// `slots` are ISO 8601 instants in ascending order, as the API lists them.
+
+const SPACED_SLOT_GAP_MS = 30 * MINUTE_MS;
+
+/** Returns `[{ dayStartMs, slots }]` for each date in `tz`, from today and in whole weeks. */
+export function groupSlotsByDay(slots, now, tz) {
+  const days = [];
+  const slotTimesMs = slots.map(getEpochMs);
+  let dayStart = DateTime.fromMillis(getEpochMs(now), { zone: resolveZoneName(tz) }).startOf('day');
+  let slotIndex = 0;
+  while (slotIndex < slots.length || days.length % DAYS_PER_WEEK !== 0) {
+    const nextDayStart = dayStart.plus({ days: 1 }).startOf('day');
+    const firstIndex = slotIndex;
+    while (slotTimesMs[slotIndex] < nextDayStart.toMillis()) slotIndex += 1;
+    days.push({ dayStartMs: dayStart.toMillis(), slots: slots.slice(firstIndex, slotIndex) });
+    dayStart = nextDayStart;
+  }
+  return days;
+}
+
+/** Returns `[{ timeOfDay, slots }]` for one day's slots, without the empty groups. */
+export function groupSlotsByTimeOfDay(slots, tz) {
+  const hours = slots.map((slot) => (convertToWallClockMs(slot, tz) % DAY_MS) / HOUR_MS);
+  return Object.entries(TIME_OF_DAY_HOURS)
+    .map(([timeOfDay, { startHour, endHour }]) => ({
+      timeOfDay,
+      slots: slots.filter((slot, index) => hours[index] >= startHour && hours[index] < endHour),
+    }))
+    .filter((group) => group.slots.length > 0);
+}
+
+/** Keeps the slots that start at least 30 minutes after the previous kept slot. */
+export function listSpacedSlots(slots) {
+  const spacedSlots = slots.slice(0, 1);
+  for (const slot of slots) {
+    if (getEpochMs(slot) - getEpochMs(spacedSlots.at(-1)) >= SPACED_SLOT_GAP_MS)
+      spacedSlots.push(slot);
+  }
+  return spacedSlots;
+}
+
+/** Prefers the earlier of two equally distant slots. Returns undefined for an empty list. */
+export function findNearestSlot(slots, instant) {
+  const distancesMs = slots.map((slot) => Math.abs(getEpochMs(slot) - getEpochMs(instant)));
+  return slots[distancesMs.indexOf(Math.min(...distancesMs))];
+}
+
+/** The first later slot with the weekday and local time of `previousStartAt`, or else the first slot. */
+export function suggestRepeatSlot(slots, previousStartAt, tz) {
+  const isRepeat = (slot) =>
+    slot > previousStartAt && !isMovedByClockChange(previousStartAt, slot, tz);
+  return slots.find(isRepeat) ?? slots[0];
+}
+
+/** Returns `[{ startAt, isAvailable, isMoved }]` for each week of a booking. */
+export function planWeeklyLessons({ slots, viewerTz, ...repeat }) {
+  return listWeeklyStarts(repeat).map((start) => ({
+    startAt: start.toISOString(),
+    isAvailable: slots.includes(start.toISOString()),
+    isMoved: isMovedByClockChange(repeat.startAt, start, viewerTz),
+  }));
+}
