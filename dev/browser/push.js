@@ -1,1 +1,2 @@
-export const push = {};
+// A browser has no APNs or FCM token.
+export const push = { getDeviceToken: async () => null };
