@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
+import { useUserStore } from '../store/session';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useTutorsQuery(searchQuery) {
@@ -14,8 +15,10 @@ export function useTutorsQuery(searchQuery) {
 
 export function useTutorQuery(tutorId) {
   const { api } = useServices();
+  // `tutor.viewer` depends on the account, and the screen stays mounted while a guest signs in.
+  const viewerId = useUserStore((state) => state.user?.id);
   return useQuery({
-    queryKey: ['tutors', 'detail', tutorId],
+    queryKey: ['tutors', 'detail', tutorId, viewerId],
     queryFn: async () => (await api.get(`/tutors/${tutorId}`)).tutor,
   });
 }

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { canJoinLesson } from '@rehal/domain/marketplace/lessons';
-import { SECOND_MS } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
-import { useServerNow } from '../../hooks/useNow';
+import { useLessonNow } from '../../hooks/lessons/useLessonNow';
 import { Button } from '../kit';
 
 /** Disabled until the lesson's room opens. */
 export function JoinButton({ lesson, ...buttonProps }) {
   const { t } = useTranslation('lessons');
   const navigation = useNavigation();
-  const nowMs = useServerNow(SECOND_MS);
+  const nowMs = useLessonNow();
   const isHostStarting = lesson.role === 'tutor' && lesson.state === 'booked';
   return (
     <Button

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../kit';
+import { PaymentCountdown } from './PaymentCountdown';
 
 // A status is a completed lesson's outcome, or any other lesson's state.
 const STATUS_APPEARANCES = {
-  pending_payment: { tone: 'warning', icon: 'time' },
   booked: { tone: 'primary', icon: 'calendar' },
   live: { tone: 'audio', icon: 'videocam' },
   attended: { tone: 'primary', icon: 'checkmark-circle' },
@@ -17,6 +17,7 @@ const STATUS_APPEARANCES = {
 
 export function LessonStatusBadge({ lesson }) {
   const { t } = useTranslation('lessons');
+  if (lesson.state === 'pending_payment') return <PaymentCountdown expiresAt={lesson.expiresAt} />;
   const status = lesson.outcome ?? lesson.state;
   const isOwnCancellation = status === `cancelled_${lesson.role}`;
   const label = t(isOwnCancellation ? 'cancelledByYou' : `statuses.${status}`);

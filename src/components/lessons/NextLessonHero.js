@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { canJoinLesson } from '@rehal/domain/marketplace/lessons';
-import { getEpochMs, MINUTE_MS, MINUTES_PER_DAY, SECOND_MS } from '@rehal/domain/time';
+import { getEpochMs, MINUTE_MS, MINUTES_PER_DAY } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
+import { useLessonNow } from '../../hooks/lessons/useLessonNow';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useServerNow } from '../../hooks/useNow';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Avatar, Button, Column, HeroCard, Row, Touchable } from '../kit';
 import { JoinButton } from './JoinButton';
-
-const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
 
 /** `children` are shown above the button. */
 export function NextLessonHero({ lesson, children }) {
@@ -18,7 +16,7 @@ export function NextLessonHero({ lesson, children }) {
   const navigation = useNavigation();
   const { formatDuration } = useFormatters();
   const { formatLessonTime, getLessonTitle, getOtherPerson } = useLessonLabels();
-  const nowMs = useServerNow(UPDATE_INTERVAL_MS);
+  const nowMs = useLessonNow();
   const { name, photoUrl } = getOtherPerson(lesson);
   const openLesson = () => navigation.navigate('LessonDetail', { lessonId: lesson.id });
 

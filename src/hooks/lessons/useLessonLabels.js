@@ -6,11 +6,17 @@ export function useLessonLabels() {
   const { t } = useTranslation('lessons');
   const { formatDate, formatRelativeDay, formatTime } = useFormatters();
 
-  /** For a tutor, `name` is the learner's, and `id` is that of the account which booked. */
-  function getOtherPerson({ role, tutor, student, learnerName }) {
-    const { id, tz, photoUrl } = role === 'tutor' ? student : tutor;
-    const name = role === 'tutor' ? learnerName : tutor.displayName;
-    return { id, tz, photoUrl, name: name ?? t('deletedAccount') };
+  function getOtherAccount({ role, tutor, student }) {
+    const { id, tz, photoUrl, displayName } = role === 'tutor' ? student : tutor;
+    return { id, tz, photoUrl, name: displayName ?? t('deletedAccount') };
+  }
+
+  /** The other account, which for a tutor goes by the name of the lesson's learner. */
+  function getOtherPerson(lesson) {
+    const account = getOtherAccount(lesson);
+    return lesson.role === 'tutor'
+      ? { ...account, name: lesson.learnerLabel ?? account.name }
+      : account;
   }
 
   /** "Tajweed with Amina Hassan" for a student, and the learner's name for a tutor. */
@@ -21,6 +27,7 @@ export function useLessonLabels() {
   }
 
   return {
+    getOtherAccount,
     getOtherPerson,
     getLessonTitle,
     /** "Mon 11 Jan, 17:00". */

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+import { AppText, Column, IconTile } from '../kit';
+
+export function BookingStatusHeading({ icon, tone, title, message, children }) {
+  return (
+    <Column gap="sm" aria-live="polite" style={styles.heading}>
+      <IconTile isLarge icon={icon} tone={tone} />
+      <AppText isCentered role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText isCentered color="mutedText">
+        {message}
+      </AppText>
+      {children && <Column>{children}</Column>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

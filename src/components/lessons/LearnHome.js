@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsSignedIn } from '../../hooks/useSession';
+import { Row, Section } from '../kit';
+import { TajweedProgressTile } from '../tajweed/TajweedProgressTile';
+import { GuestWelcome } from './GuestWelcome';
+import { LearnerSwitcher } from './LearnerSwitcher';
+import { LearnLinks } from './LearnLinks';
+import { LessonOverview } from './LessonOverview';
+
+/** The sections of the Learn tab, for a student or a guest. */
+export function LearnHome() {
+  const { t } = useTranslation('lessons');
+  const isSignedIn = useIsSignedIn();
+  return (
+    <>
+      {isSignedIn && <LearnerSwitcher />}
+      {isSignedIn ? <LessonOverview /> : <GuestWelcome />}
+      <Section title={t('home.keepGoing')}>
+        <Row gap="md" style={styles.tiles}>
+          <TajweedProgressTile />
+        </Row>
+      </Section>
+      <LearnLinks />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getServerNowMs } from '../../store/serverClock';
+import { SPACING } from '../../theme';
+import { AppText, Avatar, Card, Column, CountBadge, Row } from '../kit';
+import { UserText } from './UserText';
+
+const PREVIEW_LINE_COUNT = 2;
+
+export function ThreadRow({ thread }) {
+  const { t } = useTranslation('lessons');
+  const navigation = useNavigation();
+  const { formatDate, formatRelativeDay, formatTime } = useFormatters();
+  const { otherPerson, lastMessage, unreadCount } = thread;
+  const { createdAt } = lastMessage;
+  const name = otherPerson.displayName ?? t('deletedAccount');
+  const nowMs = getServerNowMs();
+  const isToday = formatDate(createdAt, 'full') === formatDate(nowMs, 'full');
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+    >
+      <Avatar name={name} photoUrl={otherPerson.photoUrl} />
+      <Column isFlexible>
+        <Row>
+          <Column isFlexible>
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {name}
+            </AppText>
+          </Column>
+          <AppText variant="caption" color="mutedText">
+            {isToday ? formatTime(createdAt) : formatRelativeDay(createdAt, nowMs)}
+          </AppText>
+        </Row>
+        <Row>
+          <Column isFlexible>
+            <UserText
+              variant="caption"
+              color={unreadCount > 0 ? 'text' : 'mutedText'}
+              numberOfLines={PREVIEW_LINE_COUNT}
+            >
+              {lastMessage.text}
+            </UserText>
+          </Column>
+          <CountBadge count={unreadCount} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+});

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useBookingRefusal } from '../../hooks/tutors/useBookingRefusal';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Button, Notice } from '../kit';
+import { CancellationPolicy } from '../lessons/CancellationPolicy';
+
+/** The total and its terms or, when the booking would be refused, the reason. */
+export function BookingFooter({ tutor, bookingForm, onChangeTime }) {
+  const { t } = useTranslation('tutors');
+  const { formatMoney } = useFormatters();
+  const refusal = useBookingRefusal(tutor);
+  const { form, weeks, priceMinor, isChildRefused, booking } = bookingForm;
+  const submitProps = {
+    isLoading: form.isSubmitting || Boolean(booking),
+    onPress: form.submitForm,
+  };
+
+  if (refusal && !booking) return <Notice tone="warning" message={refusal} />;
+  if (isChildRefused) return <Notice tone="warning" message={t('errors.tutor_not_verified')} />;
+  if (weeks.some(({ isAvailable }) => !isAvailable)) {
+    return (
+      <>
+        <Notice
+          tone="warning"
+          title={t(weeks[0].isAvailable ? 'repeat.conflictTitle' : 'errors.slot_unavailable')}
+          message={t(weeks[0].isAvailable ? 'repeat.conflictMessage' : 'booking.notCharged')}
+        />
+        <Button label={t('booking.chooseAnotherTime')} onPress={onChangeTime} />
+      </>
+    );
+  }
+  if (priceMinor === 0) return <Button label={t('booking.bookFree')} {...submitProps} />;
+
+  const amount = formatMoney(priceMinor * weeks.length, tutor.currency);
+  const label =
+    weeks.length > 1
+      ? t('booking.payForLessons', { amount, count: weeks.length })
+      : t('lessons:payment.pay', { amount });
+  return (
+    <>
+      <CancellationPolicy lesson={form.values} lessonCount={weeks.length} />
+      <Button icon="lock-closed" label={label} {...submitProps} />
+    </>
+  );
+}

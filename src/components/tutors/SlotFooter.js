@@ -1,0 +1,21 @@
+import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
+import { AppText, Button, Column, Row } from '../kit';
+
+/** The selected slot in both local times, beside the main action. `tutor` is `{ name, tz }`. */
+export function SlotFooter({ startAt, tutor, ...buttonProps }) {
+  const { formatDateTime, formatOtherLocalTime } = useLessonLabels();
+  const tutorTimeLabel = formatOtherLocalTime(startAt, tutor);
+  return (
+    <Row gap="md">
+      <Column isFlexible aria-live="polite">
+        <AppText variant="bodyStrong">{formatDateTime(startAt)}</AppText>
+        {tutorTimeLabel && (
+          <AppText variant="caption" color="mutedText">
+            {tutorTimeLabel}
+          </AppText>
+        )}
+      </Column>
+      <Button {...buttonProps} />
+    </Row>
+  );
+}

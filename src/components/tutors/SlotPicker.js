@@ -1,0 +1,107 @@
+import {
+  groupSlotsByDay,
+  groupSlotsByTimeOfDay,
+  listSpacedSlots,
+} from '@rehal/domain/marketplace/slotCalendar';
+import { getZoneCityName } from '@rehal/domain/time';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getServerNowMs } from '../../store/serverClock';
+import { SPACING } from '../../theme';
+import { AppText, Button, Column, Icon, Notice, Row } from '../kit';
+import { SlotButton } from './SlotButton';
+import { SlotWeek } from './SlotWeek';
+
+function TimeButton({ slot, tutor, isSelected, onPress }) {
+  const { formatTime } = useFormatters();
+  const tutorTimeLabel = useLessonLabels().formatOtherLocalTime(slot, tutor);
+  const label = [formatTime(slot), tutorTimeLabel].filter(Boolean).join(', ');
+  return (
+    <View style={styles.cell}>
+      <SlotButton aria-label={label} isSelected={isSelected} onPress={onPress}>
+        <AppText isCentered variant="bodyStrong" color={isSelected ? 'primary' : 'text'}>
+          {formatTime(slot)}
+        </AppText>
+        {tutorTimeLabel && (
+          <AppText isCentered variant="caption" color="mutedText" style={styles.tutorTime}>
+            {formatTime(slot, tutor.tz)}
+          </AppText>
+        )}
+      </SlotButton>
+    </View>
+  );
+}
+
+function ZoneCaption({ slot, tutor }) {
+  const { t } = useTranslation('tutors');
+  const { viewerTz } = useFormatters();
+  const hasTwoTimes = useLessonLabels().formatOtherLocalTime(slot, tutor) !== null;
+  const cities = { city: getZoneCityName(viewerTz), tutorCity: getZoneCityName(tutor.tz) };
+  return (
+    <Row gap="xs">
+      <Icon name="globe-outline" size="small" color="primary" />
+      <Column isFlexible>
+        <AppText variant="caption" color="primary">
+          {t(hasTwoTimes ? 'slots.bothZones' : 'zoneTime', cities)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/** `value` is one of `slots`, unless there are none. `tutor` is `{ name, tz }`. */
+export function SlotPicker({ slots, tutor, value, onChange }) {
+  const { t } = useTranslation('tutors');
+  const { viewerTz } = useFormatters();
+  const [showsAllTimes, setShowsAllTimes] = useState(false);
+  const days = useMemo(() => groupSlotsByDay(slots, getServerNowMs(), viewerTz), [slots, viewerTz]);
+  if (slots.length === 0)
+    return <Notice tone="neutral" icon="calendar-outline" message={t('slots.none')} />;
+
+  const selectedDay = days.find((day) => day.slots.includes(value));
+  const spacedSlots = listSpacedSlots(selectedDay.slots);
+  const visibleSlots = selectedDay.slots.filter(
+    (slot) => showsAllTimes || slot === value || spacedSlots.includes(slot),
+  );
+  return (
+    <Column gap="sm">
+      <SlotWeek days={days} selectedDay={selectedDay} onSelect={(day) => onChange(day.slots[0])} />
+      <ZoneCaption slot={value} tutor={tutor} />
+      {groupSlotsByTimeOfDay(visibleSlots, viewerTz).map((group) => (
+        <Column key={group.timeOfDay}>
+          <AppText variant="captionStrong" color="mutedText">
+            {t(`timesOfDay.${group.timeOfDay}`)}
+          </AppText>
+          <View role="radiogroup" style={styles.grid}>
+            {group.slots.map((slot) => (
+              <TimeButton
+                key={slot}
+                slot={slot}
+                tutor={tutor}
+                isSelected={slot === value}
+                onPress={() => onChange(slot)}
+              />
+            ))}
+          </View>
+        </Column>
+      ))}
+      {visibleSlots.length < selectedDay.slots.length && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('slots.showAll')}
+          onPress={() => setShowsAllTimes(true)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
+  cell: { width: '25%', padding: SPACING.xs },
+  tutorTime: { marginTop: -SPACING.xs, fontSize: 12 },
+});

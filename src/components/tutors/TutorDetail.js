@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { findNearestSlot } from '@rehal/domain/marketplace/slotCalendar';
+import {
+  getLessonPrice,
+  LESSON_DURATIONS,
+  TRIAL_DURATION_MIN,
+} from '@rehal/domain/marketplace/tutors';
+import { useTranslation } from 'react-i18next';
+import { useTutorSlotsQuery } from '../../api/tutors';
+import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
+import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
+import { useBookingRefusal } from '../../hooks/tutors/useBookingRefusal';
+import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
+import { useUser } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/joinDetails';
+import { Header, IconButton, Notice, QueryView, Screen, SegmentedControl } from '../kit';
+import { SafetyMenu } from '../messages/SafetyMenu';
+import { ReviewsSection } from './ReviewsSection';
+import { SlotFooter } from './SlotFooter';
+import { SlotPicker } from './SlotPicker';
+import { TutorProfileHeader } from './TutorProfileHeader';
+
+function TutorDetailHeader({ person }) {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  if (useUser()?.id === person.id) return <Header />;
+  return (
+    <Header>
+      <IconButton
+        icon="chatbubble-outline"
+        label={t('messagePerson', { name: person.name })}
+        onPress={() => navigation.navigate('Thread', { tutorId: person.id })}
+      />
+      <SafetyMenu person={person} reportSubject={{ userId: person.id }} />
+    </Header>
+  );
+}
+
+function DurationControl({ tutor, ...controlProps }) {
+  const { t } = useTranslation('tutors');
+  const { formatPrice } = useTutorLabels();
+  const options = LESSON_DURATIONS.map((durationMin) => {
+    const price = formatPrice(getLessonPrice(tutor, { durationMin }), tutor.currency);
+    const duration = t('common:duration.minutes', { minutes: durationMin });
+    return { value: durationMin, label: joinDetails([duration, price]) };
+  });
+  return <SegmentedControl label={t('profile.duration')} options={options} {...controlProps} />;
+}
+
+/** `selection` is `{ durationMin, startAt }`, each optional, and `onSelect` receives a change to it. */
+export function TutorDetail({ tutor, selection, onSelect }) {
+  const { t } = useTranslation('tutors');
+  const navigation = useNavigation();
+  const { getTutorName } = useTutorLabels();
+  const { isChild } = useSelectedLearner();
+  const refusal = useBookingRefusal(tutor);
+  const durationMin =
+    LESSON_DURATIONS.find((minutes) => minutes === selection.durationMin) ?? LESSON_DURATIONS[0];
+  const slotsQuery = useTutorSlotsQuery(tutor.id, { durationMin });
+  const slots = slotsQuery.data?.slots ?? [];
+  const startAt = findNearestSlot(slots, selection.startAt) ?? slots[0];
+  const person = { id: tutor.id, name: getTutorName(tutor), tz: tutor.tz };
+
+  const footer = startAt && !refusal && (
+    <SlotFooter
+      startAt={startAt}
+      tutor={person}
+      label={t('bookLesson')}
+      onPress={() => navigation.navigate('Booking', { tutorId: tutor.id, startAt, durationMin })}
+    />
+  );
+  return (
+    <Screen
+      header={<TutorDetailHeader person={person} />}
+      footer={footer}
+      onRefresh={useRefreshActiveQueries()}
+    >
+      <TutorProfileHeader tutor={tutor} />
+      {!tutor.isVerified && (
+        <Notice tone={isChild ? 'warning' : 'neutral'} message={t('errors.tutor_not_verified')} />
+      )}
+      {refusal ? (
+        <Notice tone="warning" message={refusal} />
+      ) : (
+        <>
+          {tutor.viewer.isTrialAvailable && (
+            <Notice
+              icon="gift-outline"
+              message={t('profile.trial', { minutes: TRIAL_DURATION_MIN })}
+            />
+          )}
+          <DurationControl
+            tutor={tutor}
+            value={durationMin}
+            onChange={(minutes) => onSelect({ durationMin: minutes })}
+          />
+          <QueryView query={slotsQuery}>
+            {() => (
+              <SlotPicker
+                slots={slots}
+                tutor={person}
+                value={startAt}
+                onChange={(slot) => onSelect({ startAt: slot })}
+              />
+            )}
+          </QueryView>
+        </>
+      )}
+      <ReviewsSection tutor={tutor} />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { useIsSignedIn, useUser } from '../useSession';
+
+/** Signed in, with the tutor role. */
+export function useIsTutor() {
+  const user = useUser();
+  return useIsSignedIn() && user.roles.includes('tutor');
+}

@@ -1,0 +1,45 @@
+import { parsePriceRange } from '@rehal/domain/marketplace/tutorFilters';
+import { DAY_MS } from '@rehal/domain/time';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../useFormatters';
+import { useTutorLabels } from './useTutorLabels';
+
+const REFERENCE_SUNDAY_MS = Date.UTC(2023, 0, 1);
+
+export function useFilterLabels() {
+  const { t } = useTranslation('tutors');
+  const { formatDate, formatMoney } = useFormatters();
+  const { getLanguageName } = useTutorLabels();
+
+  // For each filter, the function that names one of its values.
+  const labelGetters = {
+    speciality: (speciality) => t(`specialities.${speciality}`),
+    gender: (gender) => t(`genders.${gender}`),
+    language: getLanguageName,
+    currency: (currency) => currency,
+    weekday: (weekday) => formatDate(REFERENCE_SUNDAY_MS + weekday * DAY_MS, 'shortWeekday', 'UTC'),
+    timeOfDay: (timeOfDay) => t(`timesOfDay.${timeOfDay}`),
+  };
+
+  function formatPriceRange(filters) {
+    const { minPrice, maxPrice } = parsePriceRange(filters);
+    const formatBound = ({ amountMinor = 0 }) => formatMoney(amountMinor, filters.currency);
+    if (maxPrice.amountMinor !== undefined)
+      return `${formatBound(minPrice)} – ${formatBound(maxPrice)}`;
+    return minPrice.amountMinor ? `${formatBound(minPrice)}+` : filters.currency;
+  }
+
+  /** Returns the labels of the values that are set, for each group of the filter sheet. */
+  function listSelectedLabels(filters) {
+    const listLabels = (name) => [filters[name] ?? []].flat().map(labelGetters[name]);
+    return {
+      speciality: listLabels('speciality'),
+      gender: listLabels('gender'),
+      language: listLabels('language'),
+      price: filters.currency ? [formatPriceRange(filters)] : [],
+      availability: [...listLabels('weekday'), ...listLabels('timeOfDay')],
+    };
+  }
+
+  return { labelGetters, listSelectedLabels };
+}
