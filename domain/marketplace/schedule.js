@@ -12,17 +12,29 @@ import {
 // A wall-clock value is a local date and time, encoded as the same date and time in UTC.
 
 const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
+const MAX_CACHE_SIZE = 50_000;
 
-export function convertToWallClockMs(instant, tz) {
-  const dateTime = DateTime.fromMillis(getEpochMs(instant), { zone: resolveZoneName(tz) });
-  return dateTime.toMillis() + dateTime.offset * MINUTE_MS;
+// A zone lookup through Intl is most of the cost of listing slots, and schedules repeat its inputs.
+function cacheConversion(convertTime) {
+  const results = new Map();
+  return (time, tz) => {
+    const timeMs = getEpochMs(time);
+    const key = `${timeMs} ${tz}`;
+    if (results.size >= MAX_CACHE_SIZE) results.clear();
+    if (!results.has(key)) results.set(key, convertTime(timeMs, resolveZoneName(tz)));
+    return results.get(key);
+  };
 }
 
-export function convertFromWallClockMs(wallClockMs, tz) {
-  return DateTime.fromMillis(wallClockMs, { zone: 'utc' })
-    .setZone(resolveZoneName(tz), { keepLocalTime: true })
-    .toMillis();
-}
+export const convertToWallClockMs = cacheConversion(
+  (epochMs, zone) => epochMs + DateTime.fromMillis(epochMs, { zone }).offset * MINUTE_MS,
+);
+
+export const convertFromWallClockMs = cacheConversion((wallClockMs, zone) =>
+  DateTime.fromMillis(wallClockMs, { zone: 'utc' })
+    .setZone(zone, { keepLocalTime: true })
+    .toMillis(),
+);
 
 export function getLessonInterval({ startAt, durationMin }) {
   const startMs = getEpochMs(startAt);

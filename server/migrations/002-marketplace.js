@@ -1,4 +1,4 @@
-import { DataTypes } from 'sequelize';
+import { DataTypes, Op } from 'sequelize';
 
 const { BIGINT, BOOLEAN, DATE, DOUBLE, INTEGER, STRING, TEXT, UUID } = DataTypes;
 
@@ -206,16 +206,17 @@ const TABLES = {
 
 const INDEXES = [
   ['tutor_profiles', ['slots_indexed_at']],
+  ['tutor_profiles', ['search_name', 'user_id']],
   ['slot_runs', ['tutor_id', 'last_start_ms', 'first_start_ms']],
   ['learners', ['user_id']],
   ['bookings', ['student_id', 'idempotency_key'], { unique: true }],
   ['bookings', ['expires_at']],
   ['lessons', ['booking_id']],
-  ['lessons', ['tutor_id', 'state', 'start_at']],
-  ['lessons', ['student_id', 'state', 'start_at']],
+  ['lessons', ['tutor_id', 'state', 'start_at', 'id']],
+  ['lessons', ['student_id', 'state', 'start_at', 'id']],
   ['lessons', ['learner_id', 'state']],
   ['lessons', ['tutor_id', 'learner_id', 'state', 'outcome', 'start_at']],
-  ['lessons', ['tutor_id', 'rated_at', 'rating']],
+  ['lessons', ['tutor_id', 'rated_at', 'rating'], { where: { rating: { [Op.not]: null } } }],
   ['lessons', ['start_at'], { where: { state: ['booked', 'live'] } }],
   ['payment_operations', ['booking_id']],
   ['payment_operations', ['next_attempt_at']],

@@ -1,12 +1,13 @@
 import { DataTypes } from 'sequelize';
 
+const BOOKING_ATTRIBUTES = { exclude: ['studentId', 'idempotencyKey', 'requestHash', 'createdAt'] };
 const PARTICIPANT_ATTRIBUTES = ['id', 'displayName', 'tz', 'appLang'];
 
 export function defineModel(sequelize) {
   sequelize.define('Lesson', {
     id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
     state: DataTypes.STRING,
-    outcome: DataTypes.STRING,
+    outcome: { type: DataTypes.STRING, defaultValue: null },
     startAt: DataTypes.DATE,
     durationMin: DataTypes.INTEGER,
     priceMinor: DataTypes.BIGINT,
@@ -17,23 +18,23 @@ export function defineModel(sequelize) {
     refundedAt: DataTypes.DATE,
     currency: DataTypes.STRING,
     isTrial: { type: DataTypes.BOOLEAN, defaultValue: false },
-    speciality: DataTypes.STRING,
+    speciality: { type: DataTypes.STRING, defaultValue: null },
     roomName: { type: DataTypes.STRING, defaultValue: DataTypes.UUIDV4 },
     tutorFirstJoinedAt: DataTypes.DATE,
     tutorPresentMs: { type: DataTypes.INTEGER, defaultValue: 0 },
     studentPresentMs: { type: DataTypes.INTEGER, defaultValue: 0 },
     mediaConnectedMs: { type: DataTypes.INTEGER, defaultValue: 0 },
     hasStudentAgreedToEnd: { type: DataTypes.BOOLEAN, defaultValue: false },
-    rating: DataTypes.INTEGER,
-    ratingComment: DataTypes.TEXT,
+    rating: { type: DataTypes.INTEGER, defaultValue: null },
+    ratingComment: { type: DataTypes.TEXT, defaultValue: null },
     ratedAt: DataTypes.DATE,
     goalNote: DataTypes.TEXT,
-    tutorNote: DataTypes.TEXT,
+    tutorNote: { type: DataTypes.TEXT, defaultValue: null },
     privateNote: DataTypes.TEXT,
     createdAt: DataTypes.DATE,
     rescheduleCount: { type: DataTypes.INTEGER, defaultValue: 0 },
-    cancelledAt: DataTypes.DATE,
-    completedAt: DataTypes.DATE,
+    cancelledAt: { type: DataTypes.DATE, defaultValue: null },
+    completedAt: { type: DataTypes.DATE, defaultValue: null },
   });
 }
 
@@ -47,7 +48,7 @@ export function defineAssociations({ Booking, Learner, Lesson, TutorProfile, Use
   // What replies, notices and the ledger read from a lesson.
   Lesson.addScope('withDetails', {
     include: [
-      { association: 'booking', attributes: { exclude: ['idempotencyKey', 'requestHash'] } },
+      { association: 'booking', attributes: BOOKING_ATTRIBUTES },
       { association: 'tutor', attributes: PARTICIPANT_ATTRIBUTES },
       { association: 'tutorProfile', attributes: ['userId', 'tz', 'photoKey', 'isVerified'] },
       { association: 'student', attributes: PARTICIPANT_ATTRIBUTES },

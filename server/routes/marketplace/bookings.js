@@ -25,7 +25,7 @@ export function createBookingRouter(context) {
   router.post('/bookings', requireUser, async (request, response) => {
     const input = parseInput(bookingSchema, request.body);
     const idempotencyKey = readIdempotencyKey(request);
-    const details = await createBooking(context, request.user.id, input, idempotencyKey);
+    const details = await createBooking(context, request.user, input, idempotencyKey);
     response.status(201).json({ booking: serializeBooking(context, details) });
   });
 

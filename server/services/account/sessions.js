@@ -23,8 +23,21 @@ export async function createSession({ database, clock }, userId, transaction) {
 
 /** Returns null when `token` is unknown, revoked or expired. */
 export async function findSessionUser({ database, clock }, token) {
-  const session = await database.models.Session.findByPk(hashToken(token), { include: 'user' });
-  return session && session.expiresAt > clock.getNow() ? session.user : null;
+  const { User } = database.models;
+  // Every request runs this. On SQLite a model finder would also read both tables' definitions.
+  const [row] = await database.sequelize.query(
+    `SELECT users.* FROM sessions JOIN users ON users.id = user_id
+    WHERE token_hash = :tokenHash AND expires_at > :now`,
+    {
+      replacements: { tokenHash: hashToken(token), now: clock.getNow() },
+      model: User,
+      mapToModel: true,
+      raw: true,
+    },
+  );
+  if (!row) return null;
+  const values = { ...row, createdAt: new Date(row.createdAt) };
+  return User.build(values, { isNewRecord: false, raw: true });
 }
 
 export async function revokeSession({ database }, token) {

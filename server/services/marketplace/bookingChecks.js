@@ -3,14 +3,14 @@ import { BOOKING_DAY_COUNT, EXTENDED_DAY_COUNT } from '@rehal/domain/marketplace
 import { TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
 import { DAY_MS } from '@rehal/domain/time';
 import { ApiError } from '../../errors.js';
-import { assertDifferentUsers, assertPairNotBlocked } from './contacts.js';
-import { countUpcomingLessons } from './lessons.js';
-import { createSlotUnavailableError, listOpenSlots } from './slots.js';
+import { assertDifferentUsers, createBlockedError } from './contacts.js';
+import { createSlotUnavailableError, selectOpenSlots } from './slots.js';
 import { isTrialAvailable, isTutorListed } from './tutors.js';
 
-function assertTutorAccepts({ profile, studentId, learner, isChild }) {
+function assertTutorAccepts({ profile, studentId, learner, isChild, isBlocked }) {
   const tutorId = profile.userId;
   assertDifferentUsers(studentId, tutorId);
+  if (isBlocked) throw createBlockedError([tutorId, studentId]);
   if (!isTutorListed(profile)) {
     throw new ApiError(409, 'tutor_unavailable', `tutor ${tutorId} is paused or suspended`);
   }
@@ -30,29 +30,32 @@ async function assertTrialAllowed(context, draft, transaction) {
   }
 }
 
-async function assertBelowLessonLimit(context, { studentId, weekCount }, transaction) {
-  const lessonCount = (await countUpcomingLessons(context, studentId, transaction)) + weekCount;
+function assertBelowLessonLimit({ studentId, weekCount, upcomingLessons }) {
+  const ownLessons = upcomingLessons.filter((lesson) => lesson.studentId === studentId);
+  const lessonCount = ownLessons.length + weekCount;
   if (lessonCount > MAX_UPCOMING_LESSON_COUNT) {
     const message = `limit is ${MAX_UPCOMING_LESSON_COUNT} upcoming lessons; requested ${lessonCount}`;
     throw new ApiError(409, 'too_many_lessons', message);
   }
 }
 
-async function assertSlotsOpen(context, { profile, learner, starts, durationMin }, transaction) {
+function assertSlotsOpen(context, { profile, learner, starts, durationMin, upcomingLessons }) {
   const dayCount = starts.length > 1 ? EXTENDED_DAY_COUNT : BOOKING_DAY_COUNT;
-  const options = { durationMin, dayCount, learnerId: learner.id };
-  const slots = await listOpenSlots(context, profile, options, transaction);
+  const slots = selectOpenSlots(context, profile, upcomingLessons, {
+    durationMin,
+    dayCount,
+    learner,
+  });
   const isBookable = starts[0] - context.clock.getNow() < BOOKING_DAY_COUNT * DAY_MS;
   if (!isBookable || !starts.every((startAt) => slots.includes(startAt.getTime()))) {
     throw createSlotUnavailableError();
   }
 }
 
-/** `draft` is the booking request with its `studentId`, `profile`, `learner` and `starts`. */
+/** `draft` comes from `createBookingDraft`. */
 export async function assertBookingAllowed(context, draft, transaction) {
   assertTutorAccepts(draft);
-  await assertPairNotBlocked(context, [draft.studentId, draft.tutorId], transaction);
   if (draft.isTrial) await assertTrialAllowed(context, draft, transaction);
-  await assertBelowLessonLimit(context, draft, transaction);
-  await assertSlotsOpen(context, draft, transaction);
+  assertBelowLessonLimit(draft);
+  assertSlotsOpen(context, draft);
 }

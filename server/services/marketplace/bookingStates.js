@@ -15,14 +15,14 @@ async function endHold(context, bookingId, { bookingState, lessonState }, transa
   return listDetailedLessons(context, { bookingId }, transaction);
 }
 
-/** Returns false when the hold has already ended. */
+/** Returns the booked lessons, or null when the hold has already ended. */
 export async function markBookingConfirmed(context, bookingId, transaction) {
   const states = { bookingState: 'confirmed', lessonState: 'booked' };
   const lessons = await endHold(context, bookingId, states, transaction);
-  if (!lessons) return false;
+  if (!lessons) return null;
   const values = { startTimes: lessons.map((lesson) => lesson.startAt) };
   await notifyParticipants(context, lessons[0], { kind: 'lessonBooked', values }, transaction);
-  return true;
+  return lessons;
 }
 
 export async function expireBooking(context, bookingId, transaction) {

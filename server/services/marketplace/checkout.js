@@ -19,11 +19,16 @@ function createHoldExpiredError(bookingId) {
   return new ApiError(409, 'hold_expired', `the hold of booking ${bookingId} has ended`);
 }
 
+function createCaptureError(bookingId, captureStatus) {
+  const { status, code } = CAPTURE_ERRORS[captureStatus];
+  return new ApiError(status, code, `the payment of booking ${bookingId} is ${captureStatus}`);
+}
+
 function findOwnBooking({ database }, studentId, bookingId, transaction) {
   return findRecord(database.models.Booking, bookingId, { where: { studentId }, transaction });
 }
 
-export async function loadBookingDetails(context, bookingId) {
+async function loadBookingDetails(context, bookingId) {
   const lessons = await listDetailedLessons(context, { bookingId });
   return { booking: lessons[0].booking, lessons };
 }
@@ -49,6 +54,7 @@ export async function openCheckout(context, booking) {
     await database.runTransaction((transaction) =>
       database.models.Booking.update({ paymentId, checkoutUrl }, { where, transaction }),
     );
+    booking.set({ paymentId, checkoutUrl });
   } catch (error) {
     logger.error({ err: error, bookingId: id }, 'payment was not created');
     await database.runTransaction(async (transaction) => {
@@ -69,6 +75,7 @@ async function requestCapture(context, studentId, bookingId, transaction) {
   if (booking.state === 'expired' || booking.expiresAt <= now) {
     throw createHoldExpiredError(bookingId);
   }
+  if (!booking.paymentId) throw createCaptureError(bookingId, 'incomplete');
   const [capture] = await PaymentOperation.findOrBuild({
     where: { bookingId, kind: 'capture', status: 'pending' },
     defaults: { amountMinor: booking.amountMinor, nextAttemptAt: now },
@@ -90,6 +97,5 @@ export async function confirmBooking(context, studentId, bookingId) {
     await settlePayments(context, { bookingId });
     throw createHoldExpiredError(bookingId);
   }
-  const { status, code } = CAPTURE_ERRORS[captureStatus];
-  throw new ApiError(status, code, `the payment of booking ${bookingId} is ${captureStatus}`);
+  throw createCaptureError(bookingId, captureStatus);
 }

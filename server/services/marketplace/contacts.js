@@ -35,7 +35,7 @@ export async function isContactClosed(context, { tutorId, studentId }, transacti
   );
 }
 
-function createBlockedError(userIds) {
+export function createBlockedError(userIds) {
   return new ApiError(403, 'blocked', `contact between users ${userIds.join(' and ')} is closed`);
 }
 

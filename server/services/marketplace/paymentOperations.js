@@ -9,11 +9,12 @@ const BATCH_SIZE = 10;
 
 async function recordCapture(context, { bookingId, booking }, transaction) {
   await booking.update({ paidAt: context.clock.getNow() }, { transaction });
-  const isConfirmed = await markBookingConfirmed(context, bookingId, transaction);
-  for (const lesson of await listDetailedLessons(context, { bookingId }, transaction)) {
+  const bookedLessons = await markBookingConfirmed(context, bookingId, transaction);
+  const lessons = bookedLessons ?? (await listDetailedLessons(context, { bookingId }, transaction));
+  for (const lesson of lessons) {
     await appendToLedger(context, lesson, { charge: lesson.priceMinor }, transaction);
     // The hold ended while the processor was capturing, so the slot may be someone else's.
-    if (!isConfirmed) await requestRefund(context, lesson, transaction);
+    if (!bookedLessons) await requestRefund(context, lesson, transaction);
   }
 }
 

@@ -11,7 +11,7 @@ export async function recomputeTutorRating({ database }, tutorId, transaction) {
       [fn('AVG', col('rating')), 'ratingAvg'],
       [fn('COUNT', col('rating')), 'ratingCount'],
     ],
-    where: { tutorId },
+    where: { tutorId, rating: { [Op.not]: null } },
     raw: true,
     transaction,
   });
@@ -36,7 +36,7 @@ export function rateLesson(context, studentId, lessonId, { rating, comment }) {
 export function listReviewPage({ database }, tutorId, cursor) {
   return findPage(database.models.Lesson, {
     attributes: ['id', 'rating', 'ratingComment', 'ratedAt'],
-    where: { tutorId, ratingComment: { [Op.not]: null } },
+    where: { tutorId, rating: { [Op.not]: null }, ratingComment: { [Op.not]: null } },
     include: { association: 'student', attributes: ['displayName'] },
     order: [['ratedAt', 'DESC'], 'id'],
     cursor,

@@ -14,12 +14,12 @@ export async function getRescheduleOptions(context, studentId, lessonId, transac
     const message = `lesson ${lessonId} must be booked and ${FREE_CANCELLATION_HOURS} hours or more away`;
     throw new ApiError(409, 'lesson_not_reschedulable', message);
   }
-  const { durationMin, learnerId } = lesson;
+  const { durationMin, learner } = lesson;
   const profile = await findTutorProfile(context, lesson.tutorId, transaction);
   const slots = await listOpenSlots(
     context,
     profile,
-    { durationMin, learnerId, dayCount: EXTENDED_DAY_COUNT, ignoredLessonId: lessonId },
+    { durationMin, learner, dayCount: EXTENDED_DAY_COUNT, ignoredLessonId: lessonId },
     transaction,
   );
   const currentStartMs = lesson.startAt.getTime();

@@ -1,22 +1,44 @@
+import { getLessonInterval } from '@rehal/domain/marketplace/schedule';
 import { BOOKING_DAY_COUNT, groupSlotRuns, SLOT_STEP_MS } from '@rehal/domain/marketplace/slots';
 import { LESSON_DURATIONS } from '@rehal/domain/marketplace/tutors';
 import { addMinutes, MINUTE_MS, MINUTES_PER_DAY } from '@rehal/domain/time';
 import { literal, Op } from 'sequelize';
-import { listOpenSlots } from './slots.js';
+import { listUpcomingLessonTimes, selectOpenSlots } from './slots.js';
 
 // Browsing sorts and filters every tutor by open slots, so they are stored in slot_runs.
 
 // A tutor's rows are rebuilt after one day. The second extra day allows for a late job.
 const INDEXED_SLOTS = { durationMin: LESSON_DURATIONS[0], dayCount: BOOKING_DAY_COUNT + 2 };
 const MAX_TUTORS_PER_JOB_RUN = 100;
+const ALL_TIME = { startMs: 0, endMs: Number.MAX_SAFE_INTEGER };
+
+/** Replaces the runs that touch `interval`. `lessons` include every upcoming one of the tutor. */
+async function writeSlotRuns(context, { profile, lessons, interval }, transaction) {
+  const { SlotRun } = context.database.models;
+  const { startMs, endMs } = interval;
+  const tutorId = profile.userId;
+  const rows = groupSlotRuns(selectOpenSlots(context, profile, lessons, INDEXED_SLOTS))
+    .filter((run) => run.lastStartMs >= startMs && run.firstStartMs <= endMs)
+    .map((run) => ({ ...run, tutorId }));
+  const where = { tutorId, lastStartMs: { [Op.gte]: startMs }, firstStartMs: { [Op.lte]: endMs } };
+  await SlotRun.destroy({ where, transaction });
+  await SlotRun.bulkCreate(rows, { transaction });
+}
 
 export async function rebuildSlotIndex(context, profile, transaction) {
-  const { SlotRun } = context.database.models;
-  const tutorId = profile.userId;
-  const slots = await listOpenSlots(context, profile, INDEXED_SLOTS, transaction);
-  const rows = groupSlotRuns(slots).map((run) => ({ ...run, tutorId }));
-  await SlotRun.destroy({ where: { tutorId }, transaction });
-  await SlotRun.bulkCreate(rows, { transaction });
+  const lessons = await listUpcomingLessonTimes(context, [profile.userId], transaction);
+  await writeSlotRuns(context, { profile, lessons, interval: ALL_TIME }, transaction);
+}
+
+/** Rewrites only the runs that the ascending `newLessons` can have split, and their remainders. */
+export function indexNewLessons(context, { profile, upcomingLessons }, newLessons, transaction) {
+  const marginMs = (profile.bufferMinutes + INDEXED_SLOTS.durationMin) * MINUTE_MS + SLOT_STEP_MS;
+  const interval = {
+    startMs: getLessonInterval(newLessons[0]).startMs - marginMs,
+    endMs: getLessonInterval(newLessons.at(-1)).endMs + marginMs,
+  };
+  const lessons = [...upcomingLessons, ...newLessons];
+  return writeSlotRuns(context, { profile, lessons, interval }, transaction);
 }
 
 /** Call after a lesson takes or frees a slot. Its learner can be a tutor too. */
@@ -44,22 +66,29 @@ export async function extendSlotIndex(context) {
   }
 }
 
+/** SQL for a run's first start at or after each of `bounds`, none of which is after its last. */
+function selectFirstStart(...bounds) {
+  const stepCount = `(last_start_ms - MAX(first_start_ms, ${bounds.join()})) / ${SLOT_STEP_MS}`;
+  return `last_start_ms - ${stepCount} * ${SLOT_STEP_MS}`;
+}
+
 /**
- * A subquery for a TutorProfile query: the tutor's first open start inside one of `intervals`, in
- * epoch milliseconds, or null. Every interpolated value is a number computed on the server.
+ * A subquery for a TutorProfile query: the tutor's first open start inside one of the ascending
+ * `intervals`, in epoch milliseconds, or null. Only numbers computed on the server are interpolated.
  */
 export function selectNextSlotMs(intervals, now) {
-  const periods = intervals
-    .map(({ startMs, endMs }) => `SELECT ${startMs} AS start_ms, ${endMs} AS end_ms`)
-    .join(' UNION ALL ');
   const noticeEndMs = `${now.getTime()} + "TutorProfile".min_notice_minutes * ${MINUTE_MS}`;
-  const earliestMs = `MAX(first_start_ms, start_ms, ${noticeEndMs})`;
-  // The run's first start at or after earliestMs.
-  const slotMs = `${earliestMs} + (last_start_ms - ${earliestMs}) % ${SLOT_STEP_MS}`;
+  // The first comparison is implied by the second, and is there because it is much cheaper.
+  const cases = intervals.map(
+    ({ startMs, endMs }) =>
+      `WHEN first_start_ms < ${endMs} AND ${selectFirstStart(noticeEndMs)} < ${endMs} THEN ${startMs}`,
+  );
+  // The start of the first interval that has not ended when the run becomes bookable.
+  const intervalStartMs = `CASE ${cases.join(' ')} END`;
   return literal(`(
-    SELECT ${slotMs} FROM slot_runs CROSS JOIN (${periods}) AS periods
-    WHERE tutor_id = "TutorProfile".user_id AND last_start_ms >= ${noticeEndMs}
-      AND last_start_ms >= start_ms AND first_start_ms < end_ms AND ${slotMs} < end_ms
-    ORDER BY last_start_ms, start_ms LIMIT 1
+    SELECT ${selectFirstStart(noticeEndMs, intervalStartMs)} FROM slot_runs
+    WHERE tutor_id = "TutorProfile".user_id
+      AND last_start_ms >= ${noticeEndMs} AND last_start_ms >= ${intervalStartMs}
+    ORDER BY last_start_ms LIMIT 1
   )`);
 }

@@ -80,7 +80,7 @@ export async function listTutorSlots(context, viewer, tutorId, query) {
   const slots = await listBookableSlots(context, profile, {
     durationMin: query.durationMin,
     dayCount: query.includeLaterWeeks ? EXTENDED_DAY_COUNT : BOOKING_DAY_COUNT,
-    learnerId: learner?.id,
+    learner,
   });
   const bookableUntilMs = context.clock.getNow().getTime() + BOOKING_DAY_COUNT * DAY_MS;
   return {
