@@ -153,3 +153,12 @@ export async function assertApiError(request, expectedStatus, expectedCode) {
     { status: expectedStatus, code: expectedCode },
   );
 }
+
+export async function blockUser(blocker, otherPerson) {
+  await blocker.api.post('/me/blocks').send({ userId: otherPerson.user.id }).expect(200);
+}
+
+export async function suspendTutor(server, tutor, isSuspended = true) {
+  const { api } = await signInAdministrator(server);
+  await api.post(`/admin/tutors/${tutor.user.id}/suspension`).send({ isSuspended }).expect(200);
+}

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { APP_LANGUAGE_CODES } from '@rehal/domain/languages';
+import {
+  bookLesson,
+  getStartAfterHours,
+  openThread,
+  sendMessage,
+} from '../../support/marketplace.js';
+import { startMarketplace, startWithLesson } from '../../support/marketplaceServer.js';
+
+/** Oldest first, without the sign-in email. Waits for delivery, but runs no job. */
+async function listNoticeEmails(server, { user }) {
+  await server.context.database.runAfterWrites(() => {});
+  return server.mailbox.listEmails(user.email).reverse().slice(1);
+}
+
+test('both people hear of a booking, a change, a cancellation and a refund', async (t) => {
+  const { server, tutor, student, lesson } = await startWithLesson(t);
+  await student.api
+    .post(`/lessons/${lesson.id}/reschedule`)
+    .send({ startAt: getStartAfterHours(server, 72) });
+  await student.api.post(`/lessons/${lesson.id}/cancel`);
+  for (const person of [student, tutor]) {
+    assert.equal((await listNoticeEmails(server, person)).length, 4);
+    const notifications = server.context.pushService.listNotifications(person.user.id);
+    assert.deepEqual(
+      notifications.map(({ data }) => data.kind),
+      ['lessonRefunded', 'lessonCancelled', 'lessonRescheduled', 'lessonBooked'],
+    );
+  }
+});
+
+test("an email is in its recipient's language and zone", async (t) => {
+  const { server, tutor, student } = await startWithLesson(t, {
+    appLang: 'fr',
+    tz: 'Africa/Cairo',
+  });
+  assert.match(
+    (await listNoticeEmails(server, tutor))[0].text,
+    /est confirmée\.\s+mercredi 3 mars.*10:00 \(Cairo\)/,
+  );
+  assert.match(
+    (await listNoticeEmails(server, student))[0].text,
+    /Wednesday,? 3 March.*08:00 \(UTC\)/,
+  );
+});
+
+test('a failed email does not fail the booking and is sent once later', async (t) => {
+  const { server, tutor, student } = await startMarketplace(t);
+  server.mailbox.isOffline = true;
+  await bookLesson(server, student, tutor);
+  assert.deepEqual(await listNoticeEmails(server, student), []);
+  server.mailbox.isOffline = false;
+  await server.advanceClock(1);
+  await server.advanceClock(60);
+  assert.equal((await listNoticeEmails(server, student)).length, 1);
+});
+
+test('unread messages cause one email, and a push notification each', async (t) => {
+  const { server, tutor, student } = await startMarketplace(t);
+  const thread = await openThread(student, tutor);
+  await sendMessage(student, thread, 'Hello');
+  await sendMessage(student, thread, 'Are you free?');
+  assert.equal((await listNoticeEmails(server, tutor)).length, 1);
+  assert.equal(server.context.pushService.listNotifications(tutor.user.id).length, 2);
+});
+
+test('a device token belongs to the account that registered it last', async (t) => {
+  const { server, tutor, student } = await startMarketplace(t);
+  for (const { api } of [tutor, student])
+    await api.put('/me/device-token').send({ token: 'abc', platform: 'ios' });
+  const tokens = await server.models.DeviceToken.findAll();
+  assert.deepEqual(
+    tokens.map(({ userId }) => userId),
+    [student.user.id],
+  );
+});
+
+test('signing out deletes the device token', async (t) => {
+  const { server, student } = await startMarketplace(t);
+  await student.api.put('/me/device-token').send({ token: 'abc', platform: 'android' }).expect(204);
+  await student.api.post('/auth/sign-out').expect(204);
+  assert.equal(await server.models.DeviceToken.count(), 0);
+});
+
+test('every language has the same notice keys and placeholders', () => {
+  const listTokens = (language) =>
+    readFileSync(`server/locales/${language}/marketplace.json`, 'utf8')
+      .match(/"\w+":|{{\w+}}/g)
+      .sort();
+  for (const language of APP_LANGUAGE_CODES)
+    assert.deepEqual(listTokens(language), listTokens('en'), language);
+});
