@@ -36,15 +36,21 @@ export function createPlaybackDriver(context, { onEnd }) {
     usePlaybackStore.setState({ error, isBuffering: false });
   }
 
-  /** Applies the state and the settings to the player, once it has a recording. */
+  /** Speed and muting also apply to a paused player, which the lock screen can resume. */
   function updateOutput() {
-    const { timeline, isPlaying, isRecitingBack } = getPlayback();
-    if (!timeline || !isPlaying) return player.pausePlayback();
+    const { phase, timeline, isPlaying, isRecitingBack } = getPlayback();
+    if (phase === 'loading') return;
+    if (!timeline) {
+      stopOutput();
+      return;
+    }
+    if (!isPlaying) player.pausePlayback();
     const { speed, pauseRatio } = useListenSettingsStore.getState();
     player.setSpeed(isRecitingBack ? speed / Math.max(pauseRatio, 1) : speed);
     player.setMuted(isRecitingBack);
+    if (!isPlaying) return;
     player.showLockScreenControls(metadata);
-    return player.startPlayback();
+    player.startPlayback();
   }
 
   async function loadRecording(request) {

@@ -51,6 +51,17 @@ test('plays the next verse aloud after a pause to recite back', async () => {
   expect(getNativePlayer()).toMatchObject({ positionMs: 15_000, muted: false, rate: 1 });
 });
 
+test('the lock screen resumes aloud after a skip out of a pause to recite back', async () => {
+  controls.changeSettings({ pauseRatio: 1 });
+  await playFromVerse('112:2', VERSE_DURATION_MS);
+  controls.togglePlayback();
+  controls.skipToNextVerse();
+  await advancePlayers();
+  getNativePlayer().play();
+  await advancePlayers();
+  expect([usePlayerStore.getState().isPlaying, getNativePlayer().muted]).toEqual([true, false]);
+});
+
 test('names the surah and the reciter on the lock screen as a playlist crosses surahs', async () => {
   controls.playPlaylist({ id: 'evening', verseKeys: ['112:1', '113:2'] });
   await advancePlayers(VERSE_DURATION_MS);

@@ -46,6 +46,7 @@ describe('a playlist, with a screen reader', () => {
     const items = ['112:1', '113:2', '112:3'].map((verseKey, order) => ({ verseKey, order }));
     await Promise.all([savePlaylist(PLAYLIST), savePlaylistItems(PLAYLIST, items)]);
     renderScreen(PlaylistWithEffects, { services, params: { playlistId: PLAYLIST.id } });
+    await act(() => advancePlayers());
   });
 
   test('moves a verse up', async () => {
