@@ -2,7 +2,7 @@
 // mode names: "verse", "range" or "surah" (in a playlist, the whole playlist). `verseCount` is the
 // number of plays of each verse within a range.
 export const REPEAT_COUNT_RANGE = { min: 1, max: 99 };
-export const DEFAULT_REPEAT_COUNT = 3;
+const DEFAULT_REPEAT_COUNT = 3;
 export const NO_REPEAT = { mode: 'off', count: DEFAULT_REPEAT_COUNT, verseCount: 1 };
 
 export function getVersePlayCount({ mode, count, verseCount }) {

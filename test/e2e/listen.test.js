@@ -1,10 +1,5 @@
 import { createToneTimings, TEST_TONES_RECITER } from '../../dev/audio/testTones.js';
-import { expect, test } from '../support/screenshotFixtures.js';
-import {
-  addPlaylistVerse,
-  createPlaylist,
-  findRecitationRow,
-} from '../support/listenSteps.js';
+import { addPlaylistVerse, createPlaylist, findRecitationRow } from '../support/listenSteps.js';
 import {
   installMediaProbe,
   isAudioPlaying,
@@ -12,6 +7,7 @@ import {
   setAudioPosition,
 } from '../support/mediaProbe.js';
 import { setPhoneOffline } from '../support/preview.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const WORDS = createToneTimings(112).map(([verse, position, startMs, endMs]) => ({
   wordKey: `112:${verse}:${position}`,

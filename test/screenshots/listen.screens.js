@@ -34,6 +34,9 @@ test('the Listen tab and the player', async ({ openPhone, captureScreen, t }) =>
   await clickButton(page, t('close'));
   await clickButton(page, t('listen:player.collapse'));
   await captureScreen(page, 'listen-playing');
+  await clickButton(page, t('listen:player.open'));
+  await clickButton(page, t('listen:player.openInReader'));
+  await captureScreen(page, 'reader-playing');
 });
 
 test('playlists', async ({ openPhone, server, captureScreen, t }) => {
@@ -57,6 +60,11 @@ test('playlists', async ({ openPhone, server, captureScreen, t }) => {
   await clickButton(page, t('listen:playlists.playAll'));
   await page.getByRole('alert').last().waitFor();
   await captureScreen(page, 'playlist-missing-surah');
+  await page.getByRole('alert').last().getByRole('button').click();
+  await clickButton(page, t('listen:player.open'));
+  await captureScreen(page, 'player-long-verse');
+  await clickButton(page, t('listen:player.pause'));
+  await clickButton(page, t('listen:player.collapse'));
   await clickButton(page, t('listen:player.stop'));
   await clickButton(page, t('listen:playlists.options'));
   await captureScreen(page, 'playlist-menu');

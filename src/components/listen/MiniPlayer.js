@@ -10,7 +10,7 @@ import { usePlayingReciter, useReciterNameFormatter } from '../../hooks/listen/u
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { usePlayerStore } from '../../store/player';
 import { createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { AppText, IconButton, ProgressBar, Row, Touchable } from '../kit';
+import { AppText, DirectionView, IconButton, ProgressBar, Row, Touchable } from '../kit';
 import { PlaybackNotice } from './PlaybackNotice';
 import { TransportControls } from './TransportControls';
 
@@ -66,7 +66,9 @@ function PlayerBar({ verseKey }) {
   const openPlayer = () => navigation.navigate('Player');
   return (
     <View testID="mini-player" style={styles.player}>
-      <QueueProgress />
+      <DirectionView direction="ltr">
+        <QueueProgress />
+      </DirectionView>
       <PlaybackNotice style={styles.notice} />
       <Row style={styles.bar}>
         <Touchable accessibilityHint={t('player.open')} onPress={openPlayer} style={styles.summary}>
