@@ -99,20 +99,20 @@ test('discards a partial file when the source has changed', async (t) => {
 });
 
 test('installs no recording when the connection breaks during it', async (t) => {
-  const middleware = (request, response) => {
+  const dropConnection = (request, response) => {
     response
       .type('mp3')
       .set('Content-Length', '10')
       .write('0123', () => response.destroy());
   };
-  const { libraryDirectory, runImport } = await prepareImport(t, { middleware });
+  const { libraryDirectory, runImport } = await prepareImport(t, { middleware: dropConnection });
   await runImport();
   assert.equal(existsSync(path.join(libraryDirectory, RECORDING_PATH)), false);
 });
 
 test('refuses an HTML page that arrives with status 200', async (t) => {
-  const middleware = (request, response) => response.send('<p>Sign in to this network</p>');
-  const { runImport } = await prepareImport(t, { middleware });
+  const sendPortalPage = (request, response) => response.send('<p>Sign in to this network</p>');
+  const { runImport } = await prepareImport(t, { middleware: sendPortalPage });
   assert.equal(await runImport(), false);
 });
 
@@ -127,8 +127,8 @@ test('reports a surah that returns 404 and imports the others', async (t) => {
 });
 
 test('stops early when the host keeps failing', async (t) => {
-  const middleware = (request, response) => response.sendStatus(503);
-  const { responses, runImport } = await prepareImport(t, { middleware });
+  const sendUnavailable = (request, response) => response.sendStatus(503);
+  const { responses, runImport } = await prepareImport(t, { middleware: sendUnavailable });
   await runImport({ surahs: SURAH_NUMBERS });
   assert.ok(responses.length < 50, `sent ${responses.length} requests`);
 });
