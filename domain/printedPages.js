@@ -10,6 +10,8 @@ export const MAX_PRINTED_FONT_SIZE = DEFAULT_READER_PREFERENCES.fontSize;
 export const MIN_WORD_GAP = 0.12;
 // In em, from one baseline to the next.
 const MIN_LINE_HEIGHT = 1.8;
+// The two opening pages have eight lines, spaced as if they had this many.
+const OPENING_PAGE_LINE_COUNT = 11;
 // A phone rounds the width of each word up to a whole pixel.
 const ROUNDING_ALLOWANCE = 8;
 
@@ -18,12 +20,12 @@ const ROUNDING_ALLOWANCE = 8;
  * default settings the lines fill `area`, a `{ width, height }`. A smaller `fontSize` setting
  * scales the text down, and a larger `spacing` makes the page taller than `area`.
  */
-export function fitPrintedLines(widestLineWidth, area, { fontSize, spacing }) {
+export function fitPrintedLines(lineWidths, area, { fontSize, spacing }) {
   const scale = fontSize / MAX_PRINTED_FONT_SIZE;
   const textWidth = area.width - ROUNDING_ALLOWANCE;
-  const lineHeight = area.height / LINES_PER_PAGE;
+  const lineHeight = area.height / Math.max(lineWidths.length, OPENING_PAGE_LINE_COUNT);
   return {
-    fontSize: Math.min(textWidth / widestLineWidth, lineHeight / MIN_LINE_HEIGHT) * scale,
+    fontSize: Math.min(textWidth / Math.max(...lineWidths), lineHeight / MIN_LINE_HEIGHT) * scale,
     lineWidth: textWidth * scale + ROUNDING_ALLOWANCE,
     lineHeight: lineHeight * spacing,
   };

@@ -10,6 +10,11 @@ textarea:focus {
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
+/* A phone keeps the layout of a covered screen. Without it, a list there loses its position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 
 .desktop {
   display: flex;

@@ -5,7 +5,8 @@ const OPTIONAL_LETTER_PATTERN = /[\u0621\u06e5\u06e6]/g;
 // French joins an elided article or pronoun to the next word, as in "l'homme".
 const ELISION_PATTERN = /(^|[\s([«"])(qu|[cdjlmnst])['\u2019]/gi;
 const ARABIC_LETTER_PATTERN = /[\u0620-\u06ff]/;
-export const MIN_QUERY_LENGTH = 2;
+const FREQUENT_PREFIX_PATTERN = /^[الومني]+(?=.{2})/;
+const MIN_QUERY_LENGTH = 2;
 const MATCH_RANKS = { wholePhrase: 0, partialPhrase: 1, separateTerms: 2 };
 
 /** Returns the form in which queries and verses are compared. It is never displayed. */
@@ -13,6 +14,13 @@ export function normalizeVerseText(text) {
   return normalizeSearchText(
     text.replace(ELISION_PATTERN, '$1$2 ').replace(OPTIONAL_LETTER_PATTERN, ''),
   );
+}
+
+/** Returns a substring that every match contains, chosen to rule a verse out quickly. */
+function getProbe(terms) {
+  // A substring search stops at each occurrence of its first letter.
+  const probes = terms.map((term) => term.replace(FREQUENT_PREFIX_PATTERN, ''));
+  return probes.reduce((longest, probe) => (probe.length > longest.length ? probe : longest));
 }
 
 /** Returns null when `queryText` is too short. Terms hold only letters and digits. */
@@ -26,8 +34,7 @@ export function parseVerseQuery(queryText) {
   const phrase = terms.join(isArabicScript ? ' ?' : ' ');
   return {
     isArabicScript,
-    // The longest term is the likeliest to rule a verse out.
-    terms: [...terms].sort((first, second) => second.length - first.length),
+    probe: getProbe(terms),
     termPatterns: terms.map((term) => new RegExp(termStart + term)),
     phrasePattern: new RegExp(termStart + phrase),
     wholePhrasePattern: new RegExp(`(?:^| )${phrase}(?= |$)`),
@@ -36,11 +43,10 @@ export function parseVerseQuery(queryText) {
 
 /** Returns one of MATCH_RANKS, or null when `searchText` lacks a term. */
 function rankMatch(query, searchText) {
-  if (!query.terms.every((term) => searchText.includes(term))) return null;
+  if (!query.termPatterns.every((pattern) => pattern.test(searchText))) return null;
   if (query.wholePhrasePattern.test(searchText)) return MATCH_RANKS.wholePhrase;
   if (query.phrasePattern.test(searchText)) return MATCH_RANKS.partialPhrase;
-  const hasEveryTerm = query.termPatterns.every((pattern) => pattern.test(searchText));
-  return hasEveryTerm ? MATCH_RANKS.separateTerms : null;
+  return MATCH_RANKS.separateTerms;
 }
 
 /**
@@ -55,7 +61,8 @@ export function searchVerses(query, editions) {
     ({ isArabicScript }) => isArabicScript === query.isArabicScript,
   )) {
     edition.searchTexts.forEach((searchText, verseIndex) => {
-      const rank = matchedVerseIndexes.has(verseIndex) ? null : rankMatch(query, searchText);
+      if (!searchText.includes(query.probe) || matchedVerseIndexes.has(verseIndex)) return;
+      const rank = rankMatch(query, searchText);
       if (rank === null) return;
       matchedVerseIndexes.add(verseIndex);
       matchesByRank[rank].push({ verseIndex, edition });

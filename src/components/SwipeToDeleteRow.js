@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -19,15 +20,17 @@ function DeleteAction() {
 }
 
 /**
- * Calls `onDelete` after a swipe towards the start of the row. `children(accessibilityProps)`
- * returns the row, which spreads the props on its focusable element to offer Delete to screen
- * readers. `color` is the palette token of the surface behind the row.
+ * Calls `onDelete` after a swipe towards the start of the row. `children(touchableProps)`
+ * returns the row, which spreads the props on its Touchable to offer Delete to screen readers.
+ * `color` is the palette token of the surface behind the row.
  */
 export function SwipeToDeleteRow({ onDelete, color = 'background', style, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const direction = useDirection();
   const handleDelete = useSelectionFeedback(() => onDelete());
+  // The row is disabled during a swipe, so that lifting the finger does not also press it.
+  const [isSwiping, setIsSwiping] = useState(false);
   const renderAction = () => <DeleteAction />;
 
   function handleAccessibilityAction({ nativeEvent }) {
@@ -40,11 +43,14 @@ export function SwipeToDeleteRow({ onDelete, color = 'background', style, childr
       <Swipeable
         renderLeftActions={direction === 'rtl' ? renderAction : undefined}
         renderRightActions={direction === 'ltr' ? renderAction : undefined}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableOpen={handleDelete}
         containerStyle={style}
       >
         <DirectionView direction={direction} style={{ backgroundColor: colors[color] }}>
           {children({
+            isDisabled: isSwiping,
             accessibilityActions: [{ name: 'delete', label: t('delete') }],
             onAccessibilityAction: handleAccessibilityAction,
           })}

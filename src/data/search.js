@@ -1,5 +1,5 @@
-import { APP_LANGUAGES } from '@rehal/domain/languages';
 import { searchLocations } from '@rehal/domain/search/locationSearch';
+import { createSearchIndex } from '@rehal/domain/search/searchIndex';
 import { getSurahRange } from '@rehal/domain/verseKeys';
 import { useMemo } from 'react';
 import { getDivisionRange } from './divisions';
@@ -24,23 +24,10 @@ export function getLocationVerseKey({ kind, number, verseKey }) {
   return (kind === 'surah' ? getSurahRange(number) : getDivisionRange(kind, number)).firstVerseKey;
 }
 
-function createEdition(kind, isArabicScript, rows, column) {
-  return { kind, isArabicScript, searchTexts: rows.map((row) => row[column]) };
-}
-
 async function readSearchIndex({ database, packDatabase, language }) {
   const rows = await database.getRows(BUNDLED_TEXTS_QUERY);
   const packRows = (await packDatabase?.getRows(PACK_TEXTS_QUERY)) ?? [];
-  const isPackArabicScript = APP_LANGUAGES[language].direction === 'rtl';
-  return {
-    verseKeys: rows.map((row) => row.verse_key),
-    editions: [
-      createEdition('quran', true, rows, 'modern'),
-      createEdition('quran', true, rows, 'uthmani'),
-      createEdition('translation', isPackArabicScript, packRows, 'search_text'),
-      createEdition('english', false, rows, 'translation'),
-    ],
-  };
+  return createSearchIndex(rows, packRows, language);
 }
 
 /** Gives `{ verseKeys, editions }` for `searchVerses`. It leaves memory with the search screen. */

@@ -59,6 +59,7 @@ export function createReaderViewStore(openingVerseKey) {
         hideTooltip();
         if (Date.now() > automaticScrollEndMs) stopFollowing();
       },
+      isUserDragging: () => isDragging,
       setDragging(value) {
         isDragging = value;
         stopFollowing();

@@ -9,6 +9,8 @@ import {
   isVerseKey,
   listVerseKeys,
   parseWordKey,
+  setRangeEnd,
+  setRangeStart,
   SURAH_COUNT,
   TOTAL_VERSE_COUNT,
 } from '@rehal/domain/verseKeys';
@@ -65,4 +67,24 @@ test('parses a word key', () => {
 
 test('names the value when a word key is invalid', () => {
   assert.throws(() => parseWordKey('1:9:1'), /received 1:9:1/);
+});
+
+const RANGE = { firstVerseKey: '113:2', lastVerseKey: '113:4' };
+
+test('a new start keeps an end that still follows it', () => {
+  assert.deepEqual(setRangeStart(RANGE, '113:4'), {
+    firstVerseKey: '113:4',
+    lastVerseKey: '113:4',
+  });
+});
+
+test('a start past the end moves the end to the last verse of its surah', () => {
+  assert.deepEqual(setRangeStart(RANGE, '114:2'), {
+    firstVerseKey: '114:2',
+    lastVerseKey: '114:6',
+  });
+});
+
+test('an end before the start moves the start to the first verse of its surah', () => {
+  assert.deepEqual(setRangeEnd(RANGE, '112:3'), { firstVerseKey: '112:1', lastVerseKey: '112:3' });
 });

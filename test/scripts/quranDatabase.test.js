@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listDivisionStarts } from '../../scripts/content/quran/pageTables.js';
 import { verifyText } from '../../scripts/content/quran/verifyText.js';
 import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
 
@@ -33,4 +34,13 @@ test('verification rejects a missing word', async () => {
   const database = await readDatabaseFile(DATABASE_PATH);
   database.run('DELETE FROM words WHERE surah = 1 AND verse = 1 AND position = 4');
   assert.throws(() => verifyText(database), /words has 77428 of 77429 rows/);
+});
+
+// The first verse of each juz in the Madani print.
+const JUZ_STARTS = `1:1 2:142 2:253 3:93 4:24 4:148 5:82 6:111 7:88 8:41 9:93 11:6 12:53 15:1 17:1
+  18:75 21:1 23:1 25:21 27:56 29:46 33:31 36:28 39:32 41:47 46:1 51:31 58:1 67:1 78:1`;
+
+test('every juz starts at its published verse', async () => {
+  const { juz } = listDivisionStarts(await readDatabaseFile(DATABASE_PATH));
+  assert.deepEqual(juz, JUZ_STARTS.split(/\s+/));
 });

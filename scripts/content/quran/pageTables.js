@@ -29,8 +29,9 @@ const LINE_ITEMS_QUERY = `
   WHERE quarter_mark IS NOT NULL
 `;
 
-// A surah's last line is centred when it is narrower than this fraction of its page's median line.
-const MIN_JUSTIFIED_FRACTION = 0.85;
+// A surah's closing lines are centred when narrower than this fraction of the page's median line.
+const MIN_JUSTIFIED_FRACTION = 0.8;
+const CLOSING_LINE_COUNT = 2;
 
 /** Returns a function of a page and a line number that gives the line's width in em. */
 function measureLines(lineItems, script, fontData) {
@@ -43,10 +44,10 @@ function measureLines(lineItems, script, fontData) {
   return (pageNumber, lineNumber) => widths[pageNumber][lineNumber];
 }
 
-function isLineCentered(line, nextLine, pageLines) {
+function isLineCentered(line, laterLine, pageLines) {
   // The two opening pages have fewer lines, all of them centred.
   if (line.kind !== 'text' || pageLines.length < LINES_PER_PAGE) return true;
-  if (nextLine?.surah === line.surah) return false;
+  if (laterLine?.surah === line.surah) return false;
   const widths = pageLines.filter(({ kind }) => kind === 'text').map((row) => row.width_uthmani);
   const medianWidth = widths.sort((first, second) => first - second)[Math.floor(widths.length / 2)];
   return line.width_uthmani < medianWidth * MIN_JUSTIFIED_FRACTION;
@@ -81,7 +82,9 @@ export function writePageTables(database, fonts) {
   );
   const rows = pages.flat().map((line, index, lines) => ({
     ...line,
-    is_centered: Number(isLineCentered(line, lines[index + 1], pages[line.page_number - 1])),
+    is_centered: Number(
+      isLineCentered(line, lines[index + CLOSING_LINE_COUNT], pages[line.page_number - 1]),
+    ),
   }));
   database.run(SCHEMA);
   insertRows(database, 'page_lines', rows);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlayback } from '../../hooks/listen/usePlayback';
 import { useReaderSettings } from '../../hooks/reader/useReaderSettings';
 import {
   createReaderView,
@@ -9,7 +10,6 @@ import {
   useReaderViewActions,
 } from '../../hooks/reader/useReaderView';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { usePlayerStore } from '../../store/player';
 import { useReadingStore } from '../../store/reading';
 import { createStyleHook } from '../../theme';
 import { Column } from '../kit';
@@ -53,7 +53,7 @@ function PositionRecorder() {
 function PlayerDock() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isPlayerOpen = usePlayerStore((player) => player.verseKey !== null);
+  const isPlayerOpen = usePlayback(() => true);
   return (
     <View style={[isPlayerOpen && styles.dock, { paddingBottom: insets.bottom }]}>
       <MiniPlayer />

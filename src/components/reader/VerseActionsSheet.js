@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTranslatedVersesQuery } from '../../data/translatedVerses';
+import { useBookmarkActions } from '../../hooks/reader/useBookmarks';
 import { useVerseActions } from '../../hooks/reader/useVerseActions';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { SPACING } from '../../theme';
-import { AppText, IconTile, QueryView, Row, Sheet, Touchable } from '../kit';
+import { AppText, Button, IconTile, QueryView, Row, Sheet, Touchable } from '../kit';
 import { VerseExcerpt } from './VerseExcerpt';
 
 function ActionGrid({ verse, viewActions, onClose }) {
@@ -28,6 +30,26 @@ function ActionGrid({ verse, viewActions, onClose }) {
   );
 }
 
+function BookmarkButton({ verseKey, onClose }) {
+  const { t } = useTranslation('reader');
+  const { isBookmarked, addBookmark, removeBookmark } = useBookmarkActions(verseKey);
+
+  function handlePress() {
+    onClose();
+    if (isBookmarked) removeBookmark();
+    else addBookmark();
+  }
+
+  return (
+    <Button
+      icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+      variant={isBookmarked ? 'outline' : 'primary'}
+      label={t(isBookmarked ? 'actions.removeBookmark' : 'actions.bookmark')}
+      onPress={handlePress}
+    />
+  );
+}
+
 /** `viewActions` come from `useReaderViewActions`, whose context a sheet cannot see. */
 export function VerseActionsSheet({ verseKey, viewActions, isOpen, onClose }) {
   const range = { firstVerseKey: verseKey };
@@ -40,6 +62,7 @@ export function VerseActionsSheet({ verseKey, viewActions, isOpen, onClose }) {
           <>
             <VerseExcerpt verse={verse} />
             <ActionGrid verse={verse} viewActions={viewActions} onClose={onClose} />
+            <BookmarkButton verseKey={verseKey} onClose={onClose} />
           </>
         )}
       </QueryView>
@@ -50,10 +73,9 @@ export function VerseActionsSheet({ verseKey, viewActions, isOpen, onClose }) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'flex-start', gap: 0 },
   action: {
-    width: '25%',
+    width: '33.3%',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: 2,
+    padding: SPACING.sm,
   },
 });

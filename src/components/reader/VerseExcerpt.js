@@ -1,11 +1,11 @@
-import { getVerseText } from '../../data/verses';
 import { useQuranTypography } from '../../hooks/useQuranTypography';
 import { createStyleHook, RADIUS, SPACING } from '../../theme';
 import { DirectionView } from '../kit';
 import { QuranText } from '../quran/QuranText';
+import { Excerpt } from './Excerpt';
 
 const TYPOGRAPHY_OVERRIDES = { fontSize: 22, spacing: 1 };
-const MAX_LINE_COUNT = 2;
+const MAX_WORD_COUNT = 12;
 
 /** The opening of a verse, which identifies it at the top of a sheet. */
 export function VerseExcerpt({ verse }) {
@@ -13,8 +13,11 @@ export function VerseExcerpt({ verse }) {
   const typography = useQuranTypography(TYPOGRAPHY_OVERRIDES);
   return (
     <DirectionView direction="rtl" style={styles.excerpt}>
-      <QuranText typography={typography} numberOfLines={MAX_LINE_COUNT} style={styles.text}>
-        {getVerseText(verse, typography.script)}
+      <QuranText typography={typography} style={styles.text}>
+        <Excerpt
+          words={verse.words.map((word) => word.text[typography.script])}
+          maxWordCount={MAX_WORD_COUNT}
+        />
       </QuranText>
     </DirectionView>
   );

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { findMatchingWordIndexes, normalizeVerseText } from '@rehal/domain/search/verseSearch';
-import { Fragment } from 'react';
-import { Text } from 'react-native';
 import { useTranslatedVersesQuery } from '../../data/translatedVerses';
 import { useVersesQuery } from '../../data/verses';
 import { useQuranTypography } from '../../hooks/useQuranTypography';
@@ -10,33 +8,11 @@ import { createStyleHook, SPACING } from '../../theme';
 import { AppText, DirectionView, Touchable } from '../kit';
 import { ContentText } from '../quran/ContentText';
 import { QuranText } from '../quran/QuranText';
+import { Excerpt } from './Excerpt';
 
 const TYPOGRAPHY_OVERRIDES = { fontSize: 22, spacing: 1 };
-// An excerpt starts this many words before the first match.
-const LEADING_WORD_COUNT = 5;
-const MATCH_LINE_COUNT = 3;
-
-/** Spans break only at spaces, because splitting a word breaks letter joining on Android. */
-function Excerpt({ words, matchingIndexes }) {
-  const styles = useStyles();
-  const startIndex = Math.max(0, (matchingIndexes[0] ?? 0) - LEADING_WORD_COUNT);
-  return (
-    <>
-      {startIndex > 0 && <AppText color="mutedText">… </AppText>}
-      {words.slice(startIndex).map((word, offset) => (
-        <Fragment key={offset}>
-          {matchingIndexes.includes(startIndex + offset) ? (
-            <Text testID="match" style={styles.match}>
-              {word}
-            </Text>
-          ) : (
-            word
-          )}{' '}
-        </Fragment>
-      ))}
-    </>
-  );
-}
+// In words: the text that matched, and the other text beside it.
+const EXCERPT_LENGTHS = { match: 18, context: 6 };
 
 function MatchText({ verse, match: { edition, verseIndex }, query }) {
   const typography = useQuranTypography(TYPOGRAPHY_OVERRIDES);
@@ -49,19 +25,17 @@ function MatchText({ verse, match: { edition, verseIndex }, query }) {
       ? edition.searchTexts[verseIndex].split(' ')
       : translationWords.map(normalizeVerseText),
   );
+  const matchProps = { matchingIndexes, maxWordCount: EXCERPT_LENGTHS.match };
+  const contextProps = { maxWordCount: EXCERPT_LENGTHS.context };
   return (
     <>
       <DirectionView direction="rtl">
-        <QuranText typography={typography} numberOfLines={isQuranMatch ? MATCH_LINE_COUNT : 1}>
-          <Excerpt words={quranWords} matchingIndexes={isQuranMatch ? matchingIndexes : []} />
+        <QuranText typography={typography}>
+          <Excerpt words={quranWords} {...(isQuranMatch ? matchProps : contextProps)} />
         </QuranText>
       </DirectionView>
-      <ContentText
-        language={verse.translationLanguage}
-        color={isQuranMatch ? 'mutedText' : 'text'}
-        numberOfLines={isQuranMatch ? 1 : MATCH_LINE_COUNT}
-      >
-        <Excerpt words={translationWords} matchingIndexes={isQuranMatch ? [] : matchingIndexes} />
+      <ContentText language={verse.translationLanguage} color={isQuranMatch ? 'mutedText' : 'text'}>
+        <Excerpt words={translationWords} {...(isQuranMatch ? contextProps : matchProps)} />
       </ContentText>
     </>
   );

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { usePlayerStore } from '../../store/player';
 import { ReaderViewContext, useReaderViewActions } from './useReaderView';
@@ -32,34 +32,37 @@ export function useRecitedVerseEffect(showVerse) {
   );
 }
 
-/** Returns the props that report a scroll view's movement along `axis`, "x" or "y". */
-export function useScrollTracking(axis) {
+/**
+ * Returns the props that report a scroll view's movement along `axis`, "x" or "y", and that call
+ * `onMove(offset)` when it has moved.
+ */
+export function useScrollTracking(axis, onMove) {
+  const navigation = useNavigation();
   const { markAutomaticScroll, recordScroll, setDragging } = useReaderViewActions();
   const offsetRef = useRef(0);
   // A list scrolls to its opening position after it mounts.
   useEffect(markAutomaticScroll, [markAutomaticScroll]);
 
   function handleScroll({ nativeEvent }) {
-    if (nativeEvent.contentOffset[axis] === offsetRef.current) return;
-    offsetRef.current = nativeEvent.contentOffset[axis];
+    const offset = nativeEvent.contentOffset[axis];
+    if (offset === offsetRef.current || !navigation.isFocused()) return;
+    offsetRef.current = offset;
     recordScroll();
+    onMove(offset);
   }
 
-  const scrollProps = {
+  return {
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
     onScroll: handleScroll,
     onScrollBeginDrag: () => setDragging(true),
     onScrollEndDrag: () => setDragging(false),
   };
-  return { offsetRef, scrollProps };
 }
 
-/** For a vertical scroll view of words. `scrollToOffset({ offset, animated })` must be stable. */
-export function useWordScroller(scrollToOffset) {
+/** Returns `revealWord` for a vertical scroll view. `scrollBy(distance, animated)` must be stable. */
+export function useWordScroller(scrollBy) {
   const { store, measureWord } = useContext(ReaderViewContext);
-  const { offsetRef, scrollProps } = useScrollTracking('y');
-
-  const revealWord = useCallback(
+  return useCallback(
     async (wordView, { isOpening = false } = {}) => {
       const { x, y, height, viewport } = await measureWord(wordView);
       const { isFollowing, resumeFollowing, markAutomaticScroll } = store.getState();
@@ -68,12 +71,9 @@ export function useWordScroller(scrollToOffset) {
         if (isOnCurrentPage && !isOpening) resumeFollowing();
       } else if (isFollowing || isOpening) {
         markAutomaticScroll();
-        const offset = Math.max(0, offsetRef.current + y - viewport.height * REVEAL_FRACTION);
-        scrollToOffset({ offset, animated: !isOpening });
+        scrollBy(y - viewport.height * REVEAL_FRACTION, !isOpening);
       }
     },
-    [store, measureWord, offsetRef, scrollToOffset],
+    [store, measureWord, scrollBy],
   );
-
-  return { revealWord, scrollProps };
 }

@@ -6,9 +6,8 @@ import { showErrorToast } from '../../utils/errorMessages';
 import { usePlayerControls } from '../listen/usePlayerControls';
 import { useQuranTypography } from '../useQuranTypography';
 import { useVerseLabels } from '../useVerseLabels';
-import { useBookmarkActions } from './useBookmarks';
 
-/** Returns `{ icon, tone, label, onPress }` for each action on `verse`. */
+/** Returns `{ icon, tone, label, onPress }` for each action in the grid for `verse`. */
 export function useVerseActions(verse, { openSheet, startFollowing }) {
   const { t } = useTranslation('reader');
   const { sharing } = useServices();
@@ -16,7 +15,6 @@ export function useVerseActions(verse, { openSheet, startFollowing }) {
   const { getSurahName } = useVerseLabels();
   const { playFromVerse, repeatVerse } = usePlayerControls();
   const { verseKey } = verse;
-  const { isBookmarked, addBookmark, removeBookmark } = useBookmarkActions(verseKey);
   const reference = `${getSurahName(verse.surah)} ${verseKey}`;
   const quotation = [getVerseText(verse, script), verse.translation, reference].join('\n\n');
 
@@ -48,9 +46,6 @@ export function useVerseActions(verse, { openSheet, startFollowing }) {
       label: t('actions.addToPlaylist'),
       onPress: () => openSheet('playlist', verseKey),
     },
-    isBookmarked
-      ? { icon: 'bookmark', label: t('actions.removeBookmark'), onPress: removeBookmark }
-      : { icon: 'bookmark-outline', label: t('actions.bookmark'), onPress: addBookmark },
     {
       icon: 'reader-outline',
       label: t('tafsir.title'),

@@ -15,8 +15,8 @@ function BookmarkRow({ verseKey }) {
   const { removeBookmark } = useBookmarkActions(verseKey);
   return (
     <SwipeToDeleteRow color="surface" onDelete={removeBookmark}>
-      {(accessibilityProps) => (
-        <LocationRow location={{ kind: 'verse', verseKey }} {...accessibilityProps} />
+      {(touchableProps) => (
+        <LocationRow location={{ kind: 'verse', verseKey }} {...touchableProps} />
       )}
     </SwipeToDeleteRow>
   );

@@ -20,14 +20,10 @@ const WINDOW_SIZE = 3;
 function PageList({ listRef, pageNumber, size, settings }) {
   const openingVerseKey = useOpeningVerseKey();
   const { setVisibleRange } = useReaderViewActions();
-  const { scrollProps } = useScrollTracking('x');
-
-  function handleScroll(event) {
-    scrollProps.onScroll(event);
-    const visiblePageNumber =
-      PAGE_NUMBERS[Math.round(event.nativeEvent.contentOffset.x / size.width)];
+  const scrollProps = useScrollTracking('x', (offset) => {
+    const visiblePageNumber = PAGE_NUMBERS[Math.round(offset / size.width)];
     if (visiblePageNumber) setVisibleRange(getDivisionRange('page', visiblePageNumber));
-  }
+  });
 
   function renderPage({ item }) {
     return (
@@ -58,7 +54,6 @@ function PageList({ listRef, pageNumber, size, settings }) {
       maxToRenderPerBatch={1}
       windowSize={WINDOW_SIZE}
       {...scrollProps}
-      onScroll={handleScroll}
     />
   );
 }

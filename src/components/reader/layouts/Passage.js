@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createVerse } from '../../../data/verses';
 import { SPACING } from '../../../theme';
+import { Basmala } from '../../quran/Basmala';
+import { SurahBanner } from '../../quran/SurahBanner';
 import { WordFlow } from '../../quran/WordFlow';
 import { ReaderWord } from '../ReaderWord';
 import { WordCaptions } from './VerseCaptions';
@@ -21,6 +23,12 @@ export const Passage = memo(function Passage({ rows, typography, settings }) {
 
   return (
     <View style={styles.passage}>
+      {verses[0].verse === 1 && (
+        <View style={styles.opening}>
+          <SurahBanner surah={verses[0].surah} />
+          <Basmala surah={verses[0].surah} typography={typography} />
+        </View>
+      )}
       {settings.layout === 'card' ? (
         <VerseCard verse={verses[0]} typography={typography} settings={settings} />
       ) : (
@@ -32,6 +40,7 @@ export const Passage = memo(function Passage({ rows, typography, settings }) {
 
 const styles = StyleSheet.create({
   passage: { paddingTop: SPACING.xs },
+  opening: { gap: SPACING.sm, paddingBottom: SPACING.md },
   // Equal heights make the tint of a recited verse one band.
   captionedWord: { alignSelf: 'stretch' },
 });

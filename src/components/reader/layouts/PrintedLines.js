@@ -10,11 +10,13 @@ import { ReaderWord } from '../ReaderWord';
 
 // The banner's font size as a fraction of the line height, which leaves room for its border.
 const BANNER_FONT_FRACTION = 0.44;
+// A centred line is stretched by this factor, which opens its gaps to an ordinary space.
+const CENTERED_LINE_STRETCH = 1.12;
 
 function measurePage(lines, area, settings) {
   const { script } = createQuranTypography(settings);
-  const widestLineWidth = Math.max(...lines.map((line) => line.width[script]));
-  const { fontSize, lineWidth, lineHeight } = fitPrintedLines(widestLineWidth, area, settings);
+  const lineWidths = lines.map((line) => line.width[script]);
+  const { fontSize, lineWidth, lineHeight } = fitPrintedLines(lineWidths, area, settings);
   const typography = createQuranTypography({ ...settings, fontSize, spacing: 1 });
   // Negative margins cancel the space around a word's glyphs, which still overhang unclipped.
   const glyphStyle = {
@@ -22,6 +24,14 @@ function measurePage(lines, area, settings) {
     marginVertical: Math.min(0, (lineHeight - typography.textStyle.lineHeight) / 2),
   };
   return { typography, glyphStyle, lineWidth, lineHeight };
+}
+
+function getLineWidth(line, { typography, lineWidth }) {
+  if (line.kind !== 'text' || !line.isCentered) return lineWidth;
+  return Math.min(
+    lineWidth,
+    line.width[typography.script] * typography.fontSize * CENTERED_LINE_STRETCH,
+  );
 }
 
 /** The items share the spare width, so the gaps are equal and each belongs to a touch target. */
@@ -33,7 +43,7 @@ function getJustifiedStyle(index, itemCount) {
 function TextLine({ line, verses, metrics: { typography, glyphStyle } }) {
   const items = listLineItems(verses, line.lineNumber, typography.script);
   return items.map(({ kind, verse, word }, index) => {
-    const style = line.isCentered ? undefined : getJustifiedStyle(index, items.length);
+    const style = getJustifiedStyle(index, items.length);
     if (kind === 'word') {
       return (
         <ReaderWord
@@ -58,14 +68,14 @@ function TextLine({ line, verses, metrics: { typography, glyphStyle } }) {
 /** A page with the line breaks of the print, sized to fit `area`. */
 export function PrintedLines({ page: { lines, verses }, area, settings }) {
   const metrics = measurePage(lines, area, settings);
-  const { typography, glyphStyle, lineWidth, lineHeight } = metrics;
+  const { typography, glyphStyle, lineHeight } = metrics;
   return (
     <DirectionView direction="rtl" style={styles.page}>
       {lines.map((line) => (
         <View
           key={line.lineNumber}
           testID="printed-line"
-          style={[styles.line, { width: lineWidth, height: lineHeight }]}
+          style={[styles.line, { width: getLineWidth(line, metrics), height: lineHeight }]}
         >
           {line.kind === 'banner' && (
             <SurahBanner

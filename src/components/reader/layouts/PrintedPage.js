@@ -2,7 +2,11 @@ import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/printedPages';
 import { memo, useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePrintedPageQuery } from '../../../data/printedPages';
-import { useWordScroller, WordScrollerContext } from '../../../hooks/reader/useRecitationFollowing';
+import {
+  useScrollTracking,
+  useWordScroller,
+  WordScrollerContext,
+} from '../../../hooks/reader/useRecitationFollowing';
 import { createStyleHook } from '../../../theme';
 import { QueryView } from '../../kit';
 import { PrintedLines } from './PrintedLines';
@@ -22,11 +26,15 @@ export const PrintedPage = memo(function PrintedPage({
   const styles = useStyles();
   const query = usePrintedPageQuery(pageNumber);
   const scrollViewRef = useRef(null);
-  const scrollToOffset = useCallback(
-    ({ offset, animated }) => scrollViewRef.current?.scrollTo({ y: offset, animated }),
-    [],
+  const offsetRef = useRef(0);
+  const scrollProps = useScrollTracking('y', (offset) => {
+    offsetRef.current = offset;
+  });
+  const revealWord = useWordScroller(
+    useCallback((distance, animated) => {
+      scrollViewRef.current?.scrollTo({ y: offsetRef.current + distance, animated });
+    }, []),
   );
-  const { revealWord, scrollProps } = useWordScroller(scrollToOffset);
   const area = { width: size.width - 2 * FRAME_WIDTH, height: size.height - 2 * FRAME_WIDTH };
 
   function renderPage(page) {

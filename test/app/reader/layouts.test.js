@@ -1,0 +1,100 @@
+import { LAYOUTS, SCRIPTS } from '@rehal/domain/readerPreferences';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { View } from 'react-native';
+import * as wordGlyphsModule from '../../../src/components/quran/WordGlyphs';
+import { isScriptInstalled } from '../../../src/hooks/useQuranTypography';
+import { usePlayerStore } from '../../../src/store/player';
+import { PALETTES } from '../../../src/theme';
+import { LOAD_OPTIONS, mockServerReply, readVerses, renderReader } from '../support/renderReader';
+
+function setHighlight(verseKey, wordKey) {
+  return act(async () => usePlayerStore.setState({ verseKey, wordKey }));
+}
+
+beforeEach(() => {
+  usePlayerStore.setState(usePlayerStore.getInitialState());
+  // Every view fills the same frame, so every word is in view.
+  View.prototype.measureInWindow = (reportFrame) => reportFrame(0, 0, 390, 660);
+});
+
+test('shows the Arabic, transliteration and translation of the 7 verses of surah 1', async () => {
+  const verses = await readVerses('1:1', '1:7');
+  await renderReader('1:1');
+  expect(screen.getAllByTestId(/^verse-1:/)).toHaveLength(7);
+  for (const { verseKey, words, translation } of verses) {
+    const card = within(screen.getByTestId(`verse-${verseKey}`));
+    expect(card.getByText(words[0].text.uthmani)).toBeOnTheScreen();
+    expect(card.getByText(words[0].transliteration, { exact: false })).toBeOnTheScreen();
+    expect(card.getByText(translation)).toBeOnTheScreen();
+  }
+});
+
+test.each([
+  ['1:1', 0],
+  ['9:1', 0],
+  ['112:1', 1],
+])('the surah of %s has %i basmala before its first verse', async (verseKey, expectedCount) => {
+  await renderReader(verseKey);
+  expect(screen.queryAllByTestId('basmala')).toHaveLength(expectedCount);
+});
+
+describe.each(LAYOUTS)('the %s layout', (layout) => {
+  beforeEach(() => renderReader('112:1', { preferences: { layout } }));
+
+  test('highlights only the recited word', async () => {
+    await setHighlight('112:1', '112:1:2');
+    await setHighlight('112:1', '112:1:3');
+    const highlightedWords = screen
+      .getAllByTestId(/^word-/)
+      .filter(({ props }) => props.accessibilityState.selected);
+    expect(highlightedWords.map(({ props }) => props.testID)).toEqual(['word-112:1:3']);
+  });
+
+  test('marks the recited verse when there are no word timings', async () => {
+    await setHighlight('112:2', null);
+    const [testId, expectedStyle] =
+      layout === 'card'
+        ? ['verse-112:2', { borderColor: PALETTES.light.primary }]
+        : ['word-112:2:2', { backgroundColor: PALETTES.light.subtleFill }];
+    expect(screen.getByTestId(testId)).toHaveStyle(expectedStyle);
+  });
+
+  test('a highlight step renders only the two words that change', async () => {
+    await setHighlight('112:1', '112:1:2');
+    const renderSpy = jest.spyOn(wordGlyphsModule, 'WordGlyphs');
+    await setHighlight('112:1', '112:1:3');
+    const renderedWordKeys = renderSpy.mock.calls.map(([{ word }]) => word.wordKey);
+    renderSpy.mockRestore();
+    expect(renderedWordKeys).toEqual(['112:1:2', '112:1:3']);
+  });
+});
+
+describe.each(SCRIPTS)('the %s script', (script) => {
+  const testIfInstalled = isScriptInstalled(script) ? test : test.skip;
+
+  testIfInstalled('each tapped word of 71:23 shows its meaning and plays its clip', async () => {
+    const [{ words }] = await readVerses('71:23');
+    const player = {
+      loadSource: jest.fn().mockResolvedValue({}),
+      startPlayback() {},
+      pausePlayback() {},
+    };
+    const services = {
+      audio: { createPlayer: () => player },
+      network: { isOnline: async () => true },
+    };
+    mockServerReply({ reciters: [], wordClipSurahs: [71] });
+    await renderReader('71:23', { preferences: { script }, services });
+
+    expect(words).toHaveLength(13);
+    for (const { wordKey, position, text, meaning } of words) {
+      fireEvent.press(within(screen.getByTestId(`word-${wordKey}`)).getByText(text[script]));
+      expect(await screen.findByText(meaning, {}, LOAD_OPTIONS)).toBeOnTheScreen();
+      const uri = expect.stringContaining(`/words/71/23/${position}.mp3`);
+      await waitFor(
+        () => expect(player.loadSource).toHaveBeenLastCalledWith({ uri }),
+        LOAD_OPTIONS,
+      );
+    }
+  });
+});

@@ -1,0 +1,135 @@
+import { expect, test } from '../support/browserFixtures.js';
+import { SMALL_PHONE_VIEWPORT } from '../support/chromium.js';
+import { setPhoneOffline } from '../support/preview.js';
+import {
+  INDOPAK_SKIP_REASON,
+  IS_INDOPAK_INSTALLED,
+  listWordRows,
+} from '../support/quranContent.js';
+
+const LONG_PRESS_MS = 800;
+
+test.use({ serverOptions: { shouldSeed: false } });
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function chooseSetting(page, name) {
+  await getButton(page, 'Reader settings').click();
+  await page.getByRole('radio', { name }).click();
+  await getButton(page, 'Back').click();
+}
+
+/** Drags horizontally between two fractions of the element's width. */
+async function dragAcross(page, locator, startFraction, endFraction) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width * startFraction, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * endFraction, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('redraws in IndoPak at size 40, also after a restart', async ({ openPhone }) => {
+  test.skip(!IS_INDOPAK_INSTALLED, INDOPAK_SKIP_REASON);
+  const [firstWord] = await listWordRows('1:1');
+  const page = await openPhone('/reader/1:1');
+  await getButton(page, 'Reader settings').click();
+  // The slider runs from 18 to 48.
+  await dragAcross(page, page.getByRole('slider', { name: 'Text size' }), 10 / 30, 22 / 30);
+  await page.getByRole('radio', { name: 'IndoPak' }).click();
+  await getButton(page, 'Back').click();
+
+  const glyphs = page.getByTestId('word-1:1:1').getByText(firstWord.text_indopak);
+  await expect(glyphs).toHaveCSS('font', /^40px .*indopak/);
+  await page.reload();
+  await expect(glyphs).toHaveCSS('font', /^40px .*indopak/);
+});
+
+test('opens at 2:255 and keeps it in view in every layout', async ({ openPhone }) => {
+  const page = await openPhone('/search');
+  await page.getByRole('searchbox').fill('٢:٢٥٥');
+  await page.getByRole('button', { name: 'Al-Baqarah 255' }).click();
+  await expect(page.getByTestId('verse-2:254')).toBeAttached();
+  await expect(page.getByTestId('word-2:255:1')).toBeInViewport();
+
+  for (const layout of ['Printed page', 'Word by word', 'Verse cards']) {
+    await chooseSetting(page, layout);
+    await expect(page.getByTestId('word-2:255:1')).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
+test('keeps the scrolled position after a visit to the settings', async ({ openPhone }) => {
+  const page = await openPhone('/reader/2:1');
+  await page.getByTestId('verse-2:1').hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByTestId('reader-title')).toContainText('page 3');
+  await chooseSetting(page, 'Sepia');
+  await expect(page.getByTestId('verse-2:8')).toBeInViewport();
+});
+
+test('a reflowed page opens at the requested verse', async ({ openPhone }) => {
+  const page = await openPhone('/reader/2:256', { preferences: { layout: 'page', fontSize: 48 } });
+  await expect(page.getByTestId('word-2:256:1')).toBeInViewport({ ratio: 0.9 });
+});
+
+// The pages with each script's widest line.
+for (const [script, verseKey] of [
+  ['uthmani', '75:1'],
+  ['indopak', '61:6'],
+]) {
+  test(`the widest ${script} page fits a small phone`, async ({ openPhone }) => {
+    test.skip(script === 'indopak' && !IS_INDOPAK_INSTALLED, INDOPAK_SKIP_REASON);
+    const options = { viewport: SMALL_PHONE_VIEWPORT, preferences: { layout: 'page', script } };
+    const page = await openPhone(`/reader/${verseKey}`, options);
+    await page.getByTestId(`word-${verseKey}:1`).waitFor();
+    const overflows = await page
+      .getByTestId('printed-line')
+      .evaluateAll((lines) =>
+        lines.map(
+          (line) => line.getBoundingClientRect().left - line.lastChild.getBoundingClientRect().left,
+        ),
+      );
+    expect(Math.max(...overflows)).toBeLessThan(0.5);
+  });
+}
+
+test('the next page lies to the left', async ({ openPhone }) => {
+  const page = await openPhone('/reader/109:1', { preferences: { layout: 'page' } });
+  await page.getByTestId('word-109:1:1').hover();
+  await page.mouse.wheel(-page.viewportSize().width, 0);
+  await expect(page.getByRole('img', { name: 'Page 604' })).toBeVisible();
+  await expect(page.getByTestId('reader-title')).toContainText('Juz 30');
+});
+
+test('a long press bookmarks a verse, and a swipe deletes it', async ({ openPhone }) => {
+  const page = await openPhone('/reader/67:12');
+  await page.getByTestId('word-67:12:1').click({ delay: LONG_PRESS_MS });
+  await getButton(page, 'Bookmark here').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Bookmarks').click();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await dragAcross(page, page.getByRole('button', { name: 'Al-Mulk 12' }), 0.9, 0.1);
+  await expect(page.getByText('No bookmarks yet')).toBeVisible();
+});
+
+test('downloads the French translation once and reads it without the server', async ({
+  openPhone,
+  server,
+}) => {
+  const page = await openPhone('/reader/1:1', { preferences: { appLang: 'fr' } });
+  await expect(page.getByTestId('verse-1:2')).toContainText('Louange');
+  await server.stopServer();
+  await page.reload();
+  await expect(page.getByTestId('verse-1:2')).toContainText('Louange');
+});
+
+test('shows the tooltip of a tapped word in airplane mode', async ({ openPhone }) => {
+  const page = await openPhone('/reader/1:1');
+  await page.getByTestId('word-1:2:3').waitFor();
+  await setPhoneOffline(page, true);
+  await page.getByTestId('word-1:2:3').click();
+  await expect(page.getByRole('tooltip')).toContainText('the Lord');
+  await expect(page.getByRole('status')).toHaveText('Audio unavailable offline');
+});

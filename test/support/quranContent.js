@@ -1,0 +1,15 @@
+import { wrapSqlJsDatabase } from '../../dev/browser/sqlJsDatabase.js';
+import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
+
+export const quranDatabase = wrapSqlJsDatabase(await readDatabaseFile('assets/generated/quran.db'));
+
+/** Returns the `words` rows of a verse, in order. */
+export function listWordRows(verseKey) {
+  return quranDatabase.getRows(
+    'SELECT * FROM words WHERE surah = ? AND verse = ? ORDER BY position',
+    verseKey.split(':'),
+  );
+}
+
+export const IS_INDOPAK_INSTALLED = (await listWordRows('1:1'))[0].text_indopak !== null;
+export const INDOPAK_SKIP_REASON = 'the IndoPak text and font are not installed';
