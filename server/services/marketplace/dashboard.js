@@ -1,48 +1,46 @@
-import { getEarningsMonth } from '@rehal/domain/marketplace/earnings';
+import { getEarningsMonth, summarizeEarnings } from '@rehal/domain/marketplace/earnings';
 import { CONFIRMED_STATES } from '@rehal/domain/marketplace/lessons';
 import { DateTime } from 'luxon';
 import { Op } from 'sequelize';
-import { summarizeTutorEarnings } from './earnings.js';
+import { listUpcomingAmounts, sumLedgerByMonth } from './earnings.js';
 import { listDetailedLessons } from './lessons.js';
 import { findTutorProfile } from './tutorProfiles.js';
 
-function listTodayLessons(context, tutor) {
+async function loadLessons(context, tutor, nextLessonId) {
   const now = DateTime.fromJSDate(context.clock.getNow(), { zone: tutor.tz });
-  return listDetailedLessons(context, {
+  const dayStart = now.startOf('day').toJSDate();
+  const dayEnd = now.endOf('day').toJSDate();
+  const todayCondition = {
     tutorId: tutor.id,
     state: [...CONFIRMED_STATES, 'completed'],
-    startAt: { [Op.between]: [now.startOf('day').toJSDate(), now.endOf('day').toJSDate()] },
-  });
+    startAt: { [Op.between]: [dayStart, dayEnd] },
+  };
+  const where = nextLessonId ? { [Op.or]: [todayCondition, { id: nextLessonId }] } : todayCondition;
+  const lessons = await listDetailedLessons(context, where);
+  return {
+    todayLessons: lessons.filter(({ startAt }) => startAt >= dayStart && startAt <= dayEnd),
+    nextLesson: lessons.find(({ id }) => id === nextLessonId) ?? null,
+  };
 }
 
-function findNextLesson({ database }, tutorId) {
-  const options = { where: { tutorId, state: CONFIRMED_STATES }, order: ['startAt'] };
-  return database.models.Lesson.scope('withDetails').findOne(options);
-}
-
-function selectCurrentEarnings({ totals, months }, currentMonth) {
-  const summaries = months.filter(({ month }) => month === currentMonth);
-  return totals.map(({ currency, upcomingMinor }) => ({
-    currency,
-    earnedThisMonthMinor:
-      summaries.find((summary) => summary.currency === currency)?.earnedMinor ?? 0,
-    upcomingMinor,
+async function sumCurrentEarnings(context, { user, currency }, upcomingAmounts) {
+  const where = { tutorId: user.id, month: getEarningsMonth(context.clock.getNow(), user.tz) };
+  const amounts = [...(await sumLedgerByMonth(context, where)), ...upcomingAmounts];
+  return summarizeEarnings(amounts, currency).totals.map((total) => ({
+    currency: total.currency,
+    earnedThisMonthMinor: total.earnedMinor,
+    upcomingMinor: total.upcomingMinor,
   }));
 }
 
 export async function getDashboard(context, tutor) {
   const profile = await findTutorProfile(context, tutor.id);
-  const [todayLessons, nextLesson, summary] = await Promise.all([
-    listTodayLessons(context, tutor),
-    findNextLesson(context, tutor.id),
-    summarizeTutorEarnings(context, profile),
-  ]);
+  const upcomingAmounts = await listUpcomingAmounts(context, tutor);
   return {
     profile,
-    todayLessons,
-    nextLesson,
+    ...(await loadLessons(context, tutor, upcomingAmounts[0]?.lessonId)),
     hasAvailability: profile.rules.length > 0,
-    upcomingLessonCount: summary.upcomingLessonCount,
-    earnings: selectCurrentEarnings(summary, getEarningsMonth(context.clock.getNow(), tutor.tz)),
+    upcomingLessonCount: upcomingAmounts.length,
+    earnings: await sumCurrentEarnings(context, profile, upcomingAmounts),
   };
 }

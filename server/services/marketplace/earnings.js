@@ -4,39 +4,32 @@ import { col, fn } from 'sequelize';
 import { splitLessonPrice } from './ledger.js';
 import { findTutorProfile } from './tutorProfiles.js';
 
-export function sumLedgerByMonth({ database }, tutorId, transaction) {
+export function sumLedgerByMonth({ database }, where, transaction) {
   const groupNames = ['month', 'currency', 'kind'];
   return database.models.LedgerEntry.findAll({
     attributes: [...groupNames, [fn('SUM', col('amount_minor')), 'amountMinor']],
-    where: { tutorId },
+    where,
     group: groupNames,
     raw: true,
     transaction,
   });
 }
 
-async function listUpcomingAmounts({ database }, tutor) {
+/** Earliest lesson first. */
+export async function listUpcomingAmounts({ database }, tutor) {
   const lessons = await database.models.Lesson.findAll({
-    attributes: ['startAt', 'currency', 'priceMinor', 'feeMinor'],
+    attributes: ['id', 'startAt', 'currency', 'priceMinor', 'feeMinor'],
     where: { tutorId: tutor.id, state: CONFIRMED_STATES },
+    order: ['startAt'],
     raw: true,
   });
   return lessons.map((lesson) => ({
+    lessonId: lesson.id,
     kind: 'upcoming',
     month: getEarningsMonth(lesson.startAt, tutor.tz),
     currency: lesson.currency,
     amountMinor: splitLessonPrice(lesson).earning,
   }));
-}
-
-/** Returns `{ totals, months, upcomingLessonCount }`. */
-export async function summarizeTutorEarnings(context, profile) {
-  const upcomingAmounts = await listUpcomingAmounts(context, profile.user);
-  const amounts = [...(await sumLedgerByMonth(context, profile.userId)), ...upcomingAmounts];
-  return {
-    ...summarizeEarnings(amounts, profile.currency),
-    upcomingLessonCount: upcomingAmounts.length,
-  };
 }
 
 export function listPayouts({ database }, tutorId) {
@@ -49,7 +42,11 @@ export function listPayouts({ database }, tutorId) {
 
 export async function getEarnings(context, tutorId) {
   const profile = await findTutorProfile(context, tutorId);
-  const { totals, months } = await summarizeTutorEarnings(context, profile);
+  const amounts = [
+    ...(await sumLedgerByMonth(context, { tutorId })),
+    ...(await listUpcomingAmounts(context, profile.user)),
+  ];
+  const { totals, months } = summarizeEarnings(amounts, profile.currency);
   const { platformFeePercent } = context.settings;
   return { platformFeePercent, totals, months, payouts: await listPayouts(context, tutorId) };
 }

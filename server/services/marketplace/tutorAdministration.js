@@ -26,7 +26,7 @@ function notifyTutor(context, profile, { kind, values }, transaction) {
 }
 
 async function listBalances(context, profile, transaction) {
-  const amounts = await sumLedgerByMonth(context, profile.userId, transaction);
+  const amounts = await sumLedgerByMonth(context, { tutorId: profile.userId }, transaction);
   const { totals } = summarizeEarnings(amounts, profile.currency);
   return totals
     .filter(({ balanceMinor }) => balanceMinor !== 0)

@@ -21,6 +21,12 @@ test("the dashboard's day is the tutor's own", async (t) => {
   );
 });
 
+test("the dashboard's next lesson can be on a later day", async (t) => {
+  const { tutor, lesson } = await startWithLesson(t);
+  const { body } = await tutor.api.get('/me/dashboard');
+  assert.deepEqual([body.nextLesson.id, body.todayLessons], [lesson.id, []]);
+});
+
 test('after one attended and one refunded week of four', async (t) => {
   const { server, tutor, student, lesson } = await startWithLesson(t, {
     serverOptions: { settings: { platformFeePercent: 10 } },
