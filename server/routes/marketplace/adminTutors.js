@@ -18,8 +18,8 @@ import {
 import { findCertificate } from '../../services/marketplace/tutorFiles.js';
 import { serializePrivateTutor } from './serializeTutor.js';
 
-function serializeAdminTutor(context, { profile, balances }) {
-  return { ...serializePrivateTutor(context, profile), email: profile.user.email, balances };
+function serializeAdminTutor({ profile, balances }) {
+  return { ...serializePrivateTutor(profile), email: profile.user.email, balances };
 }
 
 export function createAdminTutorRouter(context) {
@@ -28,12 +28,12 @@ export function createAdminTutorRouter(context) {
 
   async function sendTutorDetails(response, tutorId) {
     const { payouts, upcomingLessonCount, ...tutor } = await getAdminTutorDetails(context, tutorId);
-    response.json({ tutor: serializeAdminTutor(context, tutor), payouts, upcomingLessonCount });
+    response.json({ tutor: serializeAdminTutor(tutor), payouts, upcomingLessonCount });
   }
 
   router.get('/admin/tutors', async ({ query }, response) => {
     const page = await listAdminTutorPage(context, parseInput(adminTutorQuerySchema, query));
-    const tutors = page.tutors.map((tutor) => serializeAdminTutor(context, tutor));
+    const tutors = page.tutors.map(serializeAdminTutor);
     response.json({ ...page, tutors });
   });
 

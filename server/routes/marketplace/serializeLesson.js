@@ -52,7 +52,7 @@ export function serializeLesson(context, lesson, viewerId) {
     tutor: {
       ...serializePerson(tutor),
       tz: tutorProfile?.tz ?? tutor.tz,
-      photoUrl: getPhotoUrl(context, tutorProfile),
+      photoUrl: getPhotoUrl(tutorProfile),
       isVerified: tutorProfile?.isVerified ?? false,
     },
     studentId: student.id,

@@ -5,7 +5,7 @@ export function serializeMessage({ id, senderId, text, createdAt }) {
   return { id, senderId, text, createdAt };
 }
 
-export function serializeThread(context, { thread, isClosed }, viewerId) {
+export function serializeThread({ thread, isClosed }, viewerId) {
   const { own, other } = getThreadSides(thread, viewerId);
   return {
     id: thread.id,
@@ -15,7 +15,7 @@ export function serializeThread(context, { thread, isClosed }, viewerId) {
     otherPerson: {
       id: other.user.id,
       displayName: other.user.displayName,
-      photoUrl: other.role === 'tutor' ? getPhotoUrl(context, thread.tutorProfile) : null,
+      photoUrl: other.role === 'tutor' ? getPhotoUrl(thread.tutorProfile) : null,
     },
     lastMessage: thread.lastMessage && serializeMessage(thread.lastMessage),
     unreadCount: thread[own.unreadAttribute],

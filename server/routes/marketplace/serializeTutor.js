@@ -1,21 +1,21 @@
 import path from 'node:path';
 
-/** `profile` is null once the tutor has deleted the account. Each photo has its own URL. */
-export function getPhotoUrl({ settings }, profile) {
+/** Returns a path on this server. `profile` is null once the tutor has deleted the account. */
+export function getPhotoUrl(profile) {
   if (!profile?.photoKey) return null;
   const fileName = path.basename(profile.photoKey);
-  return `${settings.publicUrl}/api/tutors/${profile.userId}/photos/${fileName}`;
+  return `/api/tutors/${profile.userId}/photos/${fileName}`;
 }
 
 export function serializeSlots(slots) {
   return slots.map((slotMs) => new Date(slotMs).toISOString());
 }
 
-function serializeProfile(context, profile) {
+function serializeProfile(profile) {
   return {
     id: profile.userId,
     displayName: profile.user.displayName,
-    photoUrl: getPhotoUrl(context, profile),
+    photoUrl: getPhotoUrl(profile),
     bio: profile.bio,
     gender: profile.gender,
     languages: profile.languages,
@@ -36,18 +36,18 @@ function serializeProfile(context, profile) {
 }
 
 /** The public view, in which a suspension looks like a pause. */
-export function serializeTutor(context, { profile, nextSlotMs }) {
+export function serializeTutor({ profile, nextSlotMs }) {
   return {
-    ...serializeProfile(context, profile),
+    ...serializeProfile(profile),
     active: profile.active && !profile.isSuspended,
     nextSlotAt: nextSlotMs ? new Date(nextSlotMs) : null,
   };
 }
 
 /** The view of the tutor and of administrators. */
-export function serializePrivateTutor(context, profile) {
+export function serializePrivateTutor(profile) {
   return {
-    ...serializeProfile(context, profile),
+    ...serializeProfile(profile),
     active: profile.active,
     isSuspended: profile.isSuspended,
     payoutAccountId: profile.payoutAccountId,

@@ -29,7 +29,7 @@ export function createTeachingRouter(context) {
     const { profile, nextLesson, todayLessons, ...summary } = await getDashboard(context, user);
     response.json({
       ...summary,
-      tutor: serializePrivateTutor(context, profile),
+      tutor: serializePrivateTutor(profile),
       nextLesson: nextLesson && serializeLesson(context, nextLesson, user.id),
       todayLessons: serializeLessons(context, todayLessons, user.id),
     });

@@ -25,7 +25,7 @@ export function createThreadRouter(context) {
 
   router.get('/threads', requireUser, async ({ user, query }, response) => {
     const page = await listThreadPage(context, user.id, parseInput(pageQuerySchema, query).cursor);
-    const threads = page.threads.map((thread) => serializeThread(context, thread, user.id));
+    const threads = page.threads.map((thread) => serializeThread(thread, user.id));
     response.json({ ...page, threads });
   });
 
@@ -35,14 +35,14 @@ export function createThreadRouter(context) {
 
   router.post('/threads', requireUser, async ({ user, body }, response) => {
     const thread = await openThread(context, user, parseInput(threadSchema, body));
-    response.json({ thread: serializeThread(context, thread, user.id) });
+    response.json({ thread: serializeThread(thread, user.id) });
   });
 
   router.get('/threads/:id/messages', requireUser, async ({ user, params, query }, response) => {
     const { cursor } = parseInput(pageQuerySchema, query);
     const page = await listMessagePage(context, user.id, params.id, cursor);
     response.json({
-      thread: serializeThread(context, page, user.id),
+      thread: serializeThread(page, user.id),
       messages: page.messages.map(serializeMessage),
       nextCursor: page.nextCursor,
     });

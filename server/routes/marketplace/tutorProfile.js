@@ -19,21 +19,21 @@ export function createTutorProfileRouter(context) {
 
   router.get('/me/tutor-profile', requireUser, async ({ user }, response) => {
     const profile = await findTutorProfile(context, user.id);
-    response.json({ tutor: serializePrivateTutor(context, profile) });
+    response.json({ tutor: serializePrivateTutor(profile) });
   });
 
   router.put('/me/tutor-profile', requireUser, async ({ user, body }, response) => {
     const profile = await saveTutorProfile(context, user, parseInput(tutorProfileSchema, body));
-    response.json({ tutor: serializePrivateTutor(context, profile) });
+    response.json({ tutor: serializePrivateTutor(profile) });
   });
 
   router.put('/me/tutor-profile/photo', requireUser, acceptPhoto, async (request, response) => {
     const profile = await savePhoto(context, request.user.id, request.upload);
-    response.json({ tutor: serializePrivateTutor(context, profile) });
+    response.json({ tutor: serializePrivateTutor(profile) });
   });
 
   router.delete('/me/tutor-profile/photo', requireUser, async ({ user }, response) => {
-    response.json({ tutor: serializePrivateTutor(context, await deletePhoto(context, user.id)) });
+    response.json({ tutor: serializePrivateTutor(await deletePhoto(context, user.id)) });
   });
 
   router.put(
@@ -42,7 +42,7 @@ export function createTutorProfileRouter(context) {
     acceptCertificate,
     async ({ user, upload }, response) => {
       const profile = await saveCertificate(context, user.id, upload);
-      response.json({ tutor: serializePrivateTutor(context, profile) });
+      response.json({ tutor: serializePrivateTutor(profile) });
     },
   );
 

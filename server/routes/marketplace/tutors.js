@@ -21,13 +21,13 @@ export function createTutorRouter(context) {
 
   router.get('/tutors', async ({ user, query }, response) => {
     const page = await searchTutors(context, user, parseInput(tutorSearchSchema, query));
-    response.json({ ...page, tutors: page.tutors.map((tutor) => serializeTutor(context, tutor)) });
+    response.json({ ...page, tutors: page.tutors.map(serializeTutor) });
   });
 
   router.get('/tutors/:id', async ({ user, params }, response) => {
     const { reviews, viewer, ...tutor } = await getTutorDetails(context, user, params.id);
     response.json({
-      tutor: { ...serializeTutor(context, tutor), reviews: reviews.map(serializeReview), viewer },
+      tutor: { ...serializeTutor(tutor), reviews: reviews.map(serializeReview), viewer },
     });
   });
 

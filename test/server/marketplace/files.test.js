@@ -82,7 +82,7 @@ test('tutor photos', async (t) => {
 
   await t.test('a photo is resized and loses its metadata', async () => {
     const { photoUrl } = (await uploadPhoto(tutor, photo)).body.tutor;
-    const { body } = await supertest(photoUrl).get('').expect(200);
+    const { body } = await supertest(server.url).get(photoUrl).expect(200);
     const { width, height, exif } = await sharp(body).metadata();
     assert.deepEqual([width, height, exif], [512, 512, undefined]);
   });
