@@ -6,68 +6,69 @@ const MAX_ANSWER_WORD_COUNT = 3;
 const MAX_BEGINNER_WORD_COUNT = 4;
 const MADD_LENGTHS = [[2], [4, 5], [2, 4, 6], [6]];
 
-/** A search needs something to find, and something to leave out. */
-function isFairSearch({ verse, answerWordKeys }) {
-  const { length } = answerWordKeys;
-  return length > 0 && length <= MAX_ANSWER_WORD_COUNT && length < verse.words.length;
+/** Tries the verses in random order, until `createExercise` returns one. */
+function createFromAnyVerse({ verses, pickItems }, createExercise) {
+  for (const verse of pickItems(verses)) {
+    const exercise = createExercise(verse);
+    if (exercise) return { verse, ...exercise };
+  }
+  throw new RangeError('no verse in verses suits the exercise definition');
 }
 
-/** The spans that pass `isRelevant` and share their word with no other span that does. */
-function listSoleSpans(verses, isRelevant) {
-  return verses.flatMap((verse) => {
-    const spans = verse.spans.filter(isRelevant);
-    const isSole = (span) =>
-      spans.every(
-        (other) => other === span || ![other.wordKey, other.triggerWordKey].includes(span.wordKey),
-      );
-    return spans.filter(isSole).map((span) => ({ verse, span }));
+/** Returns null unless there is something to find, and something to leave out. */
+function createSearch(verse, isAnswerWord, details) {
+  const answerWordKeys = verse.words.filter(isAnswerWord).map((word) => word.wordKey);
+  const { length } = answerWordKeys;
+  const isFair = length > 0 && length <= MAX_ANSWER_WORD_COUNT && length < verse.words.length;
+  return isFair ? { answerWordKeys, optionalWordKeys: [], ...details } : null;
+}
+
+/** A span of `ruleId` whose word has no part in any other of `spans`. */
+function findSoleSpan(spans, ruleId) {
+  const countSpansIn = (wordKey) =>
+    spans.filter((span) => span.wordKey === wordKey || span.triggerWordKey === wordKey).length;
+  return spans.find((span) => span.ruleId === ruleId && countSpansIn(span.wordKey) === 1);
+}
+
+/** `avoid` lists rules that a learner could fairly mistake for the one to find. */
+export function createFindRule({ rules, avoid = [] }, context) {
+  const ruleId = context.pickItem(rules);
+  return createFromAnyVerse(context, (verse) => {
+    if (verse.spans.some((span) => avoid.includes(span.ruleId))) return null;
+    const spans = verse.spans.filter((span) => span.ruleId === ruleId);
+    const hasRule = (word) => spans.some((span) => span.wordKey === word.wordKey);
+    // A rule between two words may be marked on both.
+    const optionalWordKeys = spans.map((span) => span.triggerWordKey);
+    return createSearch(verse, hasRule, { ruleId, spans, optionalWordKeys });
   });
 }
 
-export function createFindRule({ rules, avoid = [] }, { verses, pickItem }) {
-  const ruleId = pickItem(rules);
-  const searches = verses
-    .filter((verse) => !verse.spans.some((span) => avoid.includes(span.ruleId)))
-    .map((verse) => {
-      const spans = verse.spans.filter((span) => span.ruleId === ruleId);
-      return {
-        verse,
-        spans,
-        answerWordKeys: [...new Set(spans.map((span) => span.wordKey))],
-        // A rule between two words may fairly be marked on both.
-        optionalWordKeys: spans.map((span) => span.triggerWordKey),
-      };
-    });
-  return { ruleId, ...pickItem(searches.filter(isFairSearch)) };
-}
-
-export function createFindSign({ signs }, { verses, pickItem }) {
-  const signId = pickItem(signs);
-  const searches = verses
-    .filter((verse) => verse.words.length <= MAX_BEGINNER_WORD_COUNT)
-    .map((verse) => ({
-      verse,
-      answerWordKeys: verse.words
-        .filter((word) => hasSign(word.text.uthmani, signId))
-        .map((word) => word.wordKey),
-      optionalWordKeys: [],
-    }));
-  return { signId, ...pickItem(searches.filter(isFairSearch)) };
+export function createFindSign({ signs }, context) {
+  const signId = context.pickItem(signs);
+  return createFromAnyVerse(context, (verse) => {
+    if (verse.words.length > MAX_BEGINNER_WORD_COUNT) return null;
+    return createSearch(verse, (word) => hasSign(word.text.uthmani, signId), { signId });
+  });
 }
 
 /** `rules` are the possible answers, and `options` the rules to choose from. */
-export function createNameRule({ options, rules = options }, { verses, pickItem }) {
-  const answer = pickItem(rules);
-  const candidates = listSoleSpans(verses, (span) => options.includes(span.ruleId));
-  return { ...pickItem(candidates.filter(({ span }) => span.ruleId === answer)), options, answer };
+export function createNameRule({ options, rules = options }, context) {
+  const answer = context.pickItem(rules);
+  return createFromAnyVerse(context, (verse) => {
+    const optionSpans = verse.spans.filter(({ ruleId }) => options.includes(ruleId));
+    const span = findSoleSpan(optionSpans, answer);
+    return span && { span, options, answer };
+  });
 }
 
-export function createCountMadd({ rules }, { verses, pickItem }) {
-  const ruleId = pickItem(rules);
-  const candidates = listSoleSpans(verses, (span) => TAJWEED_RULES[span.ruleId].family === 'madd');
-  const { verse, span } = pickItem(candidates.filter((entry) => entry.span.ruleId === ruleId));
-  const answer = MADD_LENGTHS.find(
-    (counts) => counts.join() === getAppliedRule(span).counts.join(),
-  );
-  return { verse, span, options: MADD_LENGTHS, answer };
+export function createCountMadd({ rules }, context) {
+  const ruleId = context.pickItem(rules);
+  return createFromAnyVerse(context, (verse) => {
+    const maddSpans = verse.spans.filter((span) => TAJWEED_RULES[span.ruleId].family === 'madd');
+    const span = findSoleSpan(maddSpans, ruleId);
+    if (!span) return null;
+    const { counts } = getAppliedRule(span);
+    const answer = MADD_LENGTHS.find((option) => option.join() === counts.join());
+    return { span, options: MADD_LENGTHS, answer };
+  });
 }

@@ -13,6 +13,8 @@ pages:
       en: For these seven, raise the back of your tongue so that the sound fills your mouth. Do not round your lips to do it. A long alif is heavy after a heavy letter, and light after a light one.
       ar: ارفع أقصى لسانك مع هذه الحروف السبعة حتى يمتلئ الفم بصداها، دون أن تضم شفتيك. والألف تتبع ما قبلها تفخيمًا وترقيقًا.
     letters: [kha, sad, dad, ghayn, tta, qaf, zza]
+    examples:
+      - { word: '112:2:2', rule: tafkhim_istila }
 
   - title:
       en: When ra is heavy
