@@ -1,10 +1,12 @@
 import { AudioModule, RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio';
 import { File } from 'expo-file-system';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 // AAC in M4A, which both platforms play. One voice at this rate is under 5 MB for ten minutes.
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
+  // The native constructor reads the codec from the top level.
+  ...RecordingPresets.HIGH_QUALITY[Platform.OS],
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
@@ -15,8 +17,7 @@ async function startCapture() {
   // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
   const nativeRecorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   try {
-    // Only this call applies the `ios` and `android` options, which select the codec.
-    await nativeRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    await nativeRecorder.prepareToRecordAsync();
     nativeRecorder.record();
   } catch (error) {
     nativeRecorder.release();
