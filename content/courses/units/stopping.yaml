@@ -24,8 +24,8 @@ pages:
       en: Signs that say stop
       ar: علامات الوقف
     text:
-      en: Stop where the meaning is complete. The end of a verse is a good place. Inside a verse, small letters above the line guide you.
-      ar: قف حيث يتم المعنى، والوقف على رؤوس الآي سنة. وفي أثناء الآية ترشدك حروف صغيرة فوق السطر.
+      en: Stop where the meaning is complete. The end of a verse is a good place. Inside a verse, small letters above the line guide you. Some printed copies also have a small “la”, meaning do not stop.
+      ar: قف حيث يتم المعنى، والوقف على رؤوس الآي سنة. وفي أثناء الآية ترشدك حروف صغيرة فوق السطر. وفي بعض المصاحف علامة «لا» للوقف الممنوع.
     examples:
       - word: '36:76:3'
         to: '36:76:4'

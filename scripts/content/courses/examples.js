@@ -5,13 +5,11 @@ import { findSpans } from '@rehal/domain/tajweed/findSpans';
 import { getVerseKeyOfWord, parseWordKey } from '@rehal/domain/verseKeys';
 import { listFocusGroups } from './exampleWords.js';
 
-function findRuleFocus(verse, { word, rule, cause }) {
-  const span = findSpans(verse).find(
-    (candidate) =>
-      candidate.letter.wordKey === word &&
-      candidate.ruleId === rule &&
-      (!cause || candidate.cause === cause),
+function findRuleFocus(verse, { word, rule }) {
+  const spans = findSpans(verse).filter(
+    ({ letter, ruleId }) => letter.wordKey === word && ruleId === rule,
   );
+  const [span] = spans;
   if (!span) throw new Error(`the example ${word} does not have the rule ${rule}`);
   return {
     span: {
@@ -21,7 +19,7 @@ function findRuleFocus(verse, { word, rule, cause }) {
       triggerLetterId: span.trigger?.id,
     },
     lastWordKey: span.trigger?.wordKey,
-    groupsByWord: assignColorGroups(verse.words, [span], FOCUS_GROUP),
+    groupsByWord: assignColorGroups(verse.words, spans, FOCUS_GROUP),
   };
 }
 

@@ -6,8 +6,8 @@ import { listFocusGroups } from './exampleWords.js';
 // Every server has word clips for these surahs, and a recitation of juz 30.
 const WORD_CLIP_SURAHS = [1, 108, 109, 110, 111, 112, 113, 114];
 const FIRST_SURAH_OF_JUZ_30 = 78;
-// An alif maqsurah or a maddah, which a beginner has not met.
-const ADVANCED_SPELLING_PATTERN = /\u0649|\u0653/;
+// An alif maqsurah, a maddah or a pause sign, none of which a beginner has met.
+const ADVANCED_SPELLING_PATTERN = /\u0649|\u0653|[\u06d6-\u06db]/;
 // In letters of word length: a word is passed over for any other that costs less in total.
 const COSTS = { extraSign: 100, noStarterAudio: 50, noWordClip: 30, notFirstLetter: 4 };
 
