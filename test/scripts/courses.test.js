@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { UNIT_IDS } from '@rehal/domain/courses/catalog';
 import { EXERCISE_COUNT } from '@rehal/domain/courses/progress';
-import { hasSign, listLetterSigns, NO_SIGN } from '@rehal/domain/courses/readingSigns';
+import {
+  hasSign,
+  listLetterSigns,
+  NO_SIGN,
+  spellSyllable,
+} from '@rehal/domain/courses/readingSigns';
 import { LETTER_IDS } from '@rehal/domain/tajweed/alphabet';
 import { TAJWEED_RULES } from '@rehal/domain/tajweed/rules';
 import { readCourseFile, selectLanguage } from '../../scripts/content/courses/courseFiles.js';
@@ -44,6 +49,19 @@ test('every unit has the number of exercises that a score counts', () => {
     UNITS.filter(({ exercises }) => exercises.length !== EXERCISE_COUNT),
     [],
   );
+});
+
+test('pages and exercises name only existing letters', () => {
+  const letterIds = UNITS.flatMap(({ pages, exercises }) => [...pages, ...exercises]).flatMap(
+    ({ letters }) => (Array.isArray(letters) ? letters : []),
+  );
+  assert.deepEqual([...new Set(letterIds)].sort(), LETTER_IDS.toSorted());
+});
+
+test('every sign that a page drills has its own syllable', () => {
+  const signIds = UNITS.flatMap(({ pages }) => pages.flatMap(({ sign }) => sign ?? []));
+  const syllables = signIds.map((signId) => spellSyllable('ba', signId).text);
+  assert.equal(new Set(syllables).size, signIds.length);
 });
 
 test('every letter has a hint', () => {

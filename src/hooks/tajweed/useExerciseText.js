@@ -17,12 +17,12 @@ const DESCRIBERS_BY_TYPE = {
   }),
   nameRule: ({ span }, { t, getRuleName, explainSpan }) => ({
     prompt: t('exercise.nameRule'),
-    explanation: explainSpan(span),
+    explanation: `${getRuleName(span.ruleId)}. ${explainSpan(span)}`,
     describeOption: (ruleId) => ({ label: getRuleName(ruleId) }),
   }),
   countMadd: ({ span }, { t, getRuleName, explainSpan, formatCounts }) => ({
     prompt: t('exercise.countMadd'),
-    explanation: `${getRuleName(span.ruleId)}\n${explainSpan(span)}`,
+    explanation: `${getRuleName(span.ruleId)}. ${explainSpan(span)}`,
     describeOption: (counts) => ({ label: formatCounts(counts) }),
   }),
   findLetter: ({ answer }, { t, getLetterName, formatLetter }) => ({

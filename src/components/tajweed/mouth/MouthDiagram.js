@@ -13,7 +13,7 @@ import { POINT_LAYOUT, RESTING_POSE } from './pointLayout';
 const GHUNNAH_LABEL = 'غنة';
 const LABEL_FONT_SIZE = 18;
 // In points. A label with three letters is wider than a touch target.
-const WIDE_LABEL_WIDTH = 72;
+const WIDE_LABEL_WIDTH = 68;
 const SPOT_TARGET_SIZE = 22;
 
 /** Centres a view of the given size, in points, on `[x, y]` of the drawing. */
