@@ -12,7 +12,7 @@ const ON_LIGHT = {
 };
 
 const ON_DARK = {
-  silent: '#8b8e9e',
+  silent: '#9295a4',
   heavy: '#ae9cff',
   qalqalah: '#3cc6ff',
   ghunnah: '#4fd673',
