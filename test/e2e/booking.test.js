@@ -1,0 +1,176 @@
+import { SCHEDULED_NOTIFICATIONS_KEY } from '../../dev/browser/storedNotifications.js';
+import { getButton, getVisibleText, submitCheckoutPage, test } from '../support/bookingSteps.js';
+import { expect } from '../support/browserFixtures.js';
+import { createStudent, createTutor } from '../support/marketplace.js';
+import { completeSignIn } from '../support/signInSteps.js';
+
+function getTutorPath(tutor) {
+  return `/tutors/${tutor.user.id}`;
+}
+
+/** Starts on Tutor Detail, and ends on the booking form for Wednesday at 17:00 in London. */
+async function chooseWednesdaySlot(page) {
+  await page.getByRole('radio', { name: /Wednesday,? 15 March/ }).click();
+  await page.getByRole('radio', { name: '17:00, 19:00 for Fatima Zahra' }).click();
+  await getButton(page, 'Book lesson').click();
+}
+
+async function payAndConfirm(page, payLabel, expectedHeading) {
+  await getButton(page, payLabel).click();
+  await submitCheckoutPage(page, 'Approve');
+  await expect(page.getByRole('heading', { name: expectedHeading })).toBeVisible();
+}
+
+async function enterChild(page, label) {
+  await page.getByRole('radio', { name: 'Someone else' }).click();
+  await page.getByLabel('Learner’s name').fill(label);
+}
+
+async function listUpcomingLessons(student) {
+  return (await student.api.get('/lessons?period=upcoming')).body.lessons;
+}
+
+function listCapturedAmounts(server) {
+  return server.context.paymentService.listPayments().map(({ capturedMinor }) => capturedMinor);
+}
+
+test('asks a guest to sign in, books nothing, and returns to the same slot', async ({
+  openPhone,
+  server,
+  tutor,
+}) => {
+  const page = await openPhone(getTutorPath(tutor));
+  await chooseWednesdaySlot(page);
+  await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
+
+  await completeSignIn(page, server, 'khadija@example.com', 'Khadija Ali');
+  await expect(getButton(page, /^Wed,? 15 Mar, 17:00/)).toBeVisible();
+  await expect(getVisibleText(page, /Free cancellation until Tue,? 14 Mar, 17:00/)).toBeVisible();
+  expect(await server.context.database.models.Booking.count()).toBe(0);
+});
+
+test('books and charges only the first of two students who pay for one slot', async ({
+  openPhone,
+  server,
+  tutor,
+  student,
+}) => {
+  const secondStudent = await createStudent(server, { tz: 'Europe/London' });
+  const firstPage = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  const secondPage = await openPhone(getTutorPath(tutor), { email: secondStudent.user.email });
+  await Promise.all([chooseWednesdaySlot(firstPage), chooseWednesdaySlot(secondPage)]);
+  await getButton(secondPage, 'Pay $8').waitFor();
+
+  await payAndConfirm(firstPage, 'Pay $8', 'Lesson booked');
+  await getButton(secondPage, 'Pay $8').click();
+
+  await expect(getVisibleText(secondPage, 'Slot no longer available')).toBeVisible();
+  expect(await listUpcomingLessons(student)).toMatchObject([{ state: 'booked' }]);
+  expect(await listUpcomingLessons(secondStudent)).toEqual([]);
+  expect(listCapturedAmounts(server)).toEqual([800]);
+});
+
+test('lists a lesson with its time left, Pay and Cancel after a declined card', async ({
+  openPhone,
+  server,
+  tutor,
+  student,
+}) => {
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await chooseWednesdaySlot(page);
+  await getButton(page, 'Pay $8').click();
+  await submitCheckoutPage(page, 'Decline');
+  await expect(page.getByRole('heading', { name: 'Your card was declined' })).toBeVisible();
+
+  await page.goto('/lessons');
+  await expect(getVisibleText(page, /1\d:\d\d left to pay/)).toBeVisible();
+  await expect(getButton(page, 'Cancel')).toBeEnabled();
+  await payAndConfirm(page, 'Pay $8', 'Lesson booked');
+  expect(listCapturedAmounts(server)).toEqual([800]);
+});
+
+test('a parent in London books two children with a female tutor in Cairo', async ({
+  openPhone,
+  server,
+  student,
+}) => {
+  await createTutor(server, { displayName: 'Bilal Qureshi', profile: { gender: 'male' } });
+  const page = await openPhone('/learn', { email: student.user.email });
+  await getButton(page, 'Find a tutor').first().click();
+  await getButton(page, 'Gender').click();
+  await page.getByRole('checkbox', { name: 'Female' }).click();
+  await getButton(page, 'Show 1 tutor').click();
+  await getButton(page, /Fatima Zahra/).click();
+
+  await chooseWednesdaySlot(page);
+  await enterChild(page, 'Maryam');
+  await page.getByRole('switch', { name: 'Repeat every week' }).click();
+  await expect(getVisibleText(page, /Wed,? 29 Mar, 18:00/)).toBeVisible();
+  await expect(getVisibleText(page, 'because the clocks change')).toHaveCount(2);
+  await payAndConfirm(page, 'Pay $32 for 4 lessons', '4 lessons booked');
+
+  await getButton(page, 'Book another lesson').click();
+  await getButton(page, 'Book lesson').click();
+  await enterChild(page, 'Yusuf');
+  await payAndConfirm(page, 'Pay $8', 'Lesson booked');
+
+  const lessons = await listUpcomingLessons(student);
+  expect(lessons.map(({ learner, startAt }) => [learner.label, learner.isChild, startAt])).toEqual([
+    ['Maryam', true, '2028-03-15T17:00:00.000Z'],
+    ['Yusuf', true, '2028-03-15T17:30:00.000Z'],
+    ['Maryam', true, '2028-03-22T17:00:00.000Z'],
+    ['Maryam', true, '2028-03-29T17:00:00.000Z'],
+    ['Maryam', true, '2028-04-05T17:00:00.000Z'],
+  ]);
+});
+
+test('books a free trial without checkout, and schedules its reminder', async ({
+  openPhone,
+  server,
+}) => {
+  const tutor = await createTutor(server, {
+    profile: { offersTrial: true },
+    availability: { minNoticeMinutes: 180 },
+  });
+  const student = await createStudent(server);
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await getButton(page, 'Book lesson').click();
+  await getButton(page, 'Book for free').click();
+  await getButton(page, 'Turn on reminders').click();
+
+  const [lesson] = await listUpcomingLessons(student);
+  expect(lesson).toMatchObject({ state: 'booked', isTrial: true, priceMinor: 0 });
+  const readSchedule = () =>
+    page.evaluate((key) => localStorage.getItem(key) ?? '', SCHEDULED_NOTIFICATIONS_KEY);
+  await expect.poll(readSchedule).toContain(lesson.id);
+});
+
+test('explains that card payments are unavailable without a processor', async ({
+  openPhone,
+  server,
+  tutor,
+  student,
+}) => {
+  server.context.paymentService = null;
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await getButton(page, 'Book lesson').click();
+  await getButton(page, 'Pay $8').click();
+  await expect(
+    page.getByRole('heading', { name: 'Card payments are not available' }),
+  ).toBeVisible();
+});
+
+test('says that the server cannot be reached, and recovers on a retry', async ({
+  openPhone,
+  server,
+  tutor,
+}) => {
+  const page = await openPhone('/learn');
+  await server.stopServer();
+  await getButton(page, 'Find a tutor').click();
+  await expect(page.getByRole('heading', { name: "Can't reach the server" })).toBeVisible();
+
+  await server.restartServer();
+  await getButton(page, 'Try again').click();
+  await expect(getVisibleText(page, tutor.user.displayName)).toBeVisible();
+});
