@@ -2,11 +2,12 @@ import { DateTime } from 'luxon';
 import { DAY_MS, DAYS_PER_WEEK, getEpochMs, HOUR_MS, MINUTE_MS, resolveZoneName } from '../time.js';
 import { convertToWallClockMs } from './schedule.js';
 import { TIME_OF_DAY_HOURS } from './timesOfDay.js';
-import { isMovedByClockChange, listWeeklyStarts } from './weeklyRepeats.js';
+import { isMovedByClockChange, listWeeklyStarts, WEEK_MS } from './weeklyRepeats.js';
 
 // `slots` are ISO 8601 instants in ascending order, as the API lists them.
 
 const SPACED_SLOT_GAP_MS = 30 * MINUTE_MS;
+const MAX_CLOCK_CHANGE_MS = HOUR_MS;
 
 /** Returns `[{ dayStartMs, slots }]` for each date in `tz`, from today and in whole weeks. */
 export function groupSlotsByDay(slots, now, tz) {
@@ -45,7 +46,7 @@ export function listSpacedSlots(slots) {
   return spacedSlots;
 }
 
-/** Prefers the earlier of two equally distant slots. Returns undefined for an empty list. */
+/** Prefers the earlier of two equally distant slots. Returns undefined without slots or `instant`. */
 export function findNearestSlot(slots, instant) {
   const distancesMs = slots.map((slot) => Math.abs(getEpochMs(slot) - getEpochMs(instant)));
   return slots[distancesMs.indexOf(Math.min(...distancesMs))];
@@ -53,8 +54,15 @@ export function findNearestSlot(slots, instant) {
 
 /** The first later slot with the weekday and local time of `previousStartAt`, or else the first slot. */
 export function suggestRepeatSlot(slots, previousStartAt, tz) {
-  const isRepeat = (slot) =>
-    slot > previousStartAt && !isMovedByClockChange(previousStartAt, slot, tz);
+  const previousMs = getEpochMs(previousStartAt);
+  function isRepeat(slot) {
+    // Converting to local time is slow, so only slots near a whole number of weeks are converted.
+    const elapsedMs = getEpochMs(slot) - previousMs;
+    const weekCount = Math.round(elapsedMs / WEEK_MS);
+    const isCandidate =
+      weekCount > 0 && Math.abs(elapsedMs - weekCount * WEEK_MS) <= MAX_CLOCK_CHANGE_MS;
+    return isCandidate && !isMovedByClockChange(previousStartAt, slot, tz);
+  }
   return slots.find(isRepeat) ?? slots[0];
 }
 

@@ -2,7 +2,7 @@ import { DAY_MS, DAYS_PER_WEEK } from '../time.js';
 import { convertFromWallClockMs, convertToWallClockMs } from './schedule.js';
 
 export const MAX_WEEK_COUNT = 4;
-const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
+export const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 
 /** Repeats keep the wall-clock time of the tutor's schedule, in which the weekly hours are set. */
 export function listWeeklyStarts({ startAt, weekCount, tutorTz }) {

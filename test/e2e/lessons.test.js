@@ -73,6 +73,12 @@ lessonTest(
   },
 );
 
+lessonTest('shares a calendar event at the time of the lesson', async ({ openLesson }) => {
+  const page = await openLesson();
+  const calendarFile = await readDownload(page, getButton(page, 'Add to calendar'));
+  expect(calendarFile.toString()).toContain('DTSTART:20280314T150000Z');
+});
+
 lessonTest('uploads a lesson file and opens it again', async ({ openLesson }) => {
   const page = await openLesson();
   const buffer = Buffer.from('%PDF-1.4\n%%EOF\n');

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { AppText, Button, Column, Row } from '../kit';
 
@@ -6,8 +7,8 @@ export function SlotFooter({ startAt, tutor, ...buttonProps }) {
   const { formatDateTime, formatOtherLocalTime } = useLessonLabels();
   const tutorTimeLabel = formatOtherLocalTime(startAt, tutor);
   return (
-    <Row gap="md">
-      <Column isFlexible aria-live="polite">
+    <Row isWrapping gap="md">
+      <Column isFlexible aria-live="polite" style={styles.times}>
         <AppText variant="bodyStrong">{formatDateTime(startAt)}</AppText>
         {tutorTimeLabel && (
           <AppText variant="caption" color="mutedText">
@@ -19,3 +20,8 @@ export function SlotFooter({ startAt, tutor, ...buttonProps }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the button wraps onto its own line.
+  times: { minWidth: '35%' },
+});

@@ -6,7 +6,7 @@ import {
 import { getZoneCityName } from '@rehal/domain/time';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getServerNowMs } from '../../store/serverClock';
@@ -15,12 +15,16 @@ import { AppText, Button, Column, Icon, Notice, Row } from '../kit';
 import { SlotButton } from './SlotButton';
 import { SlotWeek } from './SlotWeek';
 
+// Above this text scale, four times no longer fit in a row.
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.3;
+
 function TimeButton({ slot, tutor, isSelected, onPress }) {
   const { formatTime } = useFormatters();
   const tutorTimeLabel = useLessonLabels().formatOtherLocalTime(slot, tutor);
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
   const label = [formatTime(slot), tutorTimeLabel].filter(Boolean).join(', ');
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasLargeText && styles.wideCell]}>
       <SlotButton aria-label={label} isSelected={isSelected} onPress={onPress}>
         <AppText isCentered variant="bodyStrong" color={isSelected ? 'primary' : 'text'}>
           {formatTime(slot)}
@@ -103,5 +107,6 @@ export function SlotPicker({ slots, tutor, value, onChange }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
   cell: { width: '25%', padding: SPACING.xs },
+  wideCell: { width: '50%' },
   tutorTime: { marginTop: -SPACING.xs, fontSize: 12 },
 });

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@rehal/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Button } from '../../../src/components/kit';
+import { Button } from '../../../src/components/Button';
 import { useCancelLesson } from '../../../src/hooks/lessons/useCancelLesson';
 import { recordServerTime } from '../../../src/store/serverClock';
 import { renderScreen } from '../support/renderScreen';
