@@ -8,6 +8,7 @@ import { json, Router } from 'express';
 import { createTestTonesRouter } from '../audio/testTonesRouter.js';
 import { findOrCreateTestUser } from '../seed/testUsers.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import { createCallPeerRouter } from './callPeerRouter.js';
 
 const emailQuerySchema = object({ to: createNormalizedStringField(normalizeEmail) });
 const clockSchema = object({ now: createInstantField().required() });
@@ -16,6 +17,7 @@ const loginSchema = object({ loginName: string().oneOf(Object.keys(TEST_LOGINS))
 export function createDevRouter({ context, mailbox, setClock }) {
   const router = Router();
   router.use(createTestTonesRouter(context));
+  router.use(createCallPeerRouter(context));
 
   router.get('/dev/emails', (request, response) => {
     const { to } = parseInput(emailQuerySchema, request.query);

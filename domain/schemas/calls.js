@@ -5,6 +5,7 @@ import {
   createVerseKeyField,
   createWordKeyField,
 } from './fields.js';
+import { teachingBoardSchema } from './teachingBoard.js';
 import { boolean, object, string } from './yup.js';
 
 const MAX_TOKEN_LENGTH = 1000;
@@ -63,6 +64,9 @@ export const concealmentSchema = object({
   firstRevealedKey: optionalWordKeyField,
   lastRevealedKey: optionalWordKeyField,
 });
+
+// A null `content` returns both screens to the mushaf.
+export const boardSchema = object({ content: teachingBoardSchema.nullable().default(null) });
 
 // A null `target` stops the clip.
 export const clipSchema = object({ target: pointerSchema.nullable().default(null) });

@@ -1,4 +1,5 @@
 import {
+  boardSchema,
   clipSchema,
   concealmentSchema,
   pointerSchema,
@@ -21,6 +22,7 @@ const CLIENT_EVENTS = new Map([
   ['signal', { schema: signalSchema, handleEvent: relayEvent }],
   ['pointer', { schema: pointerSchema, handleEvent: storeView, isTutorOnly: true }],
   ['concealment', { schema: concealmentSchema, handleEvent: storeView, isTutorOnly: true }],
+  ['board', { schema: boardSchema, handleEvent: storeView, isTutorOnly: true }],
   ['clip', { schema: clipSchema, handleEvent: relayEvent, isTutorOnly: true }],
 ]);
 

@@ -11,6 +11,7 @@ const ANDROID_PERMISSIONS = [
   'BLUETOOTH_CONNECT',
   'CAMERA',
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'FOREGROUND_SERVICE_MICROPHONE',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'RECORD_AUDIO',
@@ -42,6 +43,17 @@ function findInfoPlistValue(key) {
   return pattern.exec(readProjectFile('ios/Rehal/Info.plist'))[1];
 }
 
+function listLinkedModules(platform) {
+  const parameters = [
+    'expo-modules-autolinking',
+    'react-native-config',
+    '--json',
+    '--platform',
+    platform,
+  ];
+  return Object.keys(JSON.parse(execFileSync('npx', parameters)).dependencies);
+}
+
 before(() => {
   for (const name of ['app.json', 'package.json']) cpSync(name, path.join(projectDirectory, name));
   for (const name of ['assets', 'node_modules'])
@@ -61,6 +73,18 @@ for (const permission of ANDROID_PERMISSIONS) {
 
 test('Android blocks SYSTEM_ALERT_WINDOW', () => {
   assert.match(findPermissionElement('SYSTEM_ALERT_WINDOW'), /tools:node="remove"/);
+});
+
+test('Android declares a microphone foreground service', () => {
+  assert.match(
+    readProjectFile('android/app/src/main/AndroidManifest.xml'),
+    /"app\.notifee\.core\.ForegroundService"[^>]*foregroundServiceType="microphone"/,
+  );
+});
+
+test('the foreground service library is linked on Android only', () => {
+  assert.ok(listLinkedModules('android').includes('react-native-notify-kit'));
+  assert.ok(!listLinkedModules('ios').includes('react-native-notify-kit'));
 });
 
 for (const key of IOS_USAGE_KEYS) {

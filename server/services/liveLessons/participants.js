@@ -12,7 +12,11 @@ import { countAttendance, getRooms } from './rooms.js';
 async function createInitialView(context, learnerId) {
   const recitation = await findLastRecitation(context, learnerId);
   const verseKey = recitation?.range.lastVerseKey ?? QURAN_RANGE.firstVerseKey;
-  return { pointer: { verseKey, wordKey: null }, concealment: NO_CONCEALMENT };
+  return {
+    pointer: { verseKey, wordKey: null },
+    concealment: NO_CONCEALMENT,
+    board: { content: null },
+  };
 }
 
 async function loadRoom(context, lesson) {

@@ -34,7 +34,7 @@ after(async () => {
 
 test('the pointer and the concealment survive a restart', async () => {
   const { view } = await joinRoom(server, call.student, call.lesson);
-  assert.deepEqual(view, { pointer: POINTER, concealment: FULL_CONCEALMENT });
+  assert.deepEqual([view.pointer, view.concealment], [POINTER, FULL_CONCEALMENT]);
 });
 
 test('attendance before and after a restart is summed', async () => {

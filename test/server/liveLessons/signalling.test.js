@@ -13,11 +13,12 @@ import { getLesson } from '../../support/marketplace.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const POINTER = { verseKey: '113:2', wordKey: '113:2:4' };
-const TEACHING_EVENTS = {
+const VIEW = {
   pointer: POINTER,
   concealment: FULL_CONCEALMENT,
-  clip: { target: POINTER },
+  board: { content: { kind: 'letters', pointedItem: 'letter:qaf' } },
 };
+const TEACHING_EVENTS = { ...VIEW, clip: { target: POINTER } };
 const INVALID_POINTERS = [
   { verseKey: '113:6' },
   { verseKey: '113:1', wordKey: '113:2:1' },
@@ -90,12 +91,11 @@ test('refuses events above the rate limit', async (t) => {
   assert.ok(replies.some(({ error }) => error?.code === 'rate_limited'));
 });
 
-test('a person who rejoins receives the pointer and the concealment', async (t) => {
+test('a person who rejoins receives the pointer, the concealment and the board', async (t) => {
   const { server, student, lesson, tutorSocket } = await createLiveLesson(await startTestServer(t));
-  await tutorSocket.emitWithAck('pointer', POINTER);
-  await tutorSocket.emitWithAck('concealment', FULL_CONCEALMENT);
+  for (const entry of Object.entries(VIEW)) await tutorSocket.emitWithAck(...entry);
   const { view } = await joinRoom(server, student, lesson);
-  assert.deepEqual(view, { pointer: POINTER, concealment: FULL_CONCEALMENT });
+  assert.deepEqual(view, VIEW);
 });
 
 test('a second phone replaces the first', async (t) => {
