@@ -13,6 +13,7 @@ import { QueryScreen } from '../../components/lessons/QueryScreen';
 import { ReminderPrompt } from '../../components/lessons/ReminderPrompt';
 import { SafetyMenu } from '../../components/messages/SafetyMenu';
 import { UserText } from '../../components/messages/UserText';
+import { LessonReportSection } from '../../components/reports/LessonReportSection';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useLessonNow } from '../../hooks/lessons/useLessonNow';
 import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
@@ -67,6 +68,7 @@ function LessonDetail({ lesson }) {
       )}
       <LessonProblemReports lessonId={lesson.id} />
       <LessonSummary lesson={lesson} />
+      <LessonReportSection lesson={lesson} />
       {lesson.goalNote && (
         <Section title={t('detail.goalNote')}>
           <Card>

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useVerseLabels } from '../../hooks/useVerseLabels';
+import { AppText, Avatar, Card, Column, Row } from '../kit';
+import { UserText } from '../messages/UserText';
+import { GradeBadge } from './GradeBadge';
+
+export function ReportSummaryCard({ lesson: { tutor, durationMin }, report }) {
+  const { t } = useTranslation('reports');
+  const { formatDuration } = useFormatters();
+  const { formatVerseRange } = useVerseLabels();
+  const tutorName = tutor.displayName ?? t('lessons:deletedAccount');
+  const details = [report.range && formatVerseRange(report.range), formatDuration(durationMin)];
+  return (
+    <Card>
+      <Column gap="sm">
+        <Row gap="md">
+          <Avatar name={tutorName} photoUrl={tutor.photoUrl} />
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{tutorName}</AppText>
+            <AppText variant="caption" color="mutedText">
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          </Column>
+          <GradeBadge grade={report.grade} />
+        </Row>
+        {Boolean(report.tutorNote) && <UserText>{report.tutorNote}</UserText>}
+        {!report.grade && <AppText color="mutedText">{t('report.unfinished')}</AppText>}
+        {report.isQueued && (
+          <AppText variant="caption" color="warning">
+            {t('report.queued')}
+          </AppText>
+        )}
+      </Column>
+    </Card>
+  );
+}

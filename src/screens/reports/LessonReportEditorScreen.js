@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Header, Row, Screen } from '../../components/kit';
+import { EditableCorrectionList } from '../../components/reports/EditableCorrectionList';
+import { ReportFields } from '../../components/reports/ReportFields';
+import { ReportLoader } from '../../components/reports/ReportLoader';
+import { useReportForm } from '../../hooks/reports/useReportForm';
+import { useServices } from '../../services/ServicesContext';
+
+function ReportEditor({ lesson, report, subtitle }) {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const form = useReportForm(lesson.id, report, () => {
+    haptics.signalSuccess();
+    navigation.popTo('LessonReport', { lessonId: lesson.id });
+  });
+
+  const footer = (
+    <Row>
+      <Button
+        isCompact
+        variant="text"
+        label={t('editor.later')}
+        onPress={() => navigation.goBack()}
+      />
+      <Column isFlexible>
+        <Button
+          label={t(report.submittedAt ? 'common:save' : 'editor.send')}
+          onPress={form.submitForm}
+        />
+      </Column>
+    </Row>
+  );
+  return (
+    <Screen header={<Header title={t('report.title')} subtitle={subtitle} />} footer={footer}>
+      <ReportFields form={form} />
+      <EditableCorrectionList lesson={lesson} report={report} />
+    </Screen>
+  );
+}
+
+export function LessonReportEditorScreen({ route: { params } }) {
+  return (
+    <ReportLoader key={params.lessonId} lessonId={params.lessonId}>
+      {(props) => <ReportEditor {...props} />}
+    </ReportLoader>
+  );
+}

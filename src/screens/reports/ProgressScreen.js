@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useProgressQuery } from '../../api/reports';
+import { EmptyState, Header, Screen } from '../../components/kit';
+import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { OpenCorrections } from '../../components/reports/OpenCorrections';
+import { ProgressFigures } from '../../components/reports/ProgressFigures';
+import { ProgressHistory } from '../../components/reports/ProgressHistory';
+import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
+
+function NoProgress() {
+  const { t } = useTranslation('reports');
+  const { navigate } = useNavigation();
+  return (
+    <EmptyState
+      icon="bar-chart-outline"
+      title={t('progress.emptyTitle')}
+      message={t('progress.emptyMessage')}
+      actionLabel={t('progress.viewLessons')}
+      onAction={() => navigate('MyLessons')}
+    />
+  );
+}
+
+function Progress({ learnerId, progress }) {
+  const { t } = useTranslation('reports');
+  const { learnerName, lessons, openCorrectionCount, resolvedCorrectionCount } = progress;
+  const hasCorrections = openCorrectionCount + resolvedCorrectionCount > 0;
+  return (
+    <Screen
+      header={<Header title={t('progress.title')} subtitle={learnerName} />}
+      onRefresh={useRefreshActiveQueries()}
+    >
+      {!hasCorrections && lessons.length === 0 && <NoProgress />}
+      {hasCorrections && <ProgressFigures progress={progress} />}
+      {lessons.length > 0 && <ProgressHistory lessons={lessons} />}
+      {hasCorrections && <OpenCorrections learnerId={learnerId} />}
+    </Screen>
+  );
+}
+
+export function ProgressScreen({ route }) {
+  const { t } = useTranslation('reports');
+  const { learnerId } = route.params;
+  return (
+    <QueryScreen query={useProgressQuery(learnerId)} title={t('progress.title')}>
+      {(progress) => <Progress key={learnerId} learnerId={learnerId} progress={progress} />}
+    </QueryScreen>
+  );
+}
