@@ -1,1 +1,5 @@
-export const CALL_ROUTES = [];
+import { CallScreen } from './CallScreen';
+
+export const CALL_ROUTES = [
+  { name: 'Call', component: CallScreen, requiresAccount: true, link: 'lessons/:lessonId/call' },
+];

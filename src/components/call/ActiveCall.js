@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useCallCorrections } from '../../api/corrections';
+import { createStyleHook, SPACING } from '../../theme';
+import { Column, LoadingState } from '../kit';
+import { CallControls } from './CallControls';
+import { CallStage } from './CallStage';
+import { StudentWorkspace } from './StudentWorkspace';
+import { TutorWorkspace } from './TutorWorkspace';
+
+const WORKSPACES = { tutor: TutorWorkspace, student: StudentWorkspace };
+
+function Workspace({ call, lesson }) {
+  const view = useStore(call.store, (state) => state.view);
+  const corrections = useCallCorrections(lesson);
+  const RoleWorkspace = WORKSPACES[lesson.role];
+  if (!view) return <LoadingState />;
+  return <RoleWorkspace call={call} lesson={lesson} view={view} corrections={corrections} />;
+}
+
+export function ActiveCall({ call, lesson }) {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + SPACING.xs;
+  const isFocused = useIsFocused();
+  return (
+    <Column isFlexible style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <Column gap="sm" style={[styles.stage, { paddingTop }]}>
+        <CallStage call={call} lesson={lesson} />
+        <CallControls call={call} lesson={lesson} />
+      </Column>
+      <Column isFlexible>
+        <Workspace call={call} lesson={lesson} />
+      </Column>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { backgroundColor: colors.background },
+  stage: { padding: SPACING.sm, backgroundColor: colors.stage },
+}));

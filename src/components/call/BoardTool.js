@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TeachingBoardPicker } from '../tajweed/TeachingBoardPicker';
+import { ToolButton } from './ToolButton';
+
+export function BoardTool({ call, isActive }) {
+  const { t } = useTranslation('call');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ToolButton
+        icon={isActive ? 'easel' : 'easel-outline'}
+        label={t('tools.board')}
+        isActive={isActive}
+        onPress={() => setIsOpen(true)}
+      />
+      <TeachingBoardPicker
+        isOpen={isOpen}
+        onSelect={call.sendBoard}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { isMistake } from '@rehal/domain/corrections';
+import { useTranslation } from 'react-i18next';
+import { AppText, IconButton, IconTile, Sheet } from '../kit';
+import { CorrectionList } from '../reports/CorrectionList';
+import { LessonBrief } from './LessonBrief';
+
+function ResolveButton({ correction, title, actions }) {
+  const { t } = useTranslation('call');
+  const isResolved = Boolean(correction.resolvedAt);
+  if (!isMistake(correction)) return <IconTile icon="star" tone="accent" />;
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={isResolved}
+      icon={isResolved ? 'checkmark-circle' : 'ellipse-outline'}
+      color={isResolved ? 'primary' : 'mutedText'}
+      label={t('notes.markFixed', { title })}
+      onPress={() => actions.setResolved(correction, !isResolved)}
+    />
+  );
+}
+
+/** With the tutor's `actions` each correction can be resolved; otherwise it can be played. */
+export function LessonNotesSheet({ lesson, corrections, actions, isOpen, onClose }) {
+  const { t } = useTranslation('call');
+  const renderAction = actions && ((props) => <ResolveButton actions={actions} {...props} />);
+  const ownCorrections = corrections.filter(({ lessonId }) => lessonId === lesson.id);
+  const earlierCorrections = corrections.filter(({ lessonId }) => lessonId !== lesson.id);
+  const hintKey = corrections.length === 0 ? 'notes.empty' : actions && 'notes.resolveHint';
+  return (
+    <Sheet title={t('notes.title')} isOpen={isOpen} onClose={onClose}>
+      <LessonBrief lesson={lesson} />
+      {hintKey && <AppText color="mutedText">{t(hintKey)}</AppText>}
+      <CorrectionList
+        title={t('notes.today')}
+        corrections={ownCorrections.reverse()}
+        renderAction={renderAction}
+      />
+      <CorrectionList
+        title={t('notes.earlier')}
+        corrections={earlierCorrections.reverse()}
+        renderAction={renderAction}
+      />
+    </Sheet>
+  );
+}

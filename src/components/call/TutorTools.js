@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Row } from '../kit';
+import { BoardTool } from './BoardTool';
+import { MushafTools } from './MushafTools';
+import { ToolButton } from './ToolButton';
+
+export function TutorTools({ call, view, versePlayer }) {
+  const { t } = useTranslation('call');
+  const hasBoard = view.board.content !== null;
+  return (
+    <Row gap="xs">
+      {hasBoard ? (
+        <ToolButton
+          icon="book-outline"
+          label={t('tools.mushaf')}
+          onPress={() => call.sendBoard(null)}
+        />
+      ) : (
+        <MushafTools call={call} view={view} versePlayer={versePlayer} />
+      )}
+      <BoardTool call={call} isActive={hasBoard} />
+    </Row>
+  );
+}

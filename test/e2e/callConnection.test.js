@@ -1,0 +1,145 @@
+import { expect, test } from '../support/browserFixtures.js';
+import {
+  countAudioPackets,
+  expectIncomingAudio,
+  expectIncomingVideo,
+  expectPointer,
+  getButton,
+  getMushafWord,
+  joinCall,
+  listConnectionStats,
+  prepareLesson,
+  startCall,
+} from '../support/callSteps.js';
+import { COTURN_PATH, startCoturn } from '../support/coturn.js';
+import { getLesson } from '../support/marketplace.js';
+
+const OUTAGE_MS = 5000;
+
+test.use({ serverOptions: { shouldSeed: false } });
+
+/** Returns `setOffline(isOffline)`, which also stops the media of a call that is joined later. */
+async function controlNetwork(page) {
+  const session = await page.context().newCDPSession(page);
+  const setOffline = (isOffline) =>
+    session.send('Network.emulateNetworkConditions', {
+      offline: isOffline,
+      packetLoss: isOffline ? 100 : 0,
+      latency: 1,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
+  await session.send('Network.enable');
+  await setOffline(false);
+  return setOffline;
+}
+
+test('media flows both ways through coturn with a relay-only ICE policy', async ({
+  server,
+  openPhone,
+}) => {
+  test.skip(!COTURN_PATH, 'coturn (turnserver) is not installed');
+  const { turnUrl, stopCoturn } = await startCoturn(server.context.settings);
+  try {
+    server.context.settings.turnUrls = [turnUrl];
+    const configuration = { iceTransportPolicy: 'relay' };
+    const { pages } = await startCall({ server, openPhone }, { configuration });
+    await expectIncomingVideo(...pages);
+    await expectIncomingAudio(...pages);
+    const candidates = (await listConnectionStats(pages[0])).filter(
+      ({ type }) => type === 'local-candidate',
+    );
+    expect(new Set(candidates.map(({ candidateType }) => candidateType))).toEqual(
+      new Set(['relay']),
+    );
+  } finally {
+    stopCoturn();
+  }
+});
+
+test('audio, the pointer and a queued correction arrive after a 5 s outage', async ({
+  server,
+  openPhone,
+}) => {
+  const { openCall, student, lesson } = await prepareLesson({ server, openPhone });
+  const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
+  const setOffline = await controlNetwork(tutorPage);
+  await Promise.all([joinCall(tutorPage), joinCall(studentPage)]);
+  await expectIncomingAudio(tutorPage, studentPage);
+  await getMushafWord(tutorPage, '1:2:1').waitFor();
+
+  await setOffline(true);
+  const outage = tutorPage.waitForTimeout(OUTAGE_MS);
+  await getMushafWord(tutorPage, '1:2:1').click();
+  await getButton(tutorPage, 'Vowel').click();
+  const packetCount = await countAudioPackets(studentPage);
+  await outage;
+  expect(await countAudioPackets(studentPage)).toBe(packetCount);
+  await setOffline(false);
+
+  await expectIncomingAudio(tutorPage, studentPage);
+  await expectPointer(studentPage, '1:2:1');
+  await expect(getButton(studentPage, '1 note')).toBeVisible();
+  expect((await getLesson(student, lesson.id)).state).toBe('live');
+});
+
+test('a call continues across a server restart, and another phone can take over', async ({
+  server,
+  openPhone,
+}) => {
+  const { openCall, tutorPage, studentPage } = await startCall({ server, openPhone });
+  await getMushafWord(tutorPage, '1:2:1').click();
+  await getButton(tutorPage, 'Vowel').click();
+  await expect(getButton(studentPage, '1 note')).toBeVisible();
+  await expectIncomingAudio(tutorPage, studentPage);
+
+  await server.stopServer();
+  await expect(studentPage.getByText('Reconnecting…')).toBeVisible();
+  await expectIncomingAudio(tutorPage, studentPage);
+  await getMushafWord(tutorPage, '1:2:3').click();
+  await server.restartServer();
+  await expectPointer(studentPage, '1:2:3');
+
+  const secondPage = await openCall('student');
+  await joinCall(secondPage);
+  await expectPointer(secondPage, '1:2:3');
+  await expect(getButton(secondPage, '1 note')).toBeVisible();
+  await expectIncomingVideo(secondPage, tutorPage);
+  await expect(studentPage.getByText('You joined this lesson on another phone')).toBeVisible();
+});
+
+test('a student whose camera is denied joins with audio only', async ({ server, openPhone }) => {
+  const { openCall } = await prepareLesson({ server, openPhone });
+  const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
+  await studentPage.getByRole('radio', { name: 'View only' }).click();
+  await studentPage.evaluate(() => {
+    navigator.permissions.query = async ({ name }) => ({
+      state: name === 'camera' ? 'denied' : 'granted',
+    });
+  });
+  await studentPage.getByRole('radio', { name: 'Video' }).click();
+  await expect(studentPage.getByText("Rehal can't use your camera")).toBeVisible();
+  await expect(studentPage.getByText('Your microphone is working')).toBeVisible();
+
+  await joinCall(studentPage, { buttonName: 'Join with audio only' });
+  await joinCall(tutorPage);
+  await expectIncomingAudio(tutorPage, studentPage);
+  await expectIncomingVideo(studentPage);
+  await expect(tutorPage.getByText('Camera off')).toBeVisible();
+});
+
+test('a view-only tutor receives media and can turn the microphone on', async ({
+  server,
+  openPhone,
+}) => {
+  const { openCall } = await prepareLesson({ server, openPhone });
+  const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
+  await tutorPage.getByRole('radio', { name: 'View only' }).click();
+  await joinCall(tutorPage, { buttonName: 'Join to watch and listen' });
+  await joinCall(studentPage);
+  await expectIncomingVideo(tutorPage);
+  await expect(studentPage.getByText('Fatima Zahra · muted')).toBeVisible();
+
+  await getButton(tutorPage, 'Unmute').click();
+  await expectIncomingAudio(studentPage);
+});
