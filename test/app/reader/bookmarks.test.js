@@ -6,11 +6,6 @@ import { putRecords, useRecordStore } from '../../../src/store/records';
 import { hideToast } from '../../../src/store/toast';
 import { renderScreen } from '../support/renderScreen';
 
-// The published build lacks the worklet transform.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 const BOOKMARK_RECORDS = {
   18: { value: { verseKey: '18:10' }, updatedAt: 1 },
   67: { value: { verseKey: '67:12' }, updatedAt: 2 },
