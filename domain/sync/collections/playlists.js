@@ -8,4 +8,5 @@ export const PLAYLISTS_COLLECTION = {
   name: 'playlists',
   isKey: (key) => idSchema.isValidSync(key),
   valueSchema: playlistSchema,
+  isDeletionFinal: true,
 };

@@ -1,4 +1,5 @@
 import { createAuthRouter } from './auth.js';
 import { createMeRouter } from './me.js';
+import { createSyncRouter } from './sync.js';
 
-export const ACCOUNT_ROUTER_FACTORIES = [createAuthRouter, createMeRouter];
+export const ACCOUNT_ROUTER_FACTORIES = [createAuthRouter, createMeRouter, createSyncRouter];

@@ -1,0 +1,19 @@
+import { BOOKMARKS_COLLECTION } from './collections/bookmarks.js';
+import { COURSE_PROGRESS_COLLECTION } from './collections/courseProgress.js';
+import { PLAYLIST_ITEMS_COLLECTION } from './collections/playlistItems.js';
+import { PLAYLISTS_COLLECTION } from './collections/playlists.js';
+import { PREFERENCES_COLLECTION } from './collections/preferences.js';
+
+// A collection is `{ name, isKey(key), valueSchema }`. With `isDeletionFinal`, a tombstone wins
+// over every other write, earlier or later.
+const COLLECTIONS = [
+  BOOKMARKS_COLLECTION,
+  COURSE_PROGRESS_COLLECTION,
+  PLAYLIST_ITEMS_COLLECTION,
+  PLAYLISTS_COLLECTION,
+  PREFERENCES_COLLECTION,
+];
+
+export function findCollection(name) {
+  return COLLECTIONS.find((collection) => collection.name === name);
+}

@@ -1,0 +1,29 @@
+import { findCollection } from './registry.js';
+
+const MAX_CLAMPED_FINGERPRINT_COUNT = 20;
+
+function isChangeAccepted(stored, change) {
+  if (findCollection(change.collection).isDeletionFinal) {
+    if (stored.value === null) return false;
+    if (change.value === null) return true;
+  }
+  const isReplay = stored.clampedFingerprints.includes(change.fingerprint);
+  return change.updatedAt > stored.updatedAt && !isReplay;
+}
+
+/**
+ * Last write wins. Returns the record to keep, which is `stored` itself when `change` loses.
+ *
+ * A time in the future is clamped to `nowMs`. A replay of that change would be clamped to a later
+ * time and overwrite the writes made in between, so the record keeps the change's `fingerprint`.
+ */
+export function mergeChange(stored, change, nowMs) {
+  if (stored && !isChangeAccepted(stored, change)) return stored;
+
+  const { fingerprint, ...record } = change;
+  const maxUpdatedAt = Math.max(nowMs, (stored?.updatedAt ?? 0) + 1);
+  const fingerprints = stored?.clampedFingerprints ?? [];
+  if (change.updatedAt <= maxUpdatedAt) return { ...record, clampedFingerprints: fingerprints };
+  const clampedFingerprints = [...fingerprints, fingerprint].slice(-MAX_CLAMPED_FINGERPRINT_COUNT);
+  return { ...record, updatedAt: maxUpdatedAt, clampedFingerprints };
+}

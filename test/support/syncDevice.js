@@ -1,0 +1,46 @@
+import { createBatch, getRecordId } from '@rehal/domain/sync/changes';
+import { createDirtyRecord, mergeReply } from '@rehal/domain/sync/deviceMerge';
+
+/** A device in memory that follows the app's merge rules. `postSync(body)` resolves to the reply. */
+export function createSyncDevice(postSync) {
+  const entriesById = new Map();
+  const findRecord = (entry) => entriesById.get(getRecordId(entry));
+  const listDirtyEntries = () => [...entriesById.values()].filter(({ isDirty }) => isDirty);
+  let cursor = 0;
+
+  function saveValue(entry, nowMs) {
+    const record = createDirtyRecord(findRecord(entry), entry.value, nowMs);
+    entriesById.set(getRecordId(entry), { ...entry, ...record });
+  }
+
+  function createRequest() {
+    return { cursor, changes: createBatch(listDirtyEntries()) };
+  }
+
+  function receiveReply(request, reply) {
+    for (const entry of mergeReply(findRecord, request.changes, reply)) {
+      entriesById.set(getRecordId(entry), entry);
+    }
+    cursor = reply.cursor;
+  }
+
+  async function synchronize() {
+    let reply;
+    do {
+      const request = createRequest();
+      reply = await postSync(request);
+      receiveReply(request, reply);
+    } while (reply.hasMore || listDirtyEntries().some(({ isRejected }) => !isRejected));
+  }
+
+  function getValues() {
+    return Object.fromEntries([...entriesById].map(([recordId, { value }]) => [recordId, value]));
+  }
+
+  return { saveValue, createRequest, receiveReply, synchronize, getValues };
+}
+
+/** `account` is the result of `signInUser`. Resolves to the reply's body. */
+export async function postSync(account, body) {
+  return (await account.api.post('/sync').send(body).expect(200)).body;
+}
