@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../services/ServicesContext';
+import { usePagedQuery } from './usePagedQuery';
+
+// Every key is under "lessons", so that whatever changes a lesson also refreshes these figures.
+
+export function useDashboardQuery(options) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['lessons', 'dashboard'],
+    queryFn: () => api.get('/me/dashboard'),
+    ...options,
+  });
+}
+
+export function useStudentsQuery() {
+  return usePagedQuery({
+    queryKey: ['lessons', 'students'],
+    path: '/me/students',
+    itemsKey: 'students',
+  });
+}
+
+export function useStudentQuery(learnerId) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['lessons', 'student', learnerId],
+    queryFn: async () => (await api.get(`/me/students/${learnerId}`)).student,
+  });
+}
+
+export function useEarningsQuery() {
+  const { api } = useServices();
+  return useQuery({ queryKey: ['lessons', 'earnings'], queryFn: () => api.get('/me/earnings') });
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, Column, Field, ListCard, Section } from '../kit';
+import { AmountRow } from '../lessons/AmountRow';
+import { PayoutRow } from '../teaching/earnings/PayoutRow';
+import { PayoutButton } from './PayoutButton';
+
+export function PayoutSection({ tutor, payouts }) {
+  const { t } = useTranslation('admin');
+  const balances =
+    tutor.balances.length > 0 ? tutor.balances : [{ currency: tutor.currency, balanceMinor: 0 }];
+  return (
+    <Section title={t('teaching:earnings.payouts')}>
+      <Card>
+        <Field label={t('teaching:profile.payoutAccount')}>
+          <AppText selectable color="mutedText">
+            {tutor.payoutAccountId || t('payouts.noAccount')}
+          </AppText>
+        </Field>
+        {balances.map((balance) => (
+          <Column key={balance.currency} gap="md">
+            <AmountRow
+              label={t('teaching:earnings.balance')}
+              amountMinor={balance.balanceMinor}
+              currency={balance.currency}
+            />
+            {balance.balanceMinor > 0 && (
+              <PayoutButton key={payouts[0]?.id} tutorId={tutor.id} balance={balance} />
+            )}
+          </Column>
+        ))}
+      </Card>
+      {payouts.length > 0 && (
+        <ListCard>
+          {payouts.map((payout) => (
+            <PayoutRow key={payout.id} payout={payout} />
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

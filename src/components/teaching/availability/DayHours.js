@@ -1,0 +1,102 @@
+import {
+  addRule,
+  copyDayRules,
+  isOvernightRange,
+  listDayRules,
+  suggestRule,
+} from '@rehal/domain/marketplace/scheduleEditing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
+import { SPACING } from '../../../theme';
+import { AppText, Chip, ChipGroup, Column, IconButton, Row, Sheet } from '../../kit';
+import { CopyDayEditor } from './CopyDayEditor';
+import { RuleEditor } from './RuleEditor';
+
+/** One weekday's ranges. `rules` and the argument of `onChange` are the whole week's. */
+export function DayHours({ weekday, rules, onChange }) {
+  const { t } = useTranslation('teaching');
+  const { formatTimeRange, formatWeekday } = useScheduleLabels();
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const [editedRule, setEditedRule] = useState(null);
+  const day = formatWeekday(weekday);
+  const dayRules = listDayRules(rules, weekday);
+  const otherRules = rules.filter((rule) => rule !== editedRule);
+  const closeSheet = () => setOpenSheetName(null);
+
+  /** `rule` is null for a new range. */
+  function openRuleSheet(rule) {
+    setEditedRule(rule);
+    setOpenSheetName('rule');
+  }
+
+  function applyRules(newRules) {
+    onChange(newRules);
+    closeSheet();
+  }
+
+  return (
+    <Column style={styles.day}>
+      <Row style={styles.heading}>
+        <Column isFlexible>
+          <AppText variant="bodyStrong">{day}</AppText>
+        </Column>
+        {dayRules.length > 0 ? (
+          <IconButton
+            icon="copy-outline"
+            size="medium"
+            color="mutedText"
+            label={t('hours.copy', { day })}
+            onPress={() => setOpenSheetName('copy')}
+          />
+        ) : (
+          <AppText variant="caption" color="mutedText">
+            {t('hours.none')}
+          </AppText>
+        )}
+        <IconButton
+          icon="add-circle-outline"
+          color="primary"
+          label={t('hours.add', { day })}
+          onPress={() => openRuleSheet(null)}
+        />
+      </Row>
+      <ChipGroup>
+        {dayRules.map((rule, index) => (
+          <Chip
+            key={index}
+            icon={isOvernightRange(rule) ? 'moon-outline' : undefined}
+            label={formatTimeRange(rule)}
+            aria-label={`${day}, ${formatTimeRange(rule)}`}
+            onPress={() => openRuleSheet(rule)}
+          />
+        ))}
+      </ChipGroup>
+      <Sheet title={day} isOpen={openSheetName === 'rule'} onClose={closeSheet}>
+        <RuleEditor
+          key={editedRule?.startMin}
+          initialRule={editedRule ?? suggestRule(rules, weekday)}
+          onSave={(rule) => applyRules(addRule(otherRules, rule))}
+          onRemove={editedRule && (() => applyRules(otherRules))}
+        />
+      </Sheet>
+      <Sheet
+        title={t('hours.copy', { day })}
+        isOpen={openSheetName === 'copy'}
+        onClose={closeSheet}
+      >
+        <CopyDayEditor
+          sourceWeekday={weekday}
+          onCopy={(targetWeekdays) => applyRules(copyDayRules(rules, weekday, targetWeekdays))}
+        />
+      </Sheet>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingBottom: SPACING.sm },
+  // The icon buttons' touch targets extend past their icons.
+  heading: { gap: 0, marginEnd: -SPACING.sm, marginBottom: -SPACING.sm },
+});

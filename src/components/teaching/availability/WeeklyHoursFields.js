@@ -1,0 +1,33 @@
+import { countWeeklyMinutes } from '@rehal/domain/marketplace/scheduleEditing';
+import { useTranslation } from 'react-i18next';
+import { DISPLAYED_WEEKDAYS } from '../../../hooks/teaching/useScheduleLabels';
+import { getFormFieldError } from '../../../hooks/useForm';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { Field, ListCard } from '../../kit';
+import { getControlProps } from '../getControlProps';
+import { DayHours } from './DayHours';
+import { ScheduleZoneCard } from './ScheduleZoneCard';
+
+/** The fields `tz` and `rules`. */
+export function WeeklyHoursFields({ form }) {
+  const { t } = useTranslation('teaching');
+  const { formatDuration } = useFormatters();
+  const { value: rules, onChange } = getControlProps(form, 'rules');
+  const duration = formatDuration(countWeeklyMinutes(rules));
+  return (
+    <>
+      <ScheduleZoneCard {...getControlProps(form, 'tz')} />
+      <Field
+        label={t('hours.title')}
+        counter={rules.length > 0 && t('hours.total', { duration })}
+        error={getFormFieldError(form, 'rules')}
+      >
+        <ListCard>
+          {DISPLAYED_WEEKDAYS.map((weekday) => (
+            <DayHours key={weekday} weekday={weekday} rules={rules} onChange={onChange} />
+          ))}
+        </ListCard>
+      </Field>
+    </>
+  );
+}

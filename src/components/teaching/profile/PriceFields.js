@@ -1,0 +1,37 @@
+import { LESSON_DURATIONS, TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
+import { CURRENCIES } from '@rehal/domain/money';
+import { useTranslation } from 'react-i18next';
+import { AppText, Field, FormTextField, ListCard, SwitchRow } from '../../kit';
+import { getControlProps } from '../getControlProps';
+import { SingleChoiceChips } from '../SingleChoiceChips';
+
+export function PriceFields({ form }) {
+  const { t } = useTranslation('teaching');
+  return (
+    <>
+      <Field label={t('profile.currency')}>
+        <SingleChoiceChips options={CURRENCIES} {...getControlProps(form, 'currency')} />
+      </Field>
+      {LESSON_DURATIONS.map((minutes) => (
+        <FormTextField
+          key={minutes}
+          form={form}
+          name={`rate${minutes}Minor`}
+          label={t('profile.rate', { minutes, currency: form.values.currency })}
+          inputMode="decimal"
+        />
+      ))}
+      <AppText variant="caption" color="mutedText">
+        {t('profile.rateHint')}
+      </AppText>
+      <ListCard>
+        <SwitchRow
+          icon="gift-outline"
+          title={t('profile.trial')}
+          subtitle={t('profile.trialHint', { minutes: TRIAL_DURATION_MIN })}
+          {...getControlProps(form, 'offersTrial')}
+        />
+      </ListCard>
+    </>
+  );
+}
