@@ -1,7 +1,6 @@
-import { MAX_UPLOAD_BYTE_COUNT } from '@rehal/domain/uploads';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
-import { ApiError } from './ApiError';
+import { uploadPickedFile } from './serverFiles';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
 
 export function getLessonFilePath(lessonId, fileId) {
@@ -18,13 +17,9 @@ export function useLessonFilesQuery(lessonId) {
 
 /** Takes a file from the pickers service. */
 export function useUploadLessonFileMutation(lessonId) {
-  return useInvalidatingMutation(['lessons'], async (api, { uri, name, size }) => {
-    if (size > MAX_UPLOAD_BYTE_COUNT) {
-      const message = `size must be at most ${MAX_UPLOAD_BYTE_COUNT}; received ${size}`;
-      throw new ApiError({ code: 'payload_too_large', message });
-    }
+  return useInvalidatingMutation(['lessons'], (api, file) => {
     const path = `/lessons/${lessonId}/files`;
-    return api.sendRequest({ method: 'POST', path, body: { name }, file: { uri } });
+    return uploadPickedFile(api, { method: 'POST', path, body: { name: file.name }, file });
   });
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsSignedIn } from '../../hooks/useSession';
+import { AdminCard } from '../admin/AdminCard';
 import { Row, Section } from '../kit';
 import { TajweedProgressTile } from '../tajweed/TajweedProgressTile';
 import { GuestWelcome } from './GuestWelcome';
@@ -14,6 +15,7 @@ export function LearnHome() {
   const isSignedIn = useIsSignedIn();
   return (
     <>
+      <AdminCard />
       {isSignedIn && <LearnerSwitcher />}
       {isSignedIn ? <LessonOverview /> : <GuestWelcome />}
       <Section title={t('home.keepGoing')}>

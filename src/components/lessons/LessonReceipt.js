@@ -1,21 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Card, Column, Row, Section } from '../kit';
+import { AppText, Card, Section } from '../kit';
+import { AmountRow } from './AmountRow';
 import { CancellationPolicy } from './CancellationPolicy';
-
-function AmountRow({ label, amountMinor, currency }) {
-  const { formatMoney } = useFormatters();
-  return (
-    <Row>
-      <Column isFlexible>
-        <AppText>{label}</AppText>
-      </Column>
-      <AppText variant="bodyStrong">
-        {formatMoney(amountMinor, currency, { showsFraction: true })}
-      </AppText>
-    </Row>
-  );
-}
 
 function StudentReceipt({ lesson }) {
   const { t } = useTranslation('lessons');

@@ -1,14 +1,13 @@
 import { parsePriceRange } from '@rehal/domain/marketplace/tutorFilters';
-import { DAY_MS } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
+import { useWeekdayFormatter } from '../useWeekdayFormatter';
 import { useTutorLabels } from './useTutorLabels';
-
-const REFERENCE_SUNDAY_MS = Date.UTC(2023, 0, 1);
 
 export function useFilterLabels() {
   const { t } = useTranslation('tutors');
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatMoney } = useFormatters();
+  const formatWeekday = useWeekdayFormatter('shortWeekday');
   const { getLanguageName } = useTutorLabels();
 
   // For each filter, the function that names one of its values.
@@ -17,7 +16,7 @@ export function useFilterLabels() {
     gender: (gender) => t(`genders.${gender}`),
     language: getLanguageName,
     currency: (currency) => currency,
-    weekday: (weekday) => formatDate(REFERENCE_SUNDAY_MS + weekday * DAY_MS, 'shortWeekday', 'UTC'),
+    weekday: formatWeekday,
     timeOfDay: (timeOfDay) => t(`timesOfDay.${timeOfDay}`),
   };
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, TabHeader } from '../../components/kit';
 import { LearnHome } from '../../components/lessons/LearnHome';
 import { MessagesButton } from '../../components/messages/MessagesButton';
+import { TeachingHome } from '../../components/teaching/TeachingHome';
 import { useIsTutor } from '../../hooks/lessons/useIsTutor';
 import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
 import { useIsSignedIn } from '../../hooks/useSession';
@@ -30,8 +31,8 @@ export function LearnScreen({ navigation }) {
     </TabHeader>
   );
   return (
-    <Screen header={header} onRefresh={useRefreshActiveQueries()}>
-      <LearnHome />
+    <Screen header={header} isScrollable={!isTeaching} onRefresh={useRefreshActiveQueries()}>
+      {isTeaching ? <TeachingHome /> : <LearnHome />}
     </Screen>
   );
 }

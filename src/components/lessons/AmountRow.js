@@ -1,0 +1,16 @@
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText, Column, Row } from '../kit';
+
+export function AmountRow({ label, amountMinor, currency }) {
+  const { formatMoney } = useFormatters();
+  return (
+    <Row>
+      <Column isFlexible>
+        <AppText>{label}</AppText>
+      </Column>
+      <AppText variant="bodyStrong">
+        {formatMoney(amountMinor, currency, { showsFraction: true })}
+      </AppText>
+    </Row>
+  );
+}
