@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
-import { downloadServerFile } from './serverFiles';
 import { LESSON_QUERY_ROOTS } from './lessons';
+import { downloadServerFile } from './serverFiles';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { usePagedQuery } from './usePagedQuery';
 

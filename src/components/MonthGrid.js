@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const CELL_HEIGHT = 48;
+// Separates adjacent selected days.
+const CELL_PADDING = 1;
 const MAX_WEEK_COUNT = 6;
 // Seven columns must fit side by side on a small phone.
 const CELL_TEXT_PROPS = { isCentered: true, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
@@ -75,8 +77,12 @@ const useStyles = createStyleHook((colors) => ({
   // A constant height keeps the month buttons under the user's finger.
   weeks: { minHeight: MAX_WEEK_COUNT * CELL_HEIGHT },
   week: { flexDirection: 'row' },
-  cell: { flex: 1 },
-  day: { minHeight: CELL_HEIGHT, justifyContent: 'center', borderRadius: RADIUS.small },
+  cell: { flex: 1, padding: CELL_PADDING },
+  day: {
+    minHeight: CELL_HEIGHT - 2 * CELL_PADDING,
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+  },
   today: { backgroundColor: colors.selectedFill },
   selected: { backgroundColor: colors.primary },
 }));

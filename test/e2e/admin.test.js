@@ -8,7 +8,7 @@ import {
   reportProblem,
   signInAdministrator,
 } from '../support/marketplace.js';
-import { getOwnProfile, uploadCertificate } from '../support/teachingSteps.js';
+import { getOwnProfile, uploadCertificate, WEDNESDAY_LESSON } from '../support/teachingSteps.js';
 
 const test = bookingTest.extend({
   /** Goes from the Learn tab through the list `listName` to `itemName`, and returns the page. */
@@ -29,7 +29,7 @@ const test = bookingTest.extend({
   },
 
   async reportedLesson({ server, student, tutor }, provideFixture) {
-    const lesson = await bookLesson(server, student, tutor);
+    const lesson = await bookLesson(server, student, tutor, WEDNESDAY_LESSON);
     await attendLesson(server, lesson);
     await reportProblem(student, { lessonId: lesson.id }).expect(201);
     await provideFixture(lesson);
@@ -65,7 +65,7 @@ test('suspends a tutor, which refunds a future lesson, and reinstates the tutor'
   student,
   tutor,
 }) => {
-  const lesson = await bookLesson(server, student, tutor);
+  const lesson = await bookLesson(server, student, tutor, WEDNESDAY_LESSON);
   const page = await openAdminItem(/^All tutors/, /^Fatima Zahra/);
   await getButton(page, 'Suspend tutor').click();
   await confirmDialog(page, 'Tutor suspended');
@@ -96,7 +96,7 @@ test('records a payout of part of the balance', async ({
   student,
   tutor,
 }) => {
-  await attendLesson(server, await bookLesson(server, student, tutor));
+  await attendLesson(server, await bookLesson(server, student, tutor, WEDNESDAY_LESSON));
   const page = await openAdminItem(/^Payouts/, /^Fatima Zahra/);
   await getButton(page, 'Record a payout').click();
   await page.getByLabel('Amount (USD)').fill('5,50');

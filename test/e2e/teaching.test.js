@@ -2,10 +2,13 @@ import { getButton, getVisibleText, submitCheckoutPage, test } from '../support/
 import { expect } from '../support/browserFixtures.js';
 import { attendLesson, bookLesson, createStudent, getLesson } from '../support/marketplace.js';
 import { createSamplePhoto } from '../support/sampleFiles.js';
-import { chooseRadio, getOwnProfile, pickFile, toggleCheckbox } from '../support/teachingSteps.js';
-
-// 19:00 in Cairo.
-const WEDNESDAY_LESSON = { startAt: '2028-03-15T17:00:00Z', learnerLabel: 'Maryam' };
+import {
+  chooseRadio,
+  getOwnProfile,
+  pickFile,
+  toggleCheckbox,
+  WEDNESDAY_LESSON,
+} from '../support/teachingSteps.js';
 
 /** Starts in the sheet of a range. */
 async function enterRange(page, startTime, endTime) {
@@ -68,6 +71,14 @@ test('publishes a new tutor whose slot a student then books', async ({
   await expect
     .poll(async () => (await student.api.get('/lessons')).body.lessons)
     .toMatchObject([{ tutorId: user.id, state: 'booked', priceMinor: 1250 }]);
+});
+
+test('stays on a step that has an invalid field', async ({ openPhone, student }) => {
+  const page = await openPhone('/teaching/start', { email: student.user.email });
+  await chooseRadio(page, 'Female');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('Please fill this in.')).toBeVisible();
+  await expect(page.getByText('Step 1 of 5')).toBeVisible();
 });
 
 test('lists a lesson that falls outside edited hours, and keeps it booked', async ({

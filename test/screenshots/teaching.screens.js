@@ -1,3 +1,4 @@
+import { findOrCreateTestUser } from '../../dev/seed/testUsers.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { test } from '../support/screenshotFixtures.js';
 import { chooseRadio, toggleCheckbox } from '../support/teachingSteps.js';
@@ -54,7 +55,8 @@ test('availability', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'teaching-affected-lessons');
 });
 
-test('becoming a tutor', async ({ openPhone, captureScreen, phonePreferences, t }) => {
+test('becoming a tutor', async ({ openPhone, server, captureScreen, phonePreferences, t }) => {
+  await findOrCreateTestUser(server.context, 'student');
   const page = await openPhone('/teaching/start', { email: TEST_LOGINS.student.email });
   const day = new Date(2027, 0, 4).toLocaleDateString(phonePreferences.appLang, {
     weekday: 'long',

@@ -1,5 +1,8 @@
 import { SAMPLE_PDF } from './sampleFiles.js';
 
+// Within the hours of the `tutor` fixture: 19:00 in Cairo.
+export const WEDNESDAY_LESSON = { startAt: '2028-03-15T17:00:00Z', learnerLabel: 'Maryam' };
+
 /** Presses `control`, and answers the file picker that it opens with `{ name, mimeType, buffer }`. */
 export async function pickFile(page, control, file) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);

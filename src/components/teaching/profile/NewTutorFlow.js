@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '../../../hooks/teaching/useHardwareBack';
 import { useNewTutorForm } from '../../../hooks/teaching/useNewTutorForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { AppText, Column, Header, ProgressBar, Screen } from '../../kit';
@@ -22,6 +23,7 @@ export function NewTutorFlow() {
   const { t } = useTranslation('teaching');
   const { form, step, openPreviousStep, isPublished } = useNewTutorForm();
   useDiscardGuard(form.dirty && !isPublished);
+  useHardwareBack(isPublished ? undefined : openPreviousStep);
   if (isPublished) return <PublishedProfile />;
 
   const StepContent = STEP_CONTENTS[step.name];

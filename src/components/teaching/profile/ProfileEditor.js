@@ -1,3 +1,4 @@
+import { findInvalidSection } from '@rehal/domain/schemas/teachingForms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileForm } from '../../../hooks/teaching/useProfileForm';
@@ -9,7 +10,6 @@ import { CertificateRow } from './CertificateRow';
 import { PhotoRow } from './PhotoRow';
 import { PriceFields } from './PriceFields';
 import { SubjectFields } from './SubjectFields';
-import { findInvalidSection } from '@rehal/domain/schemas/teachingForms';
 
 function AboutSection({ form, tutor }) {
   const { t } = useTranslation('teaching');
