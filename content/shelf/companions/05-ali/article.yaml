@@ -1,0 +1,5 @@
+layout: page
+passages:
+  - '76:8-9'
+books: [bukhari, muslim, ibn-hisham, ibn-sad]
+keywords: [Abi Talib]

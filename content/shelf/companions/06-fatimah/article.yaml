@@ -1,0 +1,5 @@
+layout: page
+passages:
+  - '33:35'
+books: [bukhari, muslim, abu-dawud, tirmidhi, nasai]
+keywords: [Zahra]

@@ -1,0 +1,6 @@
+layout: page
+passages:
+  - '59:9'
+  - '3:92'
+books: [bukhari, muslim, tirmidhi, ibn-sad]
+keywords: [Abdurrahman, Abdul Rahman, Awf]

@@ -1,0 +1,6 @@
+layout: page
+passages:
+  - '15:9'
+  - '9:128'
+books: [bukhari, abu-dawud, tirmidhi, ibn-sad]
+keywords: [Zaid, Thabit]

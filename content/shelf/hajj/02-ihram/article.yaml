@@ -1,0 +1,5 @@
+layout: page
+passages:
+  - '2:196-197'
+books: [bukhari, muslim]
+keywords: [meeqat]

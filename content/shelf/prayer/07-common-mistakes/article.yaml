@@ -1,0 +1,5 @@
+layout: page
+passages:
+  - '23:1-2'
+books: [bukhari, muslim]
+keywords: [sahw]
