@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../utils/joinDetails';
+import { AppText, Badge, Card, Column, Row } from '../../kit';
+import { ArticleText } from '../ArticleText';
+
+/** `text` is the translation. An Arabic article has neither it nor `transliteration`. */
+export function SupplicationBlock({
+  title,
+  arabic,
+  transliteration,
+  text,
+  repeatCount,
+  bookTitles,
+}) {
+  const { t } = useTranslation('shelf');
+  return (
+    <Card>
+      <Row>
+        <Column isFlexible>
+          <ArticleText role="heading" kind="strong" color="primary">
+            {title}
+          </ArticleText>
+        </Column>
+        {repeatCount > 1 && (
+          <Badge
+            tone="primary"
+            icon="repeat"
+            label={t('article.repeatCount', { count: repeatCount })}
+          />
+        )}
+      </Row>
+      <ArticleText selectable kind="vowelled" language="ar">
+        {arabic}
+      </ArticleText>
+      {transliteration && (
+        <ArticleText kind="secondary" color="accentText">
+          {transliteration}
+        </ArticleText>
+      )}
+      {text && <ArticleText kind="secondary">{text}</ArticleText>}
+      <AppText variant="caption" color="mutedText">
+        {joinDetails(bookTitles)}
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useArticle } from '../../../hooks/shelf/useArticle';
+import { SPACING } from '../../../theme';
+import { ArticleBlock } from '../blocks/ArticleBlock';
+import { LanguageNotice } from '../ShelfNotices';
+
+/** The blocks of one section, between `header` and `footer`. A new section starts at its top. */
+export function SectionPage({ section, header, footer }) {
+  const article = useArticle();
+  return (
+    <ScrollView key={section.blockIndex} contentContainerStyle={styles.content}>
+      {section.blockIndex === 0 && <LanguageNotice articles={[article]} />}
+      {header}
+      {section.blocks.map((block, index) => (
+        <ArticleBlock key={index} block={block} />
+      ))}
+      {footer}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+});
