@@ -1,5 +1,15 @@
 import which from 'which';
 
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // Chromium renders its own address bar as web pages, which costs a second of CPU per window.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
   args: [
@@ -7,7 +17,7 @@ export const LAUNCH_OPTIONS = {
     '--use-fake-ui-for-media-stream',
     '--autoplay-policy=no-user-gesture-required',
     '--allow-loopback-in-peer-connection',
-    '--disable-features=WebRtcHideLocalIpsWithMdns',
+    `--disable-features=${DISABLED_FEATURES}`,
     '--disable-background-networking',
     // The app talks to its own server only, so no other host name resolves.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
