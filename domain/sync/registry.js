@@ -1,5 +1,11 @@
 import { BOOKMARKS_COLLECTION } from './collections/bookmarks.js';
 import { COURSE_PROGRESS_COLLECTION } from './collections/courseProgress.js';
+import {
+  HIFZ_DAYS_COLLECTION,
+  HIFZ_MILESTONES_COLLECTION,
+  HIFZ_PLANS_COLLECTION,
+  HIFZ_VERSES_COLLECTION,
+} from './collections/hifz.js';
 import { PLAYLIST_ITEMS_COLLECTION } from './collections/playlistItems.js';
 import { PLAYLISTS_COLLECTION } from './collections/playlists.js';
 import { PREFERENCES_COLLECTION } from './collections/preferences.js';
@@ -9,6 +15,10 @@ import { PREFERENCES_COLLECTION } from './collections/preferences.js';
 const COLLECTIONS = [
   BOOKMARKS_COLLECTION,
   COURSE_PROGRESS_COLLECTION,
+  HIFZ_DAYS_COLLECTION,
+  HIFZ_MILESTONES_COLLECTION,
+  HIFZ_PLANS_COLLECTION,
+  HIFZ_VERSES_COLLECTION,
   PLAYLIST_ITEMS_COLLECTION,
   PLAYLISTS_COLLECTION,
   PREFERENCES_COLLECTION,

@@ -1,0 +1,90 @@
+import {
+  calculateFinishDay,
+  isSegmentPlanned,
+  isSegmentSelected,
+  listPlanSegments,
+} from './plan.js';
+import { formatSurahKey, listVerseStates } from './records.js';
+import { isKnown } from './scheduling.js';
+import { listStreamCandidates, selectStreams } from './streams.js';
+
+function summarizeSegment(source, segment) {
+  const states = listVerseStates(source, segment);
+  return {
+    ...segment,
+    verseCount: states.length,
+    knownCount: states.filter(isKnown).length,
+    revisionCount: states.filter(({ status }) => status === 'revision').length,
+    learnedTodayCount: states.filter(({ learnedDay }) => learnedDay >= source.today).length,
+    candidates: listStreamCandidates(states, source.today),
+  };
+}
+
+function sumCounts(segments) {
+  const sumCount = (name) => segments.reduce((sum, segment) => sum + segment[name], 0);
+  return {
+    verseCount: sumCount('verseCount'),
+    knownCount: sumCount('knownCount'),
+    revisionCount: sumCount('revisionCount'),
+    learnedTodayCount: sumCount('learnedTodayCount'),
+  };
+}
+
+function summarizePlan(segments, { dailyTarget }, today) {
+  const { verseCount, knownCount, learnedTodayCount } = sumCounts(segments);
+  const remainingCount = verseCount - knownCount;
+  const candidates = segments.map((segment) => segment.candidates);
+  return {
+    segments,
+    verseCount,
+    knownCount,
+    finishDay: calculateFinishDay({ remainingCount, learnedTodayCount, dailyTarget, today }),
+    streams: selectStreams(candidates, {
+      newVerseLimit: dailyTarget - learnedTodayCount,
+      knownCount,
+    }),
+  };
+}
+
+/**
+ * Returns `calculateProgress(partitions)`, which rereads only the surahs whose partition object has
+ * changed since the previous call. See `listVerseStates` for the parameters.
+ */
+export function createProgressCalculator(plan, { learnerKey, correctedAtByVerseKey, today }) {
+  const entries = listPlanSegments(plan).map((segment) => ({
+    segment,
+    partitionName: formatSurahKey(learnerKey, segment.surah),
+  }));
+  return function calculateProgress(partitions) {
+    const source = { learnerKey, partitions, correctedAtByVerseKey, today };
+    for (const entry of entries) {
+      const records = partitions?.[entry.partitionName];
+      if (entry.summary && entry.records === records) continue;
+      Object.assign(entry, { records, summary: summarizeSegment(source, entry.segment) });
+    }
+    const segments = entries.map(({ summary }) => summary);
+    return summarizePlan(segments, plan, today);
+  };
+}
+
+/** Groups the `segments` of a plan's progress by juz, in the plan's `direction`. */
+export function groupSegmentsByJuz(segments, direction) {
+  const juzOrder = direction === 'backward' ? -1 : 1;
+  return [...new Set(segments.map(({ juz }) => juz))]
+    .sort((first, second) => (first - second) * juzOrder)
+    .map((juz) => {
+      const juzSegments = segments.filter((segment) => segment.juz === juz);
+      return { juz, segments: juzSegments, ...sumCounts(juzSegments) };
+    });
+}
+
+/** Previews a plan that is not saved yet. `quranSegments` is the progress in the whole Quran. */
+export function estimatePlan(quranSegments, { known, ...plan }, today) {
+  const segments = quranSegments.filter((segment) => isSegmentPlanned(segment, plan));
+  const { verseCount, learnedTodayCount } = sumCounts(segments);
+  const remaining = sumCounts(segments.filter((segment) => !isSegmentSelected(segment, known)));
+  const remainingCount = remaining.verseCount - remaining.knownCount;
+  const { dailyTarget } = plan;
+  const finishDay = calculateFinishDay({ remainingCount, learnedTodayCount, dailyTarget, today });
+  return { verseCount, remainingCount, finishDay };
+}
