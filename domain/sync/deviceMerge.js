@@ -31,13 +31,12 @@ export function mergeReply(findRecord, batch, reply) {
 }
 
 /**
- * Returns the guest's entries to store in the account. They keep their times, so the newer bookmark
- * of a surah wins on the server too. Playlists have random keys, so the result is their union.
+ * Returns those of `guestEntries`, which has no tombstones, to store in the account. They keep their
+ * times, so the newer bookmark of a surah wins on the server too. Playlists have random keys, so the
+ * result is their union.
  */
 export function mergeGuestEntries(findRecord, guestEntries) {
   return guestEntries
-    .filter(
-      (entry) => entry.value !== null && entry.updatedAt > (findRecord(entry)?.updatedAt ?? 0),
-    )
+    .filter((entry) => entry.updatedAt >= (findRecord(entry)?.updatedAt ?? 0))
     .map((entry) => ({ ...entry, isDirty: true }));
 }

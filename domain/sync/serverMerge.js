@@ -3,7 +3,9 @@ import { findCollection } from './registry.js';
 const MAX_CLAMPED_FINGERPRINT_COUNT = 20;
 
 function isChangeAccepted(stored, change) {
-  if (findCollection(change.collection).isDeletionFinal) {
+  const { isDeletionFinal, isWriteOnce } = findCollection(change.collection);
+  if (isWriteOnce) return stored.value === null;
+  if (isDeletionFinal) {
     if (stored.value === null) return false;
     if (change.value === null) return true;
   }
