@@ -6,6 +6,7 @@ import { LOG_SERIALIZERS } from './logger.js';
 import { identifyUser } from './middleware/authentication.js';
 import { handleError } from './middleware/handleError.js';
 import { limitRequestsByAddress } from './middleware/rateLimits.js';
+import { createDeletionPageRouter } from './routes/account/deletionPage/router.js';
 import { createApiRouter } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -45,6 +46,7 @@ export function createApp(context) {
     identifyUser(context),
     createApiRouter(context),
   );
+  app.use(createDeletionPageRouter(context));
   app.use(() => {
     throw createNotFoundError('route');
   });

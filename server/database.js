@@ -51,7 +51,7 @@ export async function openDatabase({ dataDirectory }) {
   await runMigrations(sequelize);
   await defineModels(sequelize);
 
-  const { runTransaction, waitForWrites } = createWriteQueue(sequelize);
+  const { runTransaction, runWithoutWrites, waitForWrites } = createWriteQueue(sequelize);
   const taskQueue = new Mutex();
   const runAfterWrites = (runTask) => taskQueue.runExclusive(() => waitForWrites().then(runTask));
   return {
@@ -64,6 +64,8 @@ export async function openDatabase({ dataDirectory }) {
      * `transaction.afterCommit`, which fires early on a savepoint. A write must not await it.
      */
     runAfterWrites,
+    /** Holds back every write while a task runs, without opening a transaction. */
+    runWithoutWrites,
     closeDatabase: () => runAfterWrites(() => sequelize.close()),
   };
 }

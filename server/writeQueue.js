@@ -48,5 +48,9 @@ export function createWriteQueue(sequelize) {
     });
   }
 
-  return { runTransaction, waitForWrites: () => mutex.runExclusive(() => {}) };
+  return {
+    runTransaction,
+    waitForWrites: () => mutex.runExclusive(() => {}),
+    runWithoutWrites: (runTask) => mutex.runExclusive(runTask),
+  };
 }

@@ -15,6 +15,7 @@ const MAX_EMAIL_LENGTH = 254;
 // yup's own check accepts "name@host", which is a typing mistake on a phone.
 const DOMAIN_SUFFIX_PATTERN = /\.[a-z0-9-]{2,}$/;
 const SIGN_IN_CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
+const SHA_256_PATTERN = /^[0-9a-f]{64}$/;
 
 export function normalizeEmail(text) {
   return normalizeDigits(normalizeSingleLineText(text)).toLowerCase();
@@ -38,6 +39,10 @@ export const verifyCodeSchema = requestCodeSchema.shape({
     .required()
     .matches(SIGN_IN_CODE_PATTERN, { message: { code: 'invalid_sign_in_code' } }),
   tz: createTimeZoneField(),
+});
+
+export const revokeSessionSchema = object({
+  tokenHash: string().required().matches(SHA_256_PATTERN),
 });
 
 export const userChangesSchema = object({

@@ -1,9 +1,13 @@
-import { requestCodeSchema, verifyCodeSchema } from '@rehal/domain/schemas/account';
+import {
+  requestCodeSchema,
+  revokeSessionSchema,
+  verifyCodeSchema,
+} from '@rehal/domain/schemas/account';
 import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { limitRequestsByAddress } from '../../middleware/rateLimits.js';
 import { parseInput } from '../../parseInput.js';
-import { revokeSession } from '../../services/account/sessions.js';
+import { hashToken, revokeSession } from '../../services/account/sessions.js';
 import { sendSignInCode, signInWithCode } from '../../services/account/signInCodes.js';
 import { serializeUser } from './serializeUser.js';
 
@@ -23,7 +27,13 @@ export function createAuthRouter(context) {
   });
 
   router.post('/auth/sign-out', requireUser, async (request, response) => {
-    await revokeSession(context, request.sessionToken);
+    await revokeSession(context, hashToken(request.sessionToken));
+    response.status(204).end();
+  });
+
+  // A phone that signs out offline keeps only the token's hash, which cannot authenticate.
+  router.post('/auth/revoke-session', async (request, response) => {
+    await revokeSession(context, parseInput(revokeSessionSchema, request.body).tokenHash);
     response.status(204).end();
   });
 

@@ -40,9 +40,10 @@ export async function findSessionUser({ database, clock }, token) {
   return User.build(values, { isNewRecord: false, raw: true });
 }
 
-export async function revokeSession({ database }, token) {
+/** The session's device token is deleted with it. */
+export async function revokeSession({ database }, tokenHash) {
   await database.runTransaction((transaction) =>
-    database.models.Session.destroy({ where: { tokenHash: hashToken(token) }, transaction }),
+    database.models.Session.destroy({ where: { tokenHash }, transaction }),
   );
 }
 

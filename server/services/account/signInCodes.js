@@ -2,7 +2,7 @@ import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@rehal/domain/schemas/account';
 import { addMinutes } from '@rehal/domain/time';
 import { Op } from 'sequelize';
-import { ApiError } from '../../errors.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
 import { getTranslator } from '../../translations.js';
 import { createSession } from './sessions.js';
 
@@ -91,6 +91,18 @@ export async function signInWithCode(context, { email, code, tz, appLang }) {
   });
   if (error) throw error;
   return session;
+}
+
+/** Consumes the code, and creates neither an account nor a session. */
+export async function findUserWithCode(context, { email, code }) {
+  const { models, runTransaction } = context.database;
+  const error = await runTransaction((transaction) =>
+    consumeCode(context, { email, code }, transaction),
+  );
+  if (error) throw error;
+  const user = await models.User.findOne({ where: { email } });
+  if (!user) throw createNotFoundError(models.User.name);
+  return user;
 }
 
 /** A code outlives its validity, because the rate limit counts the stored codes. */

@@ -25,7 +25,7 @@ function notifyTutor(context, profile, { kind, values }, transaction) {
   return queueNotices(context, [notice], transaction);
 }
 
-async function listBalances(context, profile, transaction) {
+export async function listBalances(context, profile, transaction) {
   const amounts = await sumLedgerByMonth(context, { tutorId: profile.userId }, transaction);
   const { totals } = summarizeEarnings(amounts, profile.currency);
   return totals

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTES_PER_DAY } from '@rehal/domain/time';
 import { signInUser } from '../../support/apiClient.js';
@@ -19,6 +20,18 @@ test('signing out revokes only the current session', async (t) => {
   await phone.api.post('/auth/sign-out').expect(204);
   assert.equal((await phone.api.get('/me')).status, 401);
   assert.equal((await tablet.api.get('/me')).status, 200);
+});
+
+test("a token's hash revokes its session and its device token", async (t) => {
+  const server = await startTestServer(t);
+  const { api, token } = await signInUser(server, EMAIL);
+  await api.put('/me/device-token').send({ token: 'push-token', platform: 'ios' }).expect(204);
+  await server.guest
+    .post('/auth/revoke-session')
+    .send({ tokenHash: hash('sha256', token) })
+    .expect(204);
+  assert.equal((await api.get('/me')).status, 401);
+  assert.equal(await server.models.DeviceToken.count(), 0);
 });
 
 test('expires a session after 180 days', async (t) => {

@@ -1,0 +1,65 @@
+import { Op } from 'sequelize';
+
+// Free text can name either person, whoever wrote it.
+const BLANK_LESSON_TEXT = {
+  goalNote: null,
+  tutorNote: null,
+  privateNote: null,
+  ratingComment: null,
+};
+
+export const LESSON_POLICIES = {
+  // The route exports lessons in the form that GET /lessons has, which depends on the user's role.
+  Lesson: ({ lessonIds }) => ({
+    erasedOnDeletion: [{ where: { id: lessonIds }, values: BLANK_LESSON_TEXT }],
+  }),
+
+  Learner: ({ userId, deletedAt }) => ({
+    exported: { where: { userId } },
+    erasedOnDeletion: [{ where: { userId }, values: { label: null, removedAt: deletedAt } }],
+  }),
+
+  Correction: ({ userId, learnerIds }) => ({
+    exported: { where: { [Op.or]: { learnerId: learnerIds, tutorId: userId } } },
+    erasedOnDeletion: [
+      { where: { learnerId: learnerIds } },
+      { where: { tutorId: userId }, values: { note: null } },
+    ],
+  }),
+
+  HifzConfirmation: ({ userId, learnerIds }) => ({
+    exported: { where: { [Op.or]: { learnerId: learnerIds, tutorId: userId } } },
+    erasedOnDeletion: [{ where: { learnerId: learnerIds } }],
+  }),
+
+  // A file that a tutor prepared for this student can name the student.
+  LessonFile: ({ userId, studentLessonIds }) => {
+    const where = { [Op.or]: { uploaderId: userId, lessonId: studentLessonIds } };
+    return {
+      exported: { where, attributes: { exclude: ['fileKey'] } },
+      erasedOnPurge: [{ where, getFileKey: ({ fileKey }) => fileKey }],
+    };
+  },
+
+  // A payout's bank reference can name the tutor.
+  LedgerEntry: ({ userId }) => ({
+    exported: { where: { tutorId: userId } },
+    erasedOnPurge: [{ where: { tutorId: userId }, values: { reference: null } }],
+  }),
+
+  // The hash covers the learner's label and the goal note.
+  Booking: ({ userId }) => ({
+    exported: {
+      where: { studentId: userId },
+      attributes: { exclude: ['idempotencyKey', 'requestHash', 'checkoutUrl'] },
+    },
+    erasedOnDeletion: [
+      { where: { studentId: userId }, values: { idempotencyKey: null, requestHash: null } },
+    ],
+  }),
+
+  // These three hold only verse keys, grades and amounts.
+  LessonReport: ({ lessonIds }) => ({ exported: { where: { lessonId: lessonIds } } }),
+  LessonRoom: () => ({}),
+  PaymentOperation: () => ({}),
+};
