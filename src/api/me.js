@@ -36,3 +36,13 @@ export function useUpdateUserMutation() {
     },
   });
 }
+
+export function useDeletionPreviewQuery() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['deletionPreview'],
+    queryFn: () => api.get('/me/deletion-preview'),
+    // A refund depends on the time, so an earlier result is never shown.
+    gcTime: 0,
+  });
+}

@@ -52,3 +52,9 @@ export function loadDeviceStores() {
 export function loadAccountStores(scope) {
   return loadStores(accountStores, scope);
 }
+
+/** Returns the state of every device store and of the active account's stores, by name. */
+export function getPersistedStates() {
+  const stores = [...deviceStores, ...accountStores];
+  return Object.fromEntries(stores.map(([name, store]) => [name, store.getState()]));
+}

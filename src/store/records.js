@@ -1,7 +1,8 @@
-// The user's synchronized data: bookmarks, playlists, progress. A record is
-// `{ value, updatedAt, isDirty }` under a collection and a key; a null value is a tombstone.
+// The user's synchronized data: bookmarks, playlists, progress. Each record is stored under a
+// collection and a key; domain/sync/deviceMerge.js describes records and entries.
 // The part of a key before its last "/" names its partition. Each partition is one storage item,
 // so the cost of a write does not grow with the collection.
+import { createDirtyRecord } from '@rehal/domain/sync/deviceMerge';
 import { create } from 'zustand';
 import { getServerNowMs } from './serverClock';
 import {
@@ -9,13 +10,16 @@ import {
   GUEST_SCOPE,
   listStoredKeys,
   readStoredItem,
+  removeStoredItems,
   writeStoredItem,
 } from './storage';
 
 const FORMAT_VERSION = 1;
+const RECORDS_PREFIX = 'records/';
+const CURSOR_ITEM_NAME = 'syncCursor';
 
-/** `collections[collection][partition][key]` is a record. */
-export const useRecordStore = create(() => ({ scope: GUEST_SCOPE, collections: {} }));
+/** `collections[collection][partition][key]` is a record. `cursor` is the server's last one. */
+export const useRecordStore = create(() => ({ scope: GUEST_SCOPE, collections: {}, cursor: 0 }));
 
 function getPartitionName(key) {
   return key.split('/').slice(0, -1).join('/');
@@ -25,23 +29,52 @@ export function selectRecord({ collections }, collection, key) {
   return collections[collection]?.[getPartitionName(key)]?.[key];
 }
 
-export async function readStoredCollections(scope) {
-  const storageKeys = await listStoredKeys(getStorageKey(scope, 'records/'));
-  const items = await Promise.all(storageKeys.map(readStoredItem));
+export function findRecord({ collection, key }) {
+  return selectRecord(useRecordStore.getState(), collection, key);
+}
+
+export function listPartitionEntries(collection, records) {
+  return Object.entries(records).map(([key, record]) => ({ collection, key, ...record }));
+}
+
+/** A damaged partition is null. */
+async function readPartitions(scope) {
+  const storageKeys = await listStoredKeys(getStorageKey(scope, RECORDS_PREFIX));
+  return Promise.all(storageKeys.map(readStoredItem));
+}
+
+/** Returns the entries of `scope` that are not deleted. */
+export async function readStoredEntries(scope) {
+  return (await readPartitions(scope))
+    .filter(Boolean)
+    .flatMap(({ collection, records }) => listPartitionEntries(collection, records))
+    .filter(({ value }) => value !== null);
+}
+
+export function removeStoredRecords(scope) {
+  return removeStoredItems(getStorageKey(scope, RECORDS_PREFIX));
+}
+
+export async function loadRecords(scope) {
+  const [items, storedCursor] = await Promise.all([
+    readPartitions(scope),
+    readStoredItem(getStorageKey(scope, CURSOR_ITEM_NAME)),
+  ]);
   const collections = {};
   for (const { collection, partition, records } of items.filter(Boolean)) {
     collections[collection] ??= {};
     collections[collection][partition] = records;
   }
-  return collections;
+  // Starting from 0 downloads a damaged partition again.
+  const cursor = items.includes(null) ? 0 : (storedCursor ?? 0);
+  useRecordStore.setState({ scope, collections, cursor });
 }
 
-export async function loadRecords(scope) {
-  useRecordStore.setState({ scope, collections: await readStoredCollections(scope) });
-}
-
-/** Stores `recordsByKey` exactly as given. A change made by the user goes through `saveValues`. */
-export function putRecords(collection, recordsByKey) {
+/**
+ * Stores `recordsByKey` exactly as given, and returns whether all of them were saved. A change made
+ * by the user goes through `saveValues`.
+ */
+export async function putRecords(collection, recordsByKey) {
   const { scope, collections } = useRecordStore.getState();
   const changedPartitions = {};
   for (const [key, record] of Object.entries(recordsByKey)) {
@@ -53,20 +86,36 @@ export function putRecords(collection, recordsByKey) {
   useRecordStore.setState({ collections: { ...collections, [collection]: partitions } });
 
   const writes = Object.entries(changedPartitions).map(([partition, records]) => {
-    const storageKey = getStorageKey(scope, `records/${collection}/${partition}`);
+    const storageKey = getStorageKey(scope, `${RECORDS_PREFIX}${collection}/${partition}`);
     return writeStoredItem(storageKey, { version: FORMAT_VERSION, collection, partition, records });
   });
-  return Promise.all(writes);
+  return (await Promise.all(writes)).every(Boolean);
+}
+
+/** Like `putRecords`, for entries of any collections. */
+export async function putEntries(entries) {
+  const recordsByCollection = {};
+  for (const { collection, key, ...record } of entries) {
+    recordsByCollection[collection] ??= {};
+    recordsByCollection[collection][key] = record;
+  }
+  const writes = Object.entries(recordsByCollection).map(([collection, recordsByKey]) =>
+    putRecords(collection, recordsByKey),
+  );
+  return (await Promise.all(writes)).every(Boolean);
+}
+
+export function saveCursor(cursor) {
+  useRecordStore.setState({ cursor });
+  return writeStoredItem(getStorageKey(useRecordStore.getState().scope, CURSOR_ITEM_NAME), cursor);
 }
 
 /** A null value deletes its key. */
 export function saveValues(collection, valuesByKey) {
-  const state = useRecordStore.getState();
   const nowMs = getServerNowMs();
-  const entries = Object.entries(valuesByKey).map(([key, value]) => {
-    // A change must win over the record that it replaces, even when the clock went back.
-    const previousMs = selectRecord(state, collection, key)?.updatedAt ?? 0;
-    return [key, { value, updatedAt: Math.max(nowMs, previousMs + 1), isDirty: true }];
-  });
-  return putRecords(collection, Object.fromEntries(entries));
+  const records = Object.entries(valuesByKey).map(([key, value]) => [
+    key,
+    createDirtyRecord(findRecord({ collection, key }), value, nowMs),
+  ]);
+  return putRecords(collection, Object.fromEntries(records));
 }

@@ -1,12 +1,14 @@
 import { create } from 'zustand';
 import { createDeviceStore, loadAccountStores, loadDeviceStores } from './persistence';
 import { loadRecords } from './records';
-import { GUEST_SCOPE, removeStoredScope } from './storage';
+import { getStorageKey, GUEST_SCOPE, removeStoredItems } from './storage';
 
 // `user` outlives an expired token, so the account's data and queued writes stay available.
 export const useUserStore = createDeviceStore('user', { user: null });
 // The token is saved in the keychain only.
 export const useTokenStore = create(() => ({ token: null }));
+// Sessions that were signed out but not yet revoked on the server. A hash cannot authenticate.
+export const useRevocationStore = createDeviceStore('revocations', { tokenHashes: [] });
 
 /** The directory for files that belong to one account. Signing out removes it. */
 export function getAccountDirectory(user) {
@@ -58,6 +60,16 @@ export async function endSession({ tokenStorage, files }) {
   useUserStore.setState({ user: null });
   await activateAccount(null, null);
   await tokenStorage.removeToken();
-  await removeStoredScope(user.id);
+  await removeStoredItems(getStorageKey(user.id, ''));
   await files.removeDirectory(getAccountDirectory(user));
+}
+
+/** Works offline: the server is told as soon as it can be reached. */
+export async function signOut(services) {
+  const { token } = useTokenStore.getState();
+  const newHashes = token ? [await services.identifiers.hashText(token)] : [];
+  await endSession(services);
+  useRevocationStore.setState(({ tokenHashes }) => ({
+    tokenHashes: [...tokenHashes, ...newHashes],
+  }));
 }

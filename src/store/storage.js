@@ -20,11 +20,14 @@ export async function readStoredItem(key) {
   }
 }
 
+/** Returns whether the item was saved. A failure is reported. */
 export async function writeStoredItem(key, value) {
   try {
     await AsyncStorage.setItem(key, JSON.stringify(value));
+    return true;
   } catch {
     showToast(t('errors:storage_full'));
+    return false;
   }
 }
 
@@ -32,6 +35,6 @@ export async function listStoredKeys(prefix) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export async function removeStoredScope(scope) {
-  await AsyncStorage.multiRemove(await listStoredKeys(getStorageKey(scope, '')));
+export async function removeStoredItems(prefix) {
+  await AsyncStorage.multiRemove(await listStoredKeys(prefix));
 }

@@ -13,7 +13,11 @@ import { sharing } from '../../../src/services/sharing';
 import { splashScreen } from '../../../src/services/splashScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
+  randomUUID: require('node:crypto').randomUUID,
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
@@ -70,6 +74,12 @@ test('signals success with the success haptic', async () => {
 
 test('creates a different id on each call', () => {
   expect(identifiers.createId()).not.toBe(identifiers.createId());
+});
+
+test("hashes text as the server does, with FIPS 180's example", async () => {
+  expect(await identifiers.hashText('abc')).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
 });
 
 test('keeps the splash screen until the app hides it', () => {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import sqlite3 from 'sqlite3';
 
@@ -28,7 +28,7 @@ export function createFakeServices(overrides) {
     databases: { openBundledDatabase },
     files: { removeDirectory: jest.fn() },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
-    identifiers: { createId: () => randomUUID() },
+    identifiers: { createId: () => randomUUID(), hashText: async (text) => hash('sha256', text) },
     keepAwake: { acquireWakeLock: jest.fn(), releaseWakeLock: jest.fn() },
     locale: {
       listLanguageCodes: () => ['en'],

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppText, Avatar, Button, Column, HeroCard, Row } from '../kit';
+
+function GuestCard() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  return (
+    <HeroCard>
+      <Column gap="xs">
+        <AppText variant="header" color="onHero">
+          {t('guestTitle')}
+        </AppText>
+        <AppText color="onHeroMuted">{t('signIn:email.message')}</AppText>
+      </Column>
+      <Button
+        variant="gold"
+        label={t('common:signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </HeroCard>
+  );
+}
+
+export function AccountCard() {
+  const user = useUser();
+  if (!user) return <GuestCard />;
+  return (
+    <HeroCard>
+      <Row gap="md">
+        <Avatar size="large" name={user.displayName ?? user.email} />
+        <Column isFlexible>
+          <AppText variant="header" color="onHero">
+            {joinDetails([user.displayName])}
+          </AppText>
+          <AppText color="onHeroMuted">{joinDetails([user.email])}</AppText>
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../store/confirmation';
+import { moveGuestEntries, useGuestMergeStore } from '../../store/guestData';
+import { readStoredEntries } from '../../store/records';
+import { GUEST_SCOPE } from '../../store/storage';
+import { showToast } from '../../store/toast';
+import { useHasCompletedSignIn, useUser } from '../useSession';
+
+export function useGuestMerge() {
+  const { t } = useTranslation('account');
+  const hasCompletedSignIn = useHasCompletedSignIn();
+  const { data: guestEntries = [], refetch } = useQuery({
+    queryKey: ['guestEntries', useUser()?.id],
+    queryFn: () => readStoredEntries(GUEST_SCOPE),
+    enabled: hasCompletedSignIn,
+    staleTime: Infinity,
+  });
+
+  async function offerMerge() {
+    useGuestMergeStore.setState({ hasAsked: true });
+    const isConfirmed = await requestConfirmation({
+      title: t('merge.title'),
+      message: t('merge.message'),
+      confirmLabel: t('merge.confirm'),
+      cancelLabel: t('merge.decline'),
+    });
+    if (isConfirmed && (await moveGuestEntries(guestEntries))) {
+      showToast(t('merge.done'));
+      await refetch();
+    }
+  }
+
+  return { canMerge: hasCompletedSignIn && guestEntries.length > 0, offerMerge };
+}

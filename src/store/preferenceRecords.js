@@ -1,0 +1,71 @@
+// Preferences belong to the phone. While an account is active, each one is mirrored in a record.
+import { DEFAULT_READER_PREFERENCES } from '@rehal/domain/readerPreferences';
+import {
+  PREFERENCES_COLLECTION,
+  SYNCED_PREFERENCE_NAMES,
+} from '@rehal/domain/sync/collections/preferences';
+import { updatePreferences, usePreferencesStore } from './preferences';
+import { findRecord, putEntries, saveValues, useRecordStore } from './records';
+import { GUEST_SCOPE } from './storage';
+
+const COLLECTION = PREFERENCES_COLLECTION.name;
+
+function isAccountActive() {
+  return useRecordStore.getState().scope !== GUEST_SCOPE;
+}
+
+/** Returns undefined when the account has no record for the preference. */
+function getAccountPreference(name) {
+  return findRecord({ collection: COLLECTION, key: name })?.value?.[name];
+}
+
+function saveChangedPreferences(preferences, previousPreferences) {
+  if (!isAccountActive()) return;
+  const values = SYNCED_PREFERENCE_NAMES.filter(
+    (name) => preferences[name] !== previousPreferences[name],
+  )
+    .filter((name) => preferences[name] !== getAccountPreference(name))
+    .map((name) => [name, { [name]: preferences[name] }]);
+  if (values.length > 0) saveValues(COLLECTION, Object.fromEntries(values));
+}
+
+function applyAccountPreferences() {
+  const preferences = usePreferencesStore.getState();
+  const changes = SYNCED_PREFERENCE_NAMES.map((name) => [name, getAccountPreference(name)]).filter(
+    ([name, value]) => value !== undefined && value !== preferences[name],
+  );
+  if (changes.length > 0) updatePreferences(Object.fromEntries(changes));
+}
+
+/** Choices made before signing in have the earliest time, so any that the account has will win. */
+function seedAccountPreferences() {
+  if (!isAccountActive()) return;
+  const preferences = usePreferencesStore.getState();
+  const entries = SYNCED_PREFERENCE_NAMES.filter((name) => getAccountPreference(name) === undefined)
+    .filter((name) => preferences[name] !== DEFAULT_READER_PREFERENCES[name])
+    .map((key) => ({
+      collection: COLLECTION,
+      key,
+      value: { [key]: preferences[key] },
+      updatedAt: 0,
+      isDirty: true,
+    }));
+  putEntries(entries);
+}
+
+function handleRecordChange(state, previousState) {
+  if (state.collections[COLLECTION] !== previousState.collections[COLLECTION])
+    applyAccountPreferences();
+  if (state.scope !== previousState.scope) seedAccountPreferences();
+}
+
+/** Returns the function that unsubscribes. */
+export function mirrorPreferences() {
+  applyAccountPreferences();
+  seedAccountPreferences();
+  const unsubscribers = [
+    usePreferencesStore.subscribe(saveChangedPreferences),
+    useRecordStore.subscribe(handleRecordChange),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

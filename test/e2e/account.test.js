@@ -1,0 +1,172 @@
+import { readFile } from 'node:fs/promises';
+import {
+  pressButton,
+  pressDialogButton,
+  pullPlaylists,
+  pushPlaylist,
+} from '../support/accountSteps.js';
+import { readSignInCode } from '../support/apiClient.js';
+import { getVisibleText } from '../support/bookingSteps.js';
+import { createPlaylist } from '../support/listenSteps.js';
+import { bookLesson, createStudent, createTutor } from '../support/marketplace.js';
+import { setPhoneOffline } from '../support/preview.js';
+import { expect, test } from '../support/screenshotFixtures.js';
+import { completeSignIn } from '../support/signInSteps.js';
+import { postSync } from '../support/syncDevice.js';
+
+const MERGE_QUESTION = 'Add what you saved as a guest?';
+
+test.use({ serverOptions: { shouldSeed: false }, phonePreferences: { appLang: 'en' } });
+
+async function exportData(page) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Export my data');
+  return JSON.parse(await readFile(await (await download).path(), 'utf8'));
+}
+
+test('a declined guest merge can be made later', async ({ openPhone, server, t }) => {
+  const account = await createStudent(server);
+  const page = await openPhone('/listen');
+  await createPlaylist(page, t, 'Evening');
+  await page.goto('/settings');
+  await pressButton(page, 'Sign in');
+  await completeSignIn(page, server, account.user.email);
+  await pressDialogButton(page, 'Not now');
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  expect(await pullPlaylists(account)).toEqual([]);
+
+  await pressButton(page, 'Saved here as a guest');
+  await pressDialogButton(page, 'Add to my account');
+  await expect.poll(() => pullPlaylists(account)).toEqual([{ name: 'Evening' }]);
+});
+
+test('the merge question waits until the task that needed the account is left', async ({
+  openPhone,
+  server,
+  t,
+}) => {
+  const page = await openPhone('/listen');
+  await createPlaylist(page, t, 'Evening');
+  await page.goto('/blocked');
+  await completeSignIn(page, server, 'khadija@example.com', 'Khadija');
+  await expect(page.getByRole('heading', { name: 'Blocked people' })).toBeVisible();
+  await expect(page.getByText(MERGE_QUESTION)).toBeHidden();
+  await pressButton(page, 'Back');
+  await expect(page.getByText(MERGE_QUESTION)).toBeVisible();
+});
+
+test('a playlist that is deleted while another phone is offline stays deleted on both', async ({
+  openPhone,
+  server,
+}) => {
+  const account = await createStudent(server);
+  const playlist = await pushPlaylist(account, 'Evening');
+  const page = await openPhone('/listen', { email: account.user.email });
+  await page.getByRole('radio', { name: 'Playlists' }).click();
+  await getVisibleText(page, 'Evening').click();
+  await setPhoneOffline(page, true);
+  await postSync(account, { changes: [{ ...playlist, value: null }] });
+  await pressButton(page, 'Playlist options');
+  await pressButton(page, 'Rename playlist');
+  await page.getByLabel('Playlist name').fill('Night');
+  await pressDialogButton(page, 'Save');
+  await pressButton(page, 'Back');
+
+  await setPhoneOffline(page, false);
+  await expect(page.getByText('No playlists yet')).toBeVisible();
+  expect(await pullPlaylists(account)).toEqual([null]);
+});
+
+test('signing out offline warns of unsynced changes, and is completed on reconnect', async ({
+  openPhone,
+  server,
+}) => {
+  const page = await openPhone('/settings', { email: 'khadija@example.com' });
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await setPhoneOffline(page, true);
+  await pressButton(page, 'Script, layout and text size');
+  for (const index of [0, 1, 2]) await page.getByRole('switch').nth(index).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign out');
+  await expect(page.getByText('3 changes have not been synced')).toBeVisible();
+
+  await pressDialogButton(page, 'Sign out anyway');
+  await expect(page.getByText('You are signed out')).toBeVisible();
+  const { Session, User } = server.context.database.models;
+  const storedText = await page.evaluate(() => JSON.stringify(localStorage));
+  expect(storedText).not.toMatch(new RegExp(`khadija|${(await User.findOne()).id}`));
+  await setPhoneOffline(page, false);
+  await expect.poll(() => Session.count()).toBe(0);
+});
+
+test("the app language becomes the language of the account's emails", async ({
+  openPhone,
+  server,
+}) => {
+  const { api, user } = await createStudent(server);
+  const page = await openPhone('/settings', { email: user.email });
+  await pressButton(page, 'App language');
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await expect.poll(async () => (await api.get('/me')).body.user.appLang).toBe('fr');
+});
+
+test("changes the name, and takes the phone's time zone", async ({ openPhone, server }) => {
+  const { api, user } = await createStudent(server, { tz: 'Asia/Jakarta' });
+  const page = await openPhone('/settings', { email: user.email });
+  await pressButton(page, 'Use London time');
+  await pressButton(page, 'Your name');
+  await page.getByRole('textbox', { name: 'Your name' }).fill(' Umm  Yusuf ');
+  await pressDialogButton(page, 'Save');
+  await expect
+    .poll(async () => (await api.get('/me')).body.user)
+    .toMatchObject({ displayName: 'Umm Yusuf', tz: 'Europe/London' });
+});
+
+test("a guest exports the phone's data", async ({ openPhone, t }) => {
+  const page = await openPhone('/listen');
+  await createPlaylist(page, t, 'Evening');
+  await page.goto('/settings');
+  expect(await exportData(page)).toMatchObject({
+    phone: {
+      records: [{ value: { name: 'Evening' } }],
+      preferences: { script: 'uthmani' },
+      prayerSettings: { location: null },
+    },
+    server: null,
+  });
+});
+
+test('a student sees the refund, exports, and deletes the account', async ({
+  openPhone,
+  server,
+}) => {
+  const student = await createStudent(server);
+  const lesson = await bookLesson(server, student, await createTutor(server));
+  const page = await openPhone('/settings', { email: student.user.email });
+  await pressButton(page, 'Delete account');
+  await expect(page.getByText('You get $8 back')).toBeVisible();
+  expect((await exportData(page)).server.lessons).toMatchObject([{ id: lesson.id }]);
+
+  await pressButton(page, 'Delete my account');
+  await pressDialogButton(page, 'Delete for good');
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Read' })).toBeVisible();
+  await student.api.get('/me').expect(401);
+});
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('the web page deletes an account', async ({ page, server }) => {
+    const { api, user } = await createStudent(server);
+    await page.goto(`${server.url}/delete-account`);
+    await page.getByLabel('Email').fill(user.email);
+    await pressButton(page, 'Send code');
+    await page.getByLabel('Code').waitFor();
+    await page.getByLabel('Code').fill(readSignInCode(server.mailbox, user.email));
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Delete my account');
+    await expect(page.getByText('Your account has been deleted')).toBeVisible();
+    await api.get('/me').expect(401);
+  });
+});
