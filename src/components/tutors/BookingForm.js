@@ -56,8 +56,8 @@ export function BookingForm({ tutor, learners, draft }) {
         isOpen={isChangingTime}
         slotsQuery={bookingForm.slotsQuery}
         tutor={person}
-        initialStartAt={form.values.startAt}
-        onSelect={(startAt) => form.setFieldValue('startAt', startAt)}
+        value={form.values.startAt}
+        onChange={(startAt) => form.setFieldValue('startAt', startAt)}
         onClose={() => setIsChangingTime(false)}
       />
       <PaymentsUnavailableDialog

@@ -14,6 +14,7 @@ function DayButton({ day, isSelected, onPress }) {
   const textProps = {
     isCentered: true,
     numberOfLines: 1,
+    adjustsFontSizeToFit: true,
     maxFontSizeMultiplier: MAX_DAY_FONT_SCALE,
   };
   return (
@@ -24,7 +25,12 @@ function DayButton({ day, isSelected, onPress }) {
       onPress={onPress}
       style={styles.day}
     >
-      <AppText variant="small" color={isSelected ? 'primary' : 'mutedText'} {...textProps}>
+      <AppText
+        variant="small"
+        style={styles.weekday}
+        color={isSelected ? 'primary' : 'mutedText'}
+        {...textProps}
+      >
         {formatDate(day.dayStartMs, 'shortWeekday')}
       </AppText>
       <AppText variant="header" color={isSelected ? 'primary' : 'text'} {...textProps}>
@@ -89,5 +95,6 @@ export function SlotWeek({ days, selectedDay, onSelect }) {
 const styles = StyleSheet.create({
   heading: { gap: 0, marginTop: -SPACING.sm },
   days: { gap: 3 },
+  weekday: { fontSize: 11 },
   day: { flex: 1, minHeight: 56 },
 });
