@@ -32,6 +32,9 @@ ibn-hisham:
 ibn-sad:
   en: Ibn Sa’d’s Tabaqat
   ar: طبقات ابن سعد
+ibn-al-jawzi:
+  en: Ibn al-Jawzi’s Sifat as-Safwah
+  ar: صفة الصفوة لابن الجوزي
 tabari:
   en: At-Tabari’s History
   ar: تاريخ الطبري

@@ -18,7 +18,7 @@ morning:
   transliteration: Allāhumma bika aṣbaḥnā, wa bika amsaynā, wa bika naḥyā, wa bika namūtu, wa ilaykan-nushūr
   translation:
     en: O Allah, through You we reach the morning and the evening, through You we live and die, and to You we shall rise.
-  books: [tirmidhi]
+  books: [abu-dawud, tirmidhi]
 
 evening:
   title:
@@ -28,7 +28,7 @@ evening:
   transliteration: Allāhumma bika amsaynā, wa bika aṣbaḥnā, wa bika naḥyā, wa bika namūtu, wa ilaykal-maṣīr
   translation:
     en: O Allah, through You we reach the evening and the morning, through You we live and die, and with You our journey ends.
-  books: [tirmidhi]
+  books: [tirmidhi, ibn-majah]
 
 forgiveness:
   title:
@@ -80,7 +80,7 @@ sleeping:
   transliteration: Bismikallāhumma amūtu wa aḥyā
   translation:
     en: In Your name, O Allah, I die and I live.
-  books: [bukhari, muslim]
+  books: [bukhari]
 
 resting:
   title:
@@ -90,7 +90,7 @@ resting:
   transliteration: Bismika rabbī waḍaʿtu janbī, wa bika arfaʿuh, fa-in amsakta nafsī farḥamhā, wa in arsaltahā faḥfaẓhā bimā taḥfaẓu bihi ʿibādakaṣ-ṣāliḥīn
   translation:
     en: In Your name, my Lord, I lie down, and through You I rise. If You keep my soul, have mercy on it. If You send it back, guard it as You guard Your righteous servants.
-  books: [bukhari, muslim]
+  books: [bukhari, tirmidhi]
 
 istighfar:
   title:
@@ -111,7 +111,7 @@ peace:
   transliteration: Allāhumma antas-salām, wa minkas-salām, tabārakta yā dhal-jalāli wal-ikrām
   translation:
     en: O Allah, You are Peace, and peace comes from You. Blessed are You, Lord of majesty and honour.
-  books: [muslim]
+  books: [muslim, abu-dawud]
 
 tasbih:
   title:

@@ -1,5 +1,5 @@
 layout: page
 passages:
   - '76:8-9'
-books: [bukhari, muslim, ibn-hisham, ibn-sad]
+books: [bukhari, muslim, ibn-hisham, ibn-sad, ibn-al-jawzi]
 keywords: [Abi Talib]

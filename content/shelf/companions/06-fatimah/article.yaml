@@ -1,5 +1,5 @@
 layout: page
 passages:
   - '33:35'
-books: [bukhari, muslim, abu-dawud, tirmidhi, nasai]
+books: [bukhari, muslim, abu-dawud, tirmidhi, nasai, ahmad]
 keywords: [Zahra]

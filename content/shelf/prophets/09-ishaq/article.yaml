@@ -10,5 +10,6 @@ passages:
   - '2:133'
   - '12:38'
   - '2:136'
+  - '6:84-85'
 books: [bukhari]
 keywords: [Isaac, Ishak]
