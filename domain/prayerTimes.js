@@ -115,6 +115,11 @@ export function calculatePrayerTimes({ date, ...settings }) {
   return listPrayerDays(settings, date, 1)[0].times;
 }
 
+/** True on midsummer nights just below the latitude from which a rule limits the twilight. */
+export function isIshaAfterMidnight({ times }) {
+  return times.isha >= times.midnight;
+}
+
 /** Returns `{ date, prayerKey, time }` for every time of `days`, earliest first. */
 export function listPrayerEvents(days) {
   return days

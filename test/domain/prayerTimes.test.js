@@ -5,6 +5,7 @@ import { ASR_SCHOOLS, HIGH_LATITUDE_RULES, METHOD_IDS } from '@rehal/domain/pray
 import {
   calculatePrayerTimes,
   findNextPrayer,
+  isIshaAfterMidnight,
   listPrayerDays,
   listPrayerEvents,
   PRAYER_KEYS,
@@ -13,7 +14,7 @@ import { MINUTE_MS } from '@rehal/domain/time';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { readCities } from '../../scripts/content/cities/readCities.js';
-import { LONDON, MAKKAH, TROMSO } from '../support/prayerLocations.js';
+import { LONDON, MAKKAH, TROMSO, ZURICH } from '../support/prayerLocations.js';
 
 const MAKKAH_SETTINGS = { ...MAKKAH, method: 'Makkah', asrSchool: 'standard' };
 const LONDON_SETTINGS = { ...LONDON, method: 'MWL', asrSchool: 'standard' };
@@ -34,6 +35,11 @@ function formatClock(time, zone) {
 
 function getMinutesBetween(start, end) {
   return (end - start) / MINUTE_MS;
+}
+
+// The twilight angles apply here without a limit, however short the night.
+function canIshaPassMidnight({ lat }) {
+  return Math.abs(lat) > 45 && Math.abs(lat) <= 48;
 }
 
 function assertAscending({ date, times }, keys) {
@@ -112,6 +118,19 @@ test('keeps the angles below 48 degrees, and lists Isha after Midnight when it f
   assert.deepEqual(keys.slice(-4), ['maghrib', 'midnight', 'isha', 'lastThird']);
 });
 
+for (const [lat, expected] of [
+  [45, false],
+  [ZURICH.lat, true],
+  [48.01, false],
+]) {
+  test(`Isha ${expected ? 'can pass' : 'never passes'} Midnight in a summer at latitude ${lat}`, () => {
+    const days = METHOD_IDS.flatMap((method) =>
+      listPrayerDays({ ...ZURICH, lat, method }, '2027-06-07', 28),
+    );
+    assert.equal(days.some(isIshaAfterMidnight), expected);
+  });
+}
+
 test('marks Fajr as estimated below 48 degrees when the sun never reaches its angle', () => {
   const [day] = listPrayerDays({ ...SEATTLE, method: 'Egypt' }, '2027-06-21', 1);
   assert.deepEqual(day.estimatedKeys, ['imsak', 'fajr', 'midnight', 'lastThird']);
@@ -164,6 +183,7 @@ test('gives ordered times on the right local day for any city, date and method',
     assert.equal(getLocalDate(times.dhuhr.getTime(), city.tz), date);
     assertAscending({ date, times }, [...PRAYER_KEYS.slice(0, -2), 'nextFajr']);
     assertAscending({ date, times }, ['maghrib', 'midnight', 'lastThird', 'nextFajr']);
+    if (!canIshaPassMidnight(city)) assertAscending(day, ['isha', 'midnight']);
   });
   fc.assert(property, { seed: 1448, numRuns: 2000 });
 });

@@ -1,4 +1,4 @@
-import { LONDON, TROMSO } from '../support/prayerLocations.js';
+import { LONDON, TROMSO, ZURICH } from '../support/prayerLocations.js';
 import { openPrayerPhone } from '../support/prayerSteps.js';
 import { test } from '../support/screenshotFixtures.js';
 
@@ -92,4 +92,13 @@ test('a polar day with notifications denied', async ({ openPhone, captureScreen,
 
   await page.getByText(t('prayer:methods.MWL')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'prayer-polar');
+});
+
+test('a night on which Isha passes Midnight', async ({ openPhone, captureScreen, t }) => {
+  const page = await openPrayerPhone(openPhone, '/prayer', {
+    settings: { location: ZURICH },
+    now: '2027-06-21T18:00:00Z',
+  });
+  await page.getByText(t('prayer:lateIshaNotice')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'prayer-late-isha');
 });

@@ -1,4 +1,5 @@
 import { POLAR_FALLBACK_DEGREES } from '@rehal/domain/prayer/solarTimes';
+import { isIshaAfterMidnight } from '@rehal/domain/prayerTimes';
 import { hasPrayerReminders } from '@rehal/domain/reminders';
 import { useTranslation } from 'react-i18next';
 import { useNextPrayer, usePrayerDay, useToday } from '../../hooks/prayer/usePrayerTimes';
@@ -30,6 +31,7 @@ export function PrayerDayView({ settings, selectedDate, onSelectDate }) {
       {day.isPolar && (
         <Notice tone="accent" message={t('polarNotice', { degrees: POLAR_FALLBACK_DEGREES })} />
       )}
+      {isIshaAfterMidnight(day) && <Notice tone="accent" message={t('lateIshaNotice')} />}
       <CalculationSummary settings={settings} />
     </>
   );
