@@ -1,10 +1,22 @@
 // Exercises on a real verse. Each of `verses` has its `words` and its Tajweed `spans`.
 import { getAppliedRule, TAJWEED_RULES } from '../tajweed/rules.js';
+import { listWrittenLetters } from '../tajweed/writtenLetters.js';
 import { hasSign } from './readingSigns.js';
 
 const MAX_ANSWER_WORD_COUNT = 3;
 const MAX_BEGINNER_WORD_COUNT = 4;
 const MADD_LENGTHS = [[2], [4, 5], [2, 4, 6], [6]];
+// A small alif on a waw or an alif maqsurah, or a small mim in place of a tanwin's second stroke.
+const AMBIGUOUS_SIGN_PATTERN = /[\u0648\u0649]\u0670|\u06e2|\u06ed/;
+
+function hasAmbiguousSign({ text }) {
+  return AMBIGUOUS_SIGN_PATTERN.test(text.uthmani);
+}
+
+/** The article also merges into a lam in words that have no `lam_shamsiyyah` span, as in 92:1:1. */
+function hasDoubledLam({ text }) {
+  return listWrittenLetters(text.uthmani).some(({ id, hasShaddah }) => id === 'lam' && hasShaddah);
+}
 
 /** Tries the verses in random order, until `createExercise` returns one. */
 function createFromAnyVerse({ verses, pickItems }, createExercise) {
@@ -35,6 +47,7 @@ export function createFindRule({ rules, avoid = [] }, context) {
   const ruleId = context.pickItem(rules);
   return createFromAnyVerse(context, (verse) => {
     if (verse.spans.some((span) => avoid.includes(span.ruleId))) return null;
+    if (ruleId === 'lam_shamsiyyah' && verse.words.some(hasDoubledLam)) return null;
     const spans = verse.spans.filter((span) => span.ruleId === ruleId);
     const hasRule = (word) => spans.some((span) => span.wordKey === word.wordKey);
     // A rule between two words may be marked on both.
@@ -47,6 +60,7 @@ export function createFindSign({ signs }, context) {
   const signId = context.pickItem(signs);
   return createFromAnyVerse(context, (verse) => {
     if (verse.words.length > MAX_BEGINNER_WORD_COUNT) return null;
+    if (verse.words.some(hasAmbiguousSign)) return null;
     return createSearch(verse, (word) => hasSign(word.text.uthmani, signId), { signId });
   });
 }

@@ -27,6 +27,33 @@ pages:
           ar: انتقل من الكاف إلى النون.
 
   - title:
+      en: Four more shapes
+      ar: أربعة أشكال أخرى
+    text:
+      en: You will meet these on almost every page. Find each one in its word, then listen.
+      ar: ستلقى هذه الأشكال في أكثر الصفحات. ابحث عن كل شكل في كلمته ثم استمع.
+    examples:
+      - word: '111:4:2'
+        mark: "\u0629"
+        note:
+          en: A ha with two dots is a round ta. Say “t”, or “h” if you stop on it.
+          ar: الهاء التي فوقها نقطتان تاء مربوطة. ننطقها تاء، وإذا وقفنا عليها نطقناها هاء.
+      - word: '111:2:2'
+        mark: "\u0649"
+        note:
+          en: A ya shape with a small alif on it says “aa”.
+          ar: شكل الياء الذي فوقه ألف صغيرة ننطقه ألفًا.
+      - word: '110:1:2'
+        mark: "\u0653"
+        note:
+          en: A wave makes a long vowel even longer. Here, count to four.
+          ar: علامة المد تزيد المد طولًا. عُدّ هنا إلى أربعة.
+      - word: '106:3:1'
+        mark: "\u0652"
+        note:
+          en: A letter with a little circle on it is not read.
+          ar: الحرف الذي فوقه دائرة صغيرة لا ننطقه.
+  - title:
       en: Word by word
       ar: كلمة كلمة
     text:
@@ -42,8 +69,8 @@ pages:
       en: A whole surah
       ar: سورة كاملة
     text:
-      en: This is Surah Al-Ikhlas. Read a verse, listen to it, then record yourself and compare.
-      ar: هذه سورة الإخلاص. اقرأ الآية واستمع إليها، ثم سجّل صوتك وقارن.
+      en: This is Surah Al-Ikhlas. Rest on the last letter of each verse, without its vowel. Read a verse, listen to it, then record yourself and compare.
+      ar: هذه سورة الإخلاص. قف على آخر كل آية بالسكون. اقرأ الآية واستمع إليها، ثم سجّل صوتك وقارن.
     examples:
       - { verse: '112:1' }
       - { verse: '112:2' }

@@ -32,12 +32,13 @@ pages:
       en: When ra is light
       ar: ترقيق الراء
     text:
-      en: Ra is light with a kasrah. With no vowel, it is light after a kasrah, and when you stop on it after a ya with no vowel.
-      ar: تُرقَّق الراء إذا كانت مكسورة، أو ساكنة بعد كسر أصلي، أو موقوفًا عليها بعد ياء ساكنة.
+      en: Ra is light with a kasrah. With no vowel, it is light after a kasrah, and when you stop on it after a ya with no vowel. If you stop on it after any other letter with no vowel, the vowel before that letter decides.
+      ar: تُرقَّق الراء إذا كانت مكسورة، أو ساكنة بعد كسر أصلي، أو موقوفًا عليها بعد ياء ساكنة. وإن وقفت عليها بعد ساكن غير الياء فالعبرة بالحركة التي قبله.
     examples:
       - { word: '113:2:2', rule: tarqiq_ra }
       - { word: '110:3:4', rule: tarqiq_ra }
       - { word: '100:11:5', rule: tarqiq_ra }
+      - { word: '89:5:6', rule: tarqiq_ra }
 
   - title:
       en: The lam in the name of Allah

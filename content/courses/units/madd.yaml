@@ -32,8 +32,8 @@ pages:
       en: Before a hamzah
       ar: المد بسبب الهمز
     text:
-      en: 'A hamzah after a long vowel stretches it to four or five counts: muttasil within one word, and munfasil across two. Choose one length and keep to it. Some teachers follow a path that shortens munfasil to two.'
-      ar: 'إذا جاءت همزة بعد حرف المد مُدّ أربع حركات أو خمسًا: متصلًا في كلمة، ومنفصلًا في كلمتين. اختر مقدارًا والتزمه. ويقرأ بعض المعلمين بقصر المنفصل من طريق آخر.'
+      en: 'A hamzah after a long vowel stretches it to four or five counts: muttasil within one word, and munfasil across two. A silah before a hamzah is held like munfasil. Choose one length and keep to it. Some teachers follow a path that shortens munfasil to two.'
+      ar: 'إذا جاءت همزة بعد حرف المد مُدّ أربع حركات أو خمسًا: متصلًا في كلمة، ومنفصلًا في كلمتين. والصلة قبل الهمزة (الكبرى) تُمدّ كالمنفصل. اختر مقدارًا والتزمه. ويقرأ بعض المعلمين بقصر المنفصل من طريق آخر.'
     examples:
       - { word: '110:1:2', rule: madd_muttasil }
       - { word: '108:1:1', rule: madd_munfasil }

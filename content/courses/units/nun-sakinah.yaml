@@ -62,7 +62,7 @@ pages:
       - { word: '111:3:2', rule: ikhfa }
 
 exercises:
-  - { type: findRule, rules: [ikhfa] }
+  - { type: findRule, rules: [ikhfa], avoid: [ikhfa_shafawi] }
   - type: nameRule
     rules: [izhar, iqlab]
     options: &nunRules [izhar, idgham_ghunnah, idgham_no_ghunnah, iqlab, ikhfa]

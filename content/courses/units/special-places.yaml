@@ -40,7 +40,7 @@ pages:
 
   - title:
       en: Three sounds that occur once
-      ar: ثلاثة أحكام في موضع واحد
+      ar: ثلاثة أحكام لكل منها موضع واحد
     text:
       en: Each of these has its own mark in the text. They are best learned by watching and listening to a teacher.
       ar: لكل من هذه الأحكام علامة في المصحف، ولا تُضبط إلا بالمشافهة.

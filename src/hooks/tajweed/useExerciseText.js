@@ -1,5 +1,5 @@
 import { getLetterForms } from '@rehal/domain/courses/letterForms';
-import { spellSyllable } from '@rehal/domain/courses/readingSigns';
+import { spellSyllable, NO_SIGN } from '@rehal/domain/courses/readingSigns';
 import { LETTER_CHARACTERS } from '@rehal/domain/tajweed/alphabet';
 import { useTranslation } from 'react-i18next';
 import { useRuleLabels } from './useRuleLabels';
@@ -27,6 +27,7 @@ const DESCRIBERS_BY_TYPE = {
   }),
   findLetter: ({ answer }, { t, getLetterName, formatLetter }) => ({
     prompt: t('exercise.findLetter', { letter: getLetterName(answer) }),
+    sound: { letterId: answer, signId: NO_SIGN },
     explanation: t('exercise.letterAnswer', { letter: formatLetter(answer) }),
     describeOption: describeLetter,
   }),
@@ -38,6 +39,7 @@ const DESCRIBERS_BY_TYPE = {
   }),
   findSyllable: ({ letterId, answer }, { t }) => ({
     prompt: t('exercise.findSyllable', { sign: t(`signs.${answer}.name`) }),
+    sound: { letterId, signId: answer },
     explanation: t(`signs.${answer}.hint`),
     describeOption: (signId) => ({ glyphs: spellSyllable(letterId, signId).text }),
   }),
@@ -55,8 +57,9 @@ const DESCRIBERS_BY_TYPE = {
 };
 
 /**
- * Returns `{ prompt, explanation }`, with `glyphs` where the question shows a letter. A choice adds
- * `describeOption(option)`, which gives either a `label` or Arabic `glyphs`.
+ * Returns `{ prompt, explanation }`, with `glyphs` where the question shows a letter and `sound`
+ * where its answer can be heard. A choice adds `describeOption(option)`, which gives either a
+ * `label` or Arabic `glyphs`.
  */
 export function useExerciseText(exercise) {
   const { t } = useTranslation('courses');

@@ -50,6 +50,18 @@ test('a search asks for every word that has the rule', () => {
   expect(exercise.answerWordKeys).toEqual(['112:3:2', '112:3:4']);
 });
 
+test.each([
+  [
+    'a merged article with one written lam',
+    '114:5',
+    { type: 'findRule', rules: ['lam_shamsiyyah'] },
+  ],
+  ['a small alif on an alif maqsurah', '87:19', { type: 'findSign', signs: ['smallAlif'] }],
+  ['a tanwin written with a small mim', '85:22', { type: 'findSign', signs: ['kasratan'] }],
+])('a search rejects a verse that has %s', (spelling, verseKey, definition) => {
+  expect(() => generateFromVerse(verseKey, definition)).toThrow(/no verse/);
+});
+
 test('madd muttasil is counted as 4 or 5', () => {
   const exercise = generateFromVerse('110:1', { type: 'countMadd', rules: ['madd_muttasil'] });
   expect(exercise.answer).toEqual([4, 5]);

@@ -11,11 +11,12 @@ import { CourseText } from '../study/CourseText';
 import { Glyphs } from '../study/Glyphs';
 import { ChoiceOptions } from './ChoiceOptions';
 import { ExerciseVerse } from './ExerciseVerse';
+import { SoundHint } from './SoundHint';
 import { VersePractice } from './VersePractice';
 
 const GLYPHS_FONT_SIZE = 64;
 
-function QuestionCard({ attempt, prompt, glyphs }) {
+function QuestionCard({ attempt, prompt, glyphs, sound }) {
   const { formatVerseRange } = useVerseLabels();
   const { type, verse } = attempt.exercise;
   const Prompt = type === 'quiz' ? CourseText : AppText;
@@ -27,6 +28,7 @@ function QuestionCard({ attempt, prompt, glyphs }) {
       {glyphs && (
         <Glyphs text={glyphs} fontSize={GLYPHS_FONT_SIZE} color="primary" style={styles.glyphs} />
       )}
+      {sound && <SoundHint {...sound} />}
       {verse && (
         <>
           <ExerciseVerse attempt={attempt} />
@@ -73,7 +75,7 @@ export function UnitExercises({ unit, verses, onFinish }) {
   const { t } = useTranslation('courses');
   const attempt = useExerciseAttempt({ definitions: unit.exercises, verses, onFinish });
   const { exercise, exerciseIndex } = attempt;
-  const { prompt, glyphs, explanation, describeOption } = useExerciseText(exercise);
+  const { prompt, glyphs, sound, explanation, describeOption } = useExerciseText(exercise);
   return (
     <UnitLayout
       key={exerciseIndex}
@@ -89,7 +91,7 @@ export function UnitExercises({ unit, verses, onFinish }) {
           {t('position', { number: exerciseIndex + 1, total: EXERCISE_COUNT })}
         </AppText>
       </Row>
-      <QuestionCard attempt={attempt} prompt={prompt} glyphs={glyphs} />
+      <QuestionCard attempt={attempt} prompt={prompt} glyphs={glyphs} sound={sound} />
       {!isSearch(exercise) && <ChoiceOptions attempt={attempt} describeOption={describeOption} />}
       {exercise.verse && <VersePractice verse={exercise.verse} />}
     </UnitLayout>
