@@ -14,6 +14,7 @@ export function createReaderViewStore(openingVerseKey) {
   let automaticScrollEndMs = 0;
   let cooldownEndMs = 0;
   let isDragging = false;
+  let lastDragMs = 0;
 
   return createStore((setState, getState) => {
     function stopFollowing() {
@@ -59,9 +60,10 @@ export function createReaderViewStore(openingVerseKey) {
         hideTooltip();
         if (Date.now() > automaticScrollEndMs) stopFollowing();
       },
-      isUserDragging: () => isDragging,
+      hasDraggedSince: (timeMs) => lastDragMs >= timeMs,
       setDragging(value) {
         isDragging = value;
+        lastDragMs = Date.now();
         stopFollowing();
       },
 

@@ -10,7 +10,7 @@ const CORRECTION_HIGHLIGHTS = ['major', 'minor', 'praise'];
 /**
  * `highlight` is "active", "verse" (the word's verse is active), "major", "minor" or "praise".
  * `isHidden` keeps the word's space but shows a blank. The handlers receive the word; keep them
- * stable, so that `memo` applies. `children` appear below the word.
+ * stable, so that `memo` applies. `glyphStyle` applies to the letters, and `children` appear below.
  */
 export const QuranWord = memo(function QuranWord({
   word,

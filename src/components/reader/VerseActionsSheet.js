@@ -8,6 +8,9 @@ import { SPACING } from '../../theme';
 import { AppText, Button, IconTile, QueryView, Row, Sheet, Touchable } from '../kit';
 import { VerseExcerpt } from './VerseExcerpt';
 
+// Enough to identify the verse without pushing the actions out of view.
+const EXCERPT_WORD_COUNT = 12;
+
 function ActionGrid({ verse, viewActions, onClose }) {
   const actions = useVerseActions(verse, viewActions);
 
@@ -60,7 +63,7 @@ export function VerseActionsSheet({ verseKey, viewActions, isOpen, onClose }) {
       <QueryView query={query}>
         {([verse]) => (
           <>
-            <VerseExcerpt verse={verse} />
+            <VerseExcerpt verse={verse} maxWordCount={EXCERPT_WORD_COUNT} />
             <ActionGrid verse={verse} viewActions={viewActions} onClose={onClose} />
             <BookmarkButton verseKey={verseKey} onClose={onClose} />
           </>

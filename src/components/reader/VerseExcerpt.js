@@ -5,10 +5,9 @@ import { QuranText } from '../quran/QuranText';
 import { Excerpt } from './Excerpt';
 
 const TYPOGRAPHY_OVERRIDES = { fontSize: 22, spacing: 1 };
-const MAX_WORD_COUNT = 12;
 
-/** The opening of a verse, which identifies it at the top of a sheet. */
-export function VerseExcerpt({ verse }) {
+/** A verse, or its first `maxWordCount` words, at the top of a sheet. */
+export function VerseExcerpt({ verse, maxWordCount = verse.words.length }) {
   const styles = useStyles();
   const typography = useQuranTypography(TYPOGRAPHY_OVERRIDES);
   return (
@@ -16,7 +15,7 @@ export function VerseExcerpt({ verse }) {
       <QuranText typography={typography} style={styles.text}>
         <Excerpt
           words={verse.words.map((word) => word.text[typography.script])}
-          maxWordCount={MAX_WORD_COUNT}
+          maxWordCount={maxWordCount}
         />
       </QuranText>
     </DirectionView>

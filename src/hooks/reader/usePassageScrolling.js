@@ -18,9 +18,10 @@ const MAX_ALIGNMENT_COUNT = 6;
  * scrolls back to the opening passage until the list stays there or the user drags it.
  */
 function useOpeningAlignment(listRef, passages, openingIndex) {
-  const { isUserDragging, markAutomaticScroll, setVisibleRange } = useReaderViewActions();
+  const { hasDraggedSince, markAutomaticScroll, setVisibleRange } = useReaderViewActions();
   useEffect(() => {
     if (openingIndex === 0) return undefined;
+    const startMs = Date.now();
     let alignmentCount = 0;
     const timer = setInterval(() => {
       const list = listRef.current;
@@ -30,7 +31,7 @@ function useOpeningAlignment(listRef, passages, openingIndex) {
       if (
         (isAligned && alignmentCount > 0) ||
         alignmentCount === MAX_ALIGNMENT_COUNT ||
-        isUserDragging()
+        hasDraggedSince(startMs)
       ) {
         clearInterval(timer);
         return;
@@ -41,7 +42,7 @@ function useOpeningAlignment(listRef, passages, openingIndex) {
       setVisibleRange(passages[openingIndex]);
     }, ALIGNMENT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [listRef, passages, openingIndex, isUserDragging, markAutomaticScroll, setVisibleRange]);
+  }, [listRef, passages, openingIndex, hasDraggedSince, markAutomaticScroll, setVisibleRange]);
 }
 
 /** Reports the verses in view of the FlashList at `listRef`, and moves it with the recitation. */
