@@ -33,7 +33,7 @@ export const newTutorFormSchema = tutorProfileFormSchema.shape({
 export function createPayoutFormSchema(balanceMinor) {
   return payoutSchema.shape({
     amountMinor: createAmountField()
-      .min(1, { code: 'amount_zero' })
+      .min(1, { code: 'amount_not_positive' })
       .max(balanceMinor, { code: 'amount_exceeds_balance' }),
   });
 }
