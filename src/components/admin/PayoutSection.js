@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Column, Field, ListCard, Section } from '../kit';
+import { Card, Column, Field, ListCard, Section } from '../kit';
 import { AmountRow } from '../lessons/AmountRow';
+import { UserText } from '../messages/UserText';
 import { PayoutRow } from '../teaching/earnings/PayoutRow';
 import { PayoutButton } from './PayoutButton';
 
@@ -12,9 +13,9 @@ export function PayoutSection({ tutor, payouts }) {
     <Section title={t('teaching:earnings.payouts')}>
       <Card>
         <Field label={t('teaching:profile.payoutAccount')}>
-          <AppText selectable color="mutedText">
+          <UserText selectable color="mutedText">
             {tutor.payoutAccountId || t('payouts.noAccount')}
-          </AppText>
+          </UserText>
         </Field>
         {balances.map((balance) => (
           <Column key={balance.currency} gap="md">
