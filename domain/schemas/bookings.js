@@ -49,6 +49,8 @@ export const bookingFormSchema = bookingSchema.shape({
   learnerLabel: learnerLabelField.when('learnerId', ([learnerId], field) =>
     learnerId ? field : field.required(),
   ),
+  // `isChild` describes a new learner only. With `learnerId`, it would treat an adult as a child.
+  isChild: boolean().when('learnerId', ([learnerId], field) => (learnerId ? field.strip() : field)),
 });
 
 export const lessonQuerySchema = pageQuerySchema.shape({

@@ -145,6 +145,18 @@ test('books a free trial without checkout, and schedules its reminder', async ({
   await expect.poll(readSchedule).toContain(lesson.id);
 });
 
+test('books an unverified tutor for an adult only', async ({ openPhone, server, student }) => {
+  const tutor = await createTutor(server, { isVerified: false });
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await getButton(page, 'Book lesson').click();
+  await enterChild(page, 'Maryam');
+  await expect(getVisibleText(page, 'can teach adults only')).toBeVisible();
+  await expect(getButton(page, 'Pay $8')).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Me', exact: true }).click();
+  await payAndConfirm(page, 'Pay $8', 'Lesson booked');
+});
+
 test('explains that card payments are unavailable without a processor', async ({
   openPhone,
   server,
