@@ -6,24 +6,25 @@ import { sendQueuedWrites } from '../api/sendQueuedWrites';
 import { useServices } from '../services/ServicesContext';
 import { useTokenStore } from '../store/session';
 import { useSyncRequestStore } from '../store/sync';
-import { useWriteQueueStore } from '../store/writeQueue';
+import { DEFAULT_LANE, useWriteQueueStore, WRITE_LANES } from '../store/writeQueue';
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Mounted once. Sends the write queue whenever sending may have become possible. */
 export function useWriteQueueSender() {
-  const { api } = useServices();
+  const { api, files } = useServices();
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    let isSending = false;
-    async function startSending() {
-      if (isSending) return;
-      isSending = true;
-      await sendQueuedWrites({ api, queryClient });
-      await sendAccountRequests({ api });
-      isSending = false;
+    const activeLanes = new Set();
+    async function startLane(lane) {
+      if (activeLanes.has(lane)) return;
+      activeLanes.add(lane);
+      await sendQueuedWrites({ api, files, queryClient }, lane);
+      if (lane === DEFAULT_LANE) await sendAccountRequests({ api });
+      activeLanes.delete(lane);
     }
+    const startSending = () => WRITE_LANES.forEach(startLane);
 
     const triggers = [
       useWriteQueueStore,
@@ -39,5 +40,5 @@ export function useWriteQueueSender() {
       clearInterval(timer);
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
-  }, [api, queryClient]);
+  }, [api, files, queryClient]);
 }
