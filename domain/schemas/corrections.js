@@ -1,7 +1,13 @@
 import { CORRECTION_CATEGORIES, MISTAKE_CATEGORIES, SEVERITIES } from '../corrections.js';
+import { MAX_RECORDING_DURATION_MS } from '../homework/assignments.js';
 import { LETTER_IDS } from '../tajweed/alphabet.js';
 import { TAJWEED_RULE_IDS, TAJWEED_RULES } from '../tajweed/rules.js';
-import { createIdField, createMultilineField, createWordKeyField } from './fields.js';
+import {
+  createIdField,
+  createIntegerField,
+  createMultilineField,
+  createWordKeyField,
+} from './fields.js';
 import { pageQuerySchema } from './paging.js';
 import { boolean, object, string } from './yup.js';
 
@@ -20,6 +26,8 @@ export const correctionNoteSchema = object({
 export const correctionSchema = correctionNoteSchema.shape({
   learnerId: createIdField().required(),
   lessonId: createIdField().nullable().default(null),
+  recordingId: createIdField().nullable().default(null),
+  positionMs: createIntegerField(0, MAX_RECORDING_DURATION_MS).nullable().default(null),
   wordKey: createWordKeyField().required(),
   category: string().oneOf(CORRECTION_CATEGORIES).required(),
   ruleId: string()

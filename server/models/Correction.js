@@ -10,6 +10,8 @@ export function defineModel(sequelize) {
     letterId: DataTypes.STRING,
     severity: DataTypes.STRING,
     note: DataTypes.TEXT,
+    // The time in its recording, when it has one.
+    positionMs: DataTypes.INTEGER,
     createdAt: DataTypes.DATE,
     resolvedAt: { type: DataTypes.DATE, defaultValue: null },
   });

@@ -1,1 +1,4 @@
-export const HOMEWORK_ROUTER_FACTORIES = [];
+import { createAssignmentRouter } from './assignments.js';
+import { createRecordingRouter } from './recordings.js';
+
+export const HOMEWORK_ROUTER_FACTORIES = [createAssignmentRouter, createRecordingRouter];

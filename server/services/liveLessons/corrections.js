@@ -3,11 +3,12 @@ import { getLessonDeadlines } from '@rehal/domain/marketplace/lessons';
 import { Op } from 'sequelize';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { findPage, findRecord } from '../../queries.js';
+import { findAccessibleRecording } from '../homework/access.js';
 import { canTutorSeeLearner, findVisibleLearner } from '../marketplace/learnerAccess.js';
 import { findAccessibleLesson } from './lessonAccess.js';
 import { broadcastEvent, getRooms } from './rooms.js';
 
-const MAX_LESSON_CORRECTION_COUNT = 500;
+const MAX_CORRECTION_COUNT = 500;
 const MAX_CARRIED_CORRECTION_COUNT = 200;
 // A correction made offline can arrive after its lesson has ended.
 const CORRECTABLE_STATES = ['live', 'completed'];
@@ -28,26 +29,33 @@ async function assertTutorOfLearner(context, tutorId, learnerId, transaction) {
   }
 }
 
-async function assertLessonCorrectable(
-  { database },
-  { tutorId, learnerId, lessonId },
-  transaction,
-) {
-  const { Correction, Lesson } = database.models;
-  const lesson = await findRecord(Lesson, lessonId, { where: { tutorId, learnerId }, transaction });
-  if (!CORRECTABLE_STATES.includes(lesson.state)) {
-    throw new ApiError(409, 'lesson_not_live', `lesson ${lessonId} is ${lesson.state}`);
-  }
-  const correctionCount = await Correction.count({ where: { lessonId }, transaction });
-  if (correctionCount >= MAX_LESSON_CORRECTION_COUNT) {
-    const message = `limit is ${MAX_LESSON_CORRECTION_COUNT} corrections per lesson`;
+/** `where` selects the corrections of one lesson or one recording. */
+async function assertBelowCorrectionLimit({ database }, where, transaction) {
+  if ((await database.models.Correction.count({ where, transaction })) >= MAX_CORRECTION_COUNT) {
+    const message = `limit is ${MAX_CORRECTION_COUNT} corrections per lesson or recording`;
     throw new ApiError(409, 'too_many_corrections', message);
   }
 }
 
+async function assertLessonCorrectable(context, { tutorId, learnerId, lessonId }, transaction) {
+  const { Lesson } = context.database.models;
+  const lesson = await findRecord(Lesson, lessonId, { where: { tutorId, learnerId }, transaction });
+  if (!CORRECTABLE_STATES.includes(lesson.state)) {
+    throw new ApiError(409, 'lesson_not_live', `lesson ${lessonId} is ${lesson.state}`);
+  }
+  await assertBelowCorrectionLimit(context, { lessonId }, transaction);
+}
+
+async function assertRecordingCorrectable(context, owners, transaction) {
+  const { tutorId, learnerId, recordingId } = owners;
+  const { assignment } = await findAccessibleRecording(context, tutorId, recordingId, transaction);
+  if (assignment.lesson.learnerId !== learnerId) throw createNotFoundError('Recording');
+  await assertBelowCorrectionLimit(context, { recordingId }, transaction);
+}
+
 async function upsertCorrection(context, tutorId, input, transaction) {
   const { Correction } = context.database.models;
-  const { id, learnerId, lessonId, ...details } = input;
+  const { id, learnerId, lessonId, recordingId, ...details } = input;
   const defaultSeverity = getDefaultSeverity(details);
   const severity = defaultSeverity && (details.severity ?? defaultSeverity);
   const fields = { ...details, severity, note: details.note || null };
@@ -59,13 +67,14 @@ async function upsertCorrection(context, tutorId, input, transaction) {
     if (!isOwn) throw createNotFoundError(Correction.name);
     return existing.update(fields, { transaction });
   }
-  const owners = { tutorId, learnerId, lessonId };
+  const owners = { tutorId, learnerId, lessonId, recordingId };
   if (lessonId) await assertLessonCorrectable(context, owners, transaction);
+  if (recordingId) await assertRecordingCorrectable(context, owners, transaction);
   const createdAt = context.clock.getNow();
   return Correction.create({ id, ...owners, ...fields, createdAt }, { transaction });
 }
 
-/** Creates or edits the correction `input.id`. Its learner and its lesson never change. */
+/** Creates or edits the correction `input.id`. Its learner, lesson and recording never change. */
 export async function saveCorrection(context, tutorId, input) {
   const correction = await context.database.runTransaction((transaction) =>
     upsertCorrection(context, tutorId, input, transaction),

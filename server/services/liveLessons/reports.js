@@ -1,6 +1,7 @@
 import { addMinutes, MINUTES_PER_DAY } from '@rehal/domain/time';
 import { Op } from 'sequelize';
 import { ApiError } from '../../errors.js';
+import { listLessonHomework, saveLessonHomework } from '../homework/assignments.js';
 import { canTutorSeeLearner } from '../marketplace/learnerAccess.js';
 import { getLessonTextValues } from '../marketplace/lessonNotices.js';
 import { listDetailedLessons } from '../marketplace/lessons.js';
@@ -21,6 +22,7 @@ export async function getLessonReport(context, userId, lessonId) {
     grade,
     submittedAt,
     corrections,
+    homework: await listLessonHomework(context, userId, lesson.id),
     tutorNote: lesson.tutorNote,
     ...(lesson.tutorId === userId && { privateNote: lesson.privateNote }),
   };
@@ -40,7 +42,7 @@ function notifyStudent(context, lesson, transaction) {
 /** Creates or edits the report. The student is notified the first time only. */
 export async function saveLessonReport(context, userId, lessonId, input) {
   const { models, runTransaction } = context.database;
-  const { range, grade } = input;
+  const { range, grade, homework } = input;
   await runTransaction(async (transaction) => {
     const lesson = await findAccessibleLesson(context, userId, lessonId, transaction);
     assertLessonTutor(lesson, userId);
@@ -55,6 +57,7 @@ export async function saveLessonReport(context, userId, lessonId, input) {
     const submittedAt = previous?.submittedAt ?? context.clock.getNow();
     const report = { lessonId: lesson.id, range, grade, submittedAt };
     await models.LessonReport.upsert(report, { transaction });
+    if (homework) await saveLessonHomework(context, lesson.id, homework, transaction);
     if (!previous) await notifyStudent(context, lesson, transaction);
   });
   return getLessonReport(context, userId, lessonId);

@@ -1,0 +1,20 @@
+import { compareVerseKeys, isVerseKey } from '../verseKeys.js';
+import { createVerseKeyField } from './fields.js';
+import { object } from './yup.js';
+
+/** A yup test of a whole range. It skips an invalid key, which its own field reports. */
+export function createRangeTest(message, isValid) {
+  const hasValidKeys = (range) => isVerseKey(range.firstVerseKey) && isVerseKey(range.lastVerseKey);
+  const test = (range) => !hasValidKeys(range) || isValid(range);
+  return { name: message.code, message, skipAbsent: true, test };
+}
+
+export const verseRangeField = object({
+  firstVerseKey: createVerseKeyField().required(),
+  lastVerseKey: createVerseKeyField().required(),
+}).test(
+  createRangeTest(
+    { code: 'invalid' },
+    ({ firstVerseKey, lastVerseKey }) => compareVerseKeys(firstVerseKey, lastVerseKey) <= 0,
+  ),
+);

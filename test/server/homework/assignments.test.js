@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTES_PER_DAY } from '@rehal/domain/time';
+import { addCorrection } from '../../support/calls.js';
+import { createHomework, createSubmittedHomework, putHomework } from '../../support/homework.js';
+import { assertApiError } from '../../support/marketplace.js';
+import { startTestServer } from '../../support/testServer.js';
+
+async function listKinds(student) {
+  const { body } = await student.api.get(`/learners/${student.user.id}/homework`).expect(200);
+  return body.homework.map(({ kind }) => kind);
+}
+
+function putCompletion(student, assignment) {
+  return student.api.put(`/assignments/${assignment.id}/completion`).send({ isCompleted: true });
+}
+
+test("a completed assignment is last in the learner's list, and leaves it after three days", async (t) => {
+  const { server, student, assignment } = await createHomework(await startTestServer(t), [
+    { kind: 'listen' },
+    { kind: 'unit', unitId: 'madd' },
+  ]);
+  await putCompletion(student, assignment).expect(200);
+  assert.deepEqual(await listKinds(student), ['unit', 'listen']);
+  await server.advanceClock(3 * MINUTES_PER_DAY + 1);
+  assert.deepEqual(await listKinds(student), ['unit']);
+});
+
+test('editing the report replaces its homework', async (t) => {
+  const { tutor, student, lesson, assignment } = await createHomework(await startTestServer(t), [
+    {},
+    { kind: 'listen' },
+  ]);
+  await putHomework(tutor, lesson, [{ ...assignment, kind: 'memorize' }]).expect(200);
+  assert.deepEqual(await listKinds(student), ['memorize']);
+});
+
+test('editing the report keeps an assignment that has a recording', async (t) => {
+  const { tutor, student, lesson } = await createSubmittedHomework(await startTestServer(t));
+  await putHomework(tutor, lesson, []).expect(200);
+  assert.deepEqual(await listKinds(student), ['record']);
+});
+
+test("a report cannot take over another lesson's assignment", async (t) => {
+  const { server, assignment } = await createHomework(await startTestServer(t));
+  const { tutor, lesson } = await createHomework(server);
+  await putHomework(tutor, lesson, [assignment]).expect(404);
+});
+
+test('the student cannot complete a recording assignment', async (t) => {
+  const { student, assignment } = await createHomework(await startTestServer(t));
+  await assertApiError(putCompletion(student, assignment), 409, 'wrong_homework_kind');
+});
+
+test("weak points come from the learner's corrections", async (t) => {
+  const { tutor, student, lesson } = await createHomework(await startTestServer(t));
+  await addCorrection(tutor, lesson, { category: 'sifah', ruleId: 'qalqalah' });
+  const { body } = await student.api.get(`/learners/${lesson.learnerId}/weak-points`);
+  assert.deepEqual(body.weakPoints, [
+    { category: 'sifah', ruleId: 'qalqalah', unitId: 'qalqalah', openCount: 1, totalCount: 1 },
+  ]);
+});
