@@ -79,9 +79,6 @@ test('report and progress', async ({ openPhone, server, captureScreen, t }) => {
   await getButton(page, t('reports:progress.title')).waitFor();
   await page.getByTestId('word-113:2:4').waitFor();
   await captureScreen(page, 'report');
-  await getButton(page, t('reports:report.practise')).click();
-  await captureScreen(page, 'report-practice');
-  await getButton(page, t('close')).click();
 
   await getButton(page, t('reports:progress.title')).click();
   await page.getByText(t('reports:progress.byCategory')).waitFor();

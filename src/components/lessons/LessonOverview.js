@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useLessonOverview } from '../../hooks/lessons/useLessonOverview';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
+import { HomeworkSection } from '../homework/HomeworkSection';
 import { ListCard, ListRow, QueryView, Section } from '../kit';
 import { FindTutorHero } from './FindTutorHero';
 import { LessonCard } from './LessonCard';
@@ -34,6 +35,7 @@ export function LessonOverview() {
       {unpaidLessons.map((lesson) => (
         <LessonCard key={lesson.id} lesson={lesson} />
       ))}
+      <HomeworkSection />
       {(unratedLesson || laterLessons.length > 0) && (
         <Section
           title={t('home.lessons')}

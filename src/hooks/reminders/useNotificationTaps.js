@@ -2,11 +2,12 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
-function openNotificationScreen(navigation, { lessonId, threadId, prayerKey }) {
+function openNotificationScreen(navigation, { lessonId, threadId, recordingId, prayerKey }) {
   // Leaving the call screen would interrupt the lesson.
   if (navigation.getCurrentRoute().name === 'Call') return;
   if (lessonId) navigation.navigate('LessonDetail', { lessonId });
   if (threadId) navigation.navigate('Thread', { threadId });
+  if (recordingId) navigation.navigate('Recording', { recordingId });
   if (prayerKey) navigation.navigate('Home', { screen: 'Prayer' }, { pop: true });
 }
 

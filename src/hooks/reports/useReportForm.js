@@ -12,6 +12,7 @@ export function useReportForm(lessonId, report, onQueued) {
     initialValues: getReportDraft(lessonId) ?? {
       range: report.range,
       grade: report.grade,
+      homework: report.homework,
       tutorNote: report.tutorNote ?? '',
       privateNote: report.privateNote ?? '',
     },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { HomeworkField } from '../../components/homework/editor/HomeworkField';
 import { Button, Column, Header, Row, Screen } from '../../components/kit';
 import { EditableCorrectionList } from '../../components/reports/EditableCorrectionList';
 import { ReportFields } from '../../components/reports/ReportFields';
@@ -35,6 +36,7 @@ function ReportEditor({ lesson, report, subtitle }) {
   return (
     <Screen header={<Header title={t('report.title')} subtitle={subtitle} />} footer={footer}>
       <ReportFields form={form} />
+      <HomeworkField form={form} lesson={lesson} report={report} />
       <EditableCorrectionList lesson={lesson} report={report} />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isMistake, isOpenCorrection } from '@rehal/domain/corrections';
 import { useTranslation } from 'react-i18next';
+import { ReportHomework } from '../../components/homework/ReportHomework';
 import { Button, Header, IconButton, Screen } from '../../components/kit';
 import { CorrectionList } from '../../components/reports/CorrectionList';
-import { PractiseWordsButton } from '../../components/reports/PractiseWordsButton';
 import { PrivateNote } from '../../components/reports/PrivateNote';
 import { ReportLoader } from '../../components/reports/ReportLoader';
 import { ReportSummaryCard } from '../../components/reports/ReportSummaryCard';
@@ -35,7 +35,13 @@ function LessonReport({ lesson, report, subtitle }) {
         onPress={() => navigate('LessonReportEditor', { lessonId: lesson.id })}
       />
     ),
-    student: openCorrections.length > 0 && <PractiseWordsButton corrections={openCorrections} />,
+    student: openCorrections.length > 0 && (
+      <Button
+        icon="mic"
+        label={t('report.practise')}
+        onPress={() => navigate('Practice', { lessonId: lesson.id })}
+      />
+    ),
   };
 
   return (
@@ -43,6 +49,7 @@ function LessonReport({ lesson, report, subtitle }) {
       <ReportSummaryCard lesson={lesson} report={report} />
       <PrivateNote report={report} />
       <CorrectionList title={t('toPractise')} corrections={openCorrections} />
+      <ReportHomework report={report} />
       <ReportTrend lesson={lesson} />
       <CorrectionList
         title={t('categories.praise')}

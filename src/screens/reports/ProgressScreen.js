@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProgressQuery } from '../../api/reports';
+import { WeakPoints } from '../../components/homework/WeakPoints';
 import { EmptyState, Header, Screen } from '../../components/kit';
 import { QueryScreen } from '../../components/lessons/QueryScreen';
 import { OpenCorrections } from '../../components/reports/OpenCorrections';
@@ -33,6 +34,7 @@ function Progress({ learnerId, progress }) {
     >
       {!hasCorrections && lessons.length === 0 && <NoProgress />}
       {hasCorrections && <ProgressFigures progress={progress} />}
+      <WeakPoints learnerId={learnerId} />
       {lessons.length > 0 && <ProgressHistory lessons={lessons} />}
       {hasCorrections && <OpenCorrections learnerId={learnerId} />}
     </Screen>

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { getAssignmentStatus } from '@rehal/domain/homework/assignments';
+import { useTranslation } from 'react-i18next';
+import { useAssignmentCache } from '../../api/homework';
+import { useUnsentRecording } from '../../api/recordings';
+import { useHomeworkLabels } from '../../hooks/homework/useHomeworkLabels';
+import { Icon, ListRow } from '../kit';
+import { KIND_ICONS } from './kindIcons';
+
+const STATUS_ICONS = {
+  queued: { name: 'cloud-upload-outline', color: 'audio' },
+  rejected: { name: 'alert-circle', color: 'danger' },
+  repeat: { name: 'refresh-circle', color: 'warning' },
+  completed: { name: 'checkmark-circle', color: 'primary' },
+};
+
+export function AssignmentRow({ assignment }) {
+  const { t } = useTranslation('homework');
+  const { navigate } = useNavigation();
+  const { getAssignmentTitle, describeAssignment } = useHomeworkLabels();
+  const cacheAssignment = useAssignmentCache();
+  const upload = useUnsentRecording(assignment.id);
+  const uploadStatus = upload && (upload.errorCode ? 'rejected' : 'queued');
+  const statusIcon = STATUS_ICONS[uploadStatus ?? getAssignmentStatus(assignment)];
+  // An assignment in a report that is still queued has no `role` and no `recordings`.
+  const recordingId = assignment.recordings?.[0]?.id;
+
+  const pressHandlers = {
+    student() {
+      cacheAssignment(assignment);
+      navigate('Assignment', { assignmentId: assignment.id });
+    },
+    tutor: recordingId && (() => navigate('Recording', { recordingId })),
+  };
+
+  return (
+    <ListRow
+      {...KIND_ICONS[assignment.kind]}
+      title={getAssignmentTitle(assignment)}
+      subtitle={uploadStatus ? t(`statuses.${uploadStatus}`) : describeAssignment(assignment)}
+      trailing={statusIcon && <Icon size="large" {...statusIcon} />}
+      onPress={pressHandlers[assignment.role]}
+    />
+  );
+}

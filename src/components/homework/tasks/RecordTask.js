@@ -1,0 +1,49 @@
+import { getAssignmentStatus } from '@rehal/domain/homework/assignments';
+import { useTranslation } from 'react-i18next';
+import { ListCard, Screen } from '../../kit';
+import { Instructions } from '../Instructions';
+import { PassageList } from '../PassageList';
+import { RecordingRow } from '../recordings/RecordingRow';
+import { VERDICT_ICONS } from '../recordings/verdictIcons';
+import { AssignmentHeader } from './AssignmentHeader';
+import { RecorderFooter } from './RecorderFooter';
+
+function SentRecordingRow({ recording }) {
+  const { t } = useTranslation('homework');
+  const status = recording.verdict ?? 'submitted';
+  return (
+    <RecordingRow
+      {...VERDICT_ICONS[status]}
+      recording={recording}
+      title={t(`statuses.${status}`)}
+      detail={recording.verdict && t('feedback.open')}
+    />
+  );
+}
+
+export function RecordTask({ assignment }) {
+  const { t } = useTranslation('homework');
+  const { range, focusRuleId, recordings } = assignment;
+  const canRecord = ['open', 'repeat'].includes(getAssignmentStatus(assignment));
+  const listHeader = (
+    <>
+      {recordings.length > 0 && (
+        <ListCard>
+          {recordings.map((recording) => (
+            <SentRecordingRow key={recording.id} recording={recording} />
+          ))}
+        </ListCard>
+      )}
+      {canRecord && <Instructions text={t('instructions.record')} focusRuleId={focusRuleId} />}
+    </>
+  );
+  return (
+    <Screen
+      header={<AssignmentHeader assignment={assignment} />}
+      footer={canRecord && <RecorderFooter assignment={assignment} />}
+      isScrollable={false}
+    >
+      <PassageList range={range} focusRuleId={canRecord ? focusRuleId : null} header={listHeader} />
+    </Screen>
+  );
+}

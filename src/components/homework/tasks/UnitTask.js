@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useUnitsQuery } from '../../../data/courses';
+import { useOpenUnit } from '../../../hooks/homework/useOpenUnit';
+import { Button, EmptyState, QueryView, Screen } from '../../kit';
+import { KIND_ICONS } from '../kindIcons';
+import { AssignmentHeader } from './AssignmentHeader';
+import { CompletionButton } from './CompletionButton';
+
+export function UnitTask({ assignment }) {
+  const { t } = useTranslation('homework');
+  const { learnerId, unitId } = assignment;
+  const openUnit = useOpenUnit(learnerId);
+  const footer = (
+    <>
+      <Button label={t('task.openUnit')} onPress={() => openUnit(unitId)} />
+      <CompletionButton assignment={assignment} />
+    </>
+  );
+  return (
+    <Screen header={<AssignmentHeader assignment={assignment} />} footer={footer}>
+      <QueryView query={useUnitsQuery()}>
+        {(units) => (
+          <EmptyState
+            {...KIND_ICONS.unit}
+            title={units[unitId].title}
+            message={units[unitId].summary}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

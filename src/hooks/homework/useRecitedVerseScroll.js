@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import { usePlayerStore } from '../../store/player';
+
+// Space above the recited verse, in points.
+const TOP_OFFSET = 120;
+
+/**
+ * Scrolls a FlatList of `verseGroups` to the verse that is being recited. Attach `groupRef` to the
+ * item at `groupIndex`, and `wordRef` to the first word of `verseKey`.
+ */
+export function useRecitedVerseScroll(verseGroups) {
+  const listRef = useRef(null);
+  const groupRef = useRef(null);
+  const wordRef = useRef(null);
+  const verseKey = usePlayerStore((state) => (state.isPlaying ? state.verseKey : null));
+  const groupIndex = verseGroups.findIndex((verses) =>
+    verses.some((verse) => verse.verseKey === verseKey),
+  );
+
+  useEffect(() => {
+    if (groupIndex === -1) return;
+    const scrollToOffset = (offset) =>
+      listRef.current?.scrollToIndex({ index: groupIndex, viewOffset: TOP_OFFSET - offset });
+    // The word has no view while its group is outside the list's render window.
+    if (wordRef.current)
+      wordRef.current.measureLayout(groupRef.current, (x, y) => scrollToOffset(y));
+    else scrollToOffset(0);
+  }, [verseKey, groupIndex]);
+
+  const listProps = {
+    ref: listRef,
+    onScrollToIndexFailed: ({ index, averageItemLength }) =>
+      listRef.current.scrollToOffset({ offset: index * averageItemLength }),
+  };
+  return { listProps, groupRef, groupIndex, wordRef, verseKey };
+}

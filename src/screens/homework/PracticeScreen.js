@@ -1,0 +1,29 @@
+import { isOpenCorrection } from '@rehal/domain/corrections';
+import { useTranslation } from 'react-i18next';
+import { useOpenCorrectionsQuery } from '../../api/corrections';
+import { useReportQuery } from '../../api/reports';
+import { PracticeSession } from '../../components/homework/practice/PracticeSession';
+import { QueryScreen } from '../../components/lessons/QueryScreen';
+
+function LessonPractice({ lessonId, title }) {
+  return (
+    <QueryScreen query={useReportQuery(lessonId)} title={title}>
+      {({ corrections }) => <PracticeSession corrections={corrections.filter(isOpenCorrection)} />}
+    </QueryScreen>
+  );
+}
+
+function LearnerPractice({ learnerId, title }) {
+  return (
+    <QueryScreen query={useOpenCorrectionsQuery(learnerId)} title={title}>
+      {({ items }) => <PracticeSession corrections={items} />}
+    </QueryScreen>
+  );
+}
+
+/** Practises the open corrections of `lessonId`, or the newest page of those of `learnerId`. */
+export function PracticeScreen({ route: { params } }) {
+  const { t } = useTranslation('homework');
+  const Practice = params.lessonId ? LessonPractice : LearnerPractice;
+  return <Practice {...params} title={t('practice.title')} />;
+}
