@@ -30,11 +30,13 @@ function sumCounts(segments) {
   };
 }
 
-function summarizePlan(segments, { dailyTarget }, today) {
+function summarizePlan(segments, plan, today) {
+  const { dailyTarget } = plan;
   const { verseCount, knownCount, learnedTodayCount } = sumCounts(segments);
   const remainingCount = verseCount - knownCount;
   const candidates = segments.map((segment) => segment.candidates);
   return {
+    plan,
     segments,
     verseCount,
     knownCount,

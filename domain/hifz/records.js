@@ -2,6 +2,7 @@
 // A learner key is the learner's id, or "self" for the account holder.
 import { getEpochMs } from '../time.js';
 import { formatVerseKey, getVerseCount } from '../verseKeys.js';
+import { getIsoDate } from './days.js';
 import { isKnown, resolveStatus, VERSE_STATUSES } from './scheduling.js';
 
 export function getLearnerKey(learnerId, userId) {
@@ -15,6 +16,15 @@ export function formatPlanKey(learnerKey) {
 /** The key of a surah's milestone, and the name of the partition that holds its verses. */
 export function formatSurahKey(learnerKey, surah) {
   return `${learnerKey}/${surah}`;
+}
+
+export function formatDayKey(learnerKey, day) {
+  return `${learnerKey}/${getIsoDate(day)}`;
+}
+
+/** The surah number in a milestone's key, or the date in a day's key, as text. */
+export function getKeySuffix(key) {
+  return key.split('/').at(-1);
 }
 
 function formatVerseRecordKey(learnerKey, surah, verse) {

@@ -1,7 +1,7 @@
 // A run is a list of consecutive verses of one surah, each with its `surah` and `verse`.
 import { formatVerseKey } from '../verseKeys.js';
 
-const MAX_RUN_LENGTH = 20;
+export const MAX_RUN_LENGTH = 20;
 
 /** `verses` are ascending, in one surah. A group may skip up to `maxGap` verses at a time. */
 export function groupConsecutiveVerses(verses, maxGap = 0) {

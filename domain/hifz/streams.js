@@ -1,5 +1,5 @@
 // The day's work has three streams: "new" (sabaq), "recent" (sabqi) and "older" (manzil).
-import { getRunRange, groupConsecutiveVerses, listRuns } from './runs.js';
+import { getRunRange, groupConsecutiveVerses, listRuns, MAX_RUN_LENGTH } from './runs.js';
 import { isKnown } from './scheduling.js';
 
 const RECENT_DAY_COUNT = 7;
@@ -17,14 +17,23 @@ function getStreamName(state, today) {
   return today - state.learnedDay <= RECENT_DAY_COUNT ? 'recent' : 'older';
 }
 
+function isDone({ status, reviewedDay }, today) {
+  return status === 'memorized' && reviewedDay >= today;
+}
+
+/** `group` is consecutive. A short one, such as a short surah, is revised whole. */
+function listDueSpans(group, today) {
+  const dueStates = group.filter(({ status, dueDay }) => status === 'revision' || dueDay <= today);
+  if (dueStates.length > 0 && group.length <= MAX_RUN_LENGTH) return [group];
+  return groupConsecutiveVerses(dueStates, MAX_BRIDGED_VERSE_COUNT).map((span) =>
+    group.slice(group.indexOf(span[0]), group.indexOf(span.at(-1)) + 1),
+  );
+}
+
 function listDueRuns(states, today) {
-  const isDue = ({ status, dueDay }) => status === 'revision' || dueDay <= today;
   return groupConsecutiveVerses(states)
-    .flatMap((group) =>
-      groupConsecutiveVerses(group.filter(isDue), MAX_BRIDGED_VERSE_COUNT).flatMap((dueStates) =>
-        listRuns(group.slice(group.indexOf(dueStates[0]), group.indexOf(dueStates.at(-1)) + 1)),
-      ),
-    )
+    .flatMap((group) => listDueSpans(group, today))
+    .flatMap((span) => listRuns(span.filter((state) => !isDone(state, today))))
     .map((run) => ({
       run,
       dueDay: Math.min(...run.map(({ dueDay }) => dueDay)),
@@ -34,18 +43,18 @@ function listDueRuns(states, today) {
 
 /** What the verse `states` of one segment can contribute to each stream. */
 export function listStreamCandidates(states, today) {
-  const isDone = ({ status, reviewedDay }) => status === 'memorized' && reviewedDay >= today;
-  const [fresh, recent, older] = STREAM_NAMES.map((name) => {
+  const [newStream, recent, older] = STREAM_NAMES.map((name) => {
     const streamStates = states.filter((state) => getStreamName(state, today) === name);
-    const pendingStates = streamStates.filter((state) => !isDone(state));
-    return { pendingStates, doneRuns: listRuns(streamStates.filter(isDone)) };
+    const pendingStates = streamStates.filter((state) => !isDone(state, today));
+    const doneRuns = listRuns(streamStates.filter((state) => isDone(state, today)));
+    return { streamStates, pendingStates, doneRuns };
   });
   return {
     isLearning: states.some(({ status }) => status === 'learning'),
-    unlearnedStates: fresh.pendingStates,
+    unlearnedStates: newStream.pendingStates,
     recentRuns: listRuns(recent.pendingStates),
-    dueRuns: listDueRuns(older.pendingStates, today),
-    doneRuns: { new: fresh.doneRuns, recent: recent.doneRuns, older: older.doneRuns },
+    dueRuns: listDueRuns(older.streamStates, today),
+    doneRuns: { new: newStream.doneRuns, recent: recent.doneRuns, older: older.doneRuns },
   };
 }
 
@@ -96,4 +105,11 @@ export function selectStreams(candidates, { newVerseLimit, knownCount }) {
     doneRanges: listDoneRuns(name).map(getRunRange),
   });
   return Object.fromEntries(STREAM_NAMES.map((name) => [name, createStream(name)]));
+}
+
+/** The range that the learner is working on, or undefined when the day has no work. */
+export function findCurrentRange(streams) {
+  return STREAM_NAMES.map(
+    (name) => streams[name].pendingRanges[0] ?? streams[name].doneRanges.at(-1),
+  ).find(Boolean);
 }

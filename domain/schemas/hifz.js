@@ -1,7 +1,8 @@
 import { DAILY_TARGET_RANGE, PLAN_DIRECTIONS, PLAN_SCOPES } from '../hifz/plan.js';
 import { JUZ_COUNT } from '../printedPages.js';
 import { SURAH_COUNT } from '../verseKeys.js';
-import { createDateField, createIntegerField } from './fields.js';
+import { createDateField, createIdField, createIntegerField } from './fields.js';
+import { verseRangeField } from './verseRange.js';
 import { array, object, string } from './yup.js';
 
 function createNumberListField(maxNumber) {
@@ -30,3 +31,7 @@ export const hifzPlanFormSchema = hifzPlanSchema.shape({
     surahs: createNumberListField(SURAH_COUNT),
   }),
 });
+
+export const learnerIdSchema = object({ id: createIdField().required() });
+
+export const hifzConfirmationSchema = object({ range: verseRangeField.required() });

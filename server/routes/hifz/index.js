@@ -1,1 +1,3 @@
-export const HIFZ_ROUTER_FACTORIES = [];
+import { createHifzRouter } from './hifz.js';
+
+export const HIFZ_ROUTER_FACTORIES = [createHifzRouter];

@@ -26,6 +26,12 @@ export async function canTutorSeeLearner(context, tutorId, learnerId, transactio
   );
 }
 
+export async function assertTutorOfLearner(context, tutorId, learnerId, transaction) {
+  if (!(await canTutorSeeLearner(context, tutorId, learnerId, transaction))) {
+    throw createNotFoundError('Learner');
+  }
+}
+
 /** Returns a learner whom `userId` owns or may see as a tutor, or throws 404. */
 export async function findVisibleLearner(context, userId, learnerId, transaction) {
   if (learnerId === userId) return findOwnLearner(context, userId, learnerId, transaction);
