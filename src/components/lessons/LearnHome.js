@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsSignedIn } from '../../hooks/useSession';
 import { AdminCard } from '../admin/AdminCard';
+import { HifzTile } from '../hifz/HifzTile';
 import { Row, Section } from '../kit';
 import { TajweedProgressTile } from '../tajweed/TajweedProgressTile';
 import { GuestWelcome } from './GuestWelcome';
@@ -21,6 +22,7 @@ export function LearnHome() {
       <Section title={t('home.keepGoing')}>
         <Row gap="md" style={styles.tiles}>
           <TajweedProgressTile />
+          <HifzTile />
         </Row>
       </Section>
       <LearnLinks />

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MilestoneDialog } from '../../components/hifz/MilestoneDialog';
+import { PassagePractice } from '../../components/hifz/practice/PassagePractice';
+import { Header } from '../../components/kit';
+import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
+import { useHifzSource } from '../../hooks/hifz/useHifzRecords';
+import { useVerseMarking } from '../../hooks/hifz/useVerseMarking';
+import { useCloseWhenSaved } from '../../hooks/teaching/useCloseWhenSaved';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+
+/** Practises each of `ranges` in turn. With `isRevision`, a passage opens with its words hidden. */
+export function HifzPracticeScreen({ route }) {
+  const { ranges, isRevision } = route.params;
+  const { t } = useTranslation('hifz');
+  const { formatPassage } = useHifzLabels();
+  const { gradeRange, milestone } = useVerseMarking(useHifzSource());
+  const [{ index, retryCount }, setAttempt] = useState({ index: 0, retryCount: 0 });
+  const [isFinished, setIsFinished] = useState(false);
+  useKeepAwake();
+  useCloseWhenSaved(isFinished && !milestone.isOpen, t('practice.saved'));
+
+  function handleGrade(grade, hintedVerseKeys) {
+    gradeRange(ranges[index], grade, hintedVerseKeys);
+    if (grade === 'again') setAttempt({ index, retryCount: retryCount + 1 });
+    else if (index + 1 < ranges.length) setAttempt({ index: index + 1, retryCount: 0 });
+    else setIsFinished(true);
+  }
+
+  const subtitle =
+    ranges.length > 1
+      ? t('practice.position', { number: index + 1, total: ranges.length })
+      : undefined;
+  return (
+    <>
+      <PassagePractice
+        key={`${index}/${retryCount}`}
+        range={ranges[index]}
+        initialStep={isRevision && retryCount === 0 ? 'recite' : 'listen'}
+        header={<Header title={formatPassage(ranges[index])} subtitle={subtitle} />}
+        onGrade={handleGrade}
+      />
+      <MilestoneDialog {...milestone} />
+    </>
+  );
+}

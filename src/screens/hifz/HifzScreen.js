@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { PlanDashboard } from '../../components/hifz/PlanDashboard';
+import { EmptyState, Header, IconButton, Screen } from '../../components/kit';
+import { SignInFlow } from '../../components/signIn/SignInFlow';
+import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
+import { useHifzPlan } from '../../hooks/hifz/useHifzRecords';
+import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
+import { useUser } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/joinDetails';
+
+export function HifzScreen({ navigation }) {
+  const { t } = useTranslation('hifz');
+  const { formatPlanScope } = useHifzLabels();
+  const user = useUser();
+  const { label } = useSelectedLearner();
+  const plan = useHifzPlan();
+  if (!user?.displayName) return <SignInFlow />;
+
+  const openPlanForm = () => navigation.navigate('HifzPlan');
+  const header = (
+    <Header
+      title={t('title')}
+      subtitle={joinDetails([label ?? user.displayName, plan && formatPlanScope(plan)])}
+    >
+      {plan && <IconButton icon="create-outline" label={t('plan.edit')} onPress={openPlanForm} />}
+    </Header>
+  );
+  return (
+    <Screen header={header}>
+      {plan ? (
+        <PlanDashboard plan={plan} />
+      ) : (
+        <EmptyState
+          icon="ribbon-outline"
+          tone="accent"
+          title={t('welcome.title')}
+          message={t('welcome.message')}
+          actionLabel={t('welcome.action')}
+          onAction={openPlanForm}
+        />
+      )}
+    </Screen>
+  );
+}
