@@ -1,10 +1,10 @@
+import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import {
   countAudioPackets,
   expectIncomingAudio,
   expectIncomingVideo,
   expectPointer,
-  getButton,
   getMushafWord,
   joinCall,
   listConnectionStats,

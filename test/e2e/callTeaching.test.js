@@ -1,8 +1,8 @@
+import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import {
   expectIncomingAudio,
   expectPointer,
-  getButton,
   getMushafWord,
   goToVerse,
   startCall,

@@ -1,9 +1,6 @@
 import { expect } from '@playwright/test';
+import { getButton } from './bookingSteps.js';
 import { createStartingLesson } from './calls.js';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getMushafWord(page, wordKey) {
   return page.getByTestId('shared-mushaf').getByTestId(`word-${wordKey}`);
