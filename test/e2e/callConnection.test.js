@@ -143,3 +143,18 @@ test('a view-only tutor receives media and can turn the microphone on', async ({
   await getButton(tutorPage, 'Unmute').click();
   await expectIncomingAudio(studentPage);
 });
+
+test('offers to rejoin after 30 s without a connection', async ({ server, openPhone }) => {
+  const { openCall } = await prepareLesson({ server, openPhone });
+  const page = await openCall('tutor');
+  await joinCall(page);
+  await page.clock.install();
+  await server.stopServer();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await page.clock.fastForward('00:30');
+  await expect(page.getByRole('heading', { name: 'Connection lost — rejoin' })).toBeVisible();
+
+  await server.restartServer();
+  await getButton(page, 'Rejoin').click();
+  await expect(getMushafWord(page, '1:1:1')).toBeVisible();
+});

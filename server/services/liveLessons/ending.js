@@ -78,15 +78,16 @@ export async function answerEndRequest(context, userId, lessonId, { isAgreed }) 
   return lesson;
 }
 
-/** Closes the room of each lesson that is overdue, or was cancelled or completed elsewhere. */
+/** Closes the room of each lesson that is overdue, no longer live, or has a suspended tutor. */
 export async function closeFinishedRooms(context) {
   const lessons = await context.database.models.Lesson.findAll({
     attributes: ['id', 'state', 'startAt', 'durationMin'],
+    include: { association: 'tutorProfile', attributes: ['isSuspended'] },
     where: { id: [...getRooms(context).keys()] },
   });
   for (const lesson of lessons) {
     const isOverdue = context.clock.getNow() >= getLessonDeadlines(lesson).joinClosesAt;
-    if (lesson.state !== 'live') closeRoom(context, lesson.id);
+    if (lesson.state !== 'live' || lesson.tutorProfile?.isSuspended) closeRoom(context, lesson.id);
     else if (isOverdue) await finishLesson(context, lesson.id);
   }
 }

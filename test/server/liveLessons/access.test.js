@@ -1,56 +1,67 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LIVE_LESSON_ROUTER_FACTORIES } from '../../../server/routes/liveLessons/index.js';
+import { testAccessTable } from '../../support/accessTable.js';
 import { addCorrection, createLiveLesson } from '../../support/calls.js';
 import { createTutor, signInAdministrator } from '../../support/marketplace.js';
 import { startTestServer } from '../../support/testServer.js';
 
-// For an attended lesson: the status for its tutor, its student, anyone else, and a blocked tutor.
-const ACCESS_TABLE = [
-  ['post', '/lessons/:lesson/call-token', 409, 409, 404, 409],
-  ['get', '/lessons/:lesson/end-options', 409, 403, 404, 409],
-  ['post', '/lessons/:lesson/end', 200, 403, 404, 200],
-  ['post', '/lessons/:lesson/end-request', 409, 403, 404, 409],
-  ['post', '/lessons/:lesson/end-response', 403, 200, 404, 403],
-  ['get', '/lessons/:lesson/corrections', 200, 200, 404, 404],
-  ['get', '/lessons/:lesson/report', 200, 200, 404, 404],
-  ['put', '/lessons/:lesson/report', 200, 403, 404, 404],
-  ['get', '/learners/:learner/corrections', 200, 200, 404, 404],
-  ['get', '/learners/:learner/summary', 200, 200, 404, 404],
-  ['get', '/learners/:learner/progress', 200, 200, 404, 404],
-  ['get', '/me/unfinished-reports', 200, 200, 200, 200],
-  ['put', '/corrections/:correction', 200, 404, 404, 404],
-  ['put', '/corrections/:correction/resolution', 200, 404, 404, 404],
-  ['delete', '/corrections/:correction', 204, 204, 204, 404],
-];
+// For an attended lesson: a guest, another tutor, an administrator, its student, its tutor, and its
+// tutor after a block.
+const EXPECTED_STATUSES = {
+  'POST /lessons/:id/call-token': [401, 404, 404, 409, 409, 409],
+  'GET /lessons/:id/end-options': [401, 404, 404, 403, 409, 409],
+  'POST /lessons/:id/end': [401, 404, 404, 403, 200, 200],
+  'POST /lessons/:id/end-request': [401, 404, 404, 403, 409, 409],
+  'POST /lessons/:id/end-response': [401, 404, 404, 200, 403, 403],
+  'GET /lessons/:id/corrections': [401, 404, 404, 200, 200, 404],
+  'GET /lessons/:id/report': [401, 404, 404, 200, 200, 404],
+  'PUT /lessons/:id/report': [401, 404, 404, 403, 200, 404],
+  'GET /learners/:id/corrections': [401, 404, 404, 200, 200, 404],
+  'GET /learners/:id/summary': [401, 404, 404, 200, 200, 404],
+  'GET /learners/:id/progress': [401, 404, 404, 200, 200, 404],
+  'GET /me/unfinished-reports': [401, 200, 200, 200, 200, 200],
+  'PUT /corrections/:id': [401, 404, 404, 404, 200, 404],
+  'PUT /corrections/:id/resolution': [401, 404, 404, 404, 200, 404],
+  'DELETE /corrections/:id': [401, 204, 204, 204, 204, 404],
+};
 
-test('live lesson routes follow the access table', async (t) => {
-  const { server, tutor, student, lesson } = await createLiveLesson(await startTestServer(t));
+async function createScenario(testContext, selectStatuses) {
+  const { server, tutor, student, lesson } = await createLiveLesson(
+    await startTestServer(testContext),
+  );
   await server.advanceClock(45);
   const correction = await addCorrection(tutor, lesson);
-  const ids = { lesson: lesson.id, learner: lesson.learnerId, correction: correction.id };
-  const body = { ...correction, grade: 'good', isAgreed: true, isResolved: false };
+  const idsByResource = {
+    lessons: lesson.id,
+    learners: lesson.learnerId,
+    corrections: correction.id,
+  };
+  const rows = Object.entries(EXPECTED_STATUSES).map(([route, statuses]) => ({
+    route,
+    params: { id: idsByResource[route.split('/')[1]] },
+    body: { ...correction, grade: 'good', isAgreed: true, isResolved: false },
+    expected: selectStatuses(statuses),
+  }));
+  const routers = LIVE_LESSON_ROUTER_FACTORIES.map((createRouter) => createRouter(server.context));
+  return { server, tutor, student, table: { routers, rows } };
+}
 
-  function checkCaller(callerName, api, getExpectedStatus) {
-    return t.test(callerName, async () => {
-      for (const [method, route, ...statuses] of ACCESS_TABLE) {
-        const request = api[method](route.replace(/:(\w+)/, (match, name) => ids[name]));
-        const { status } = await (method === 'get' ? request : request.send(body));
-        assert.equal(status, getExpectedStatus(statuses), `${method} ${route}`);
-      }
-    });
-  }
-
-  await checkCaller('guest', server.guest, () => 401);
-  await checkCaller('another tutor', (await createTutor(server)).api, (statuses) => statuses[2]);
-  await checkCaller(
-    'administrator',
-    (await signInAdministrator(server)).api,
-    (statuses) => statuses[2],
+test('access to live lesson routes', async (t) => {
+  const { server, tutor, student, table } = await createScenario(t, (statuses) =>
+    statuses.slice(0, -1),
   );
-  await checkCaller('student', student.api, (statuses) => statuses[1]);
-  await checkCaller('tutor', tutor.api, (statuses) => statuses[0]);
+  const clients = {
+    guest: server.guest,
+    otherTutor: (await createTutor(server)).api,
+    administrator: (await signInAdministrator(server)).api,
+    student: student.api,
+    tutor: tutor.api,
+  };
+  await testAccessTable(t, { ...table, clients });
+});
 
-  await addCorrection(tutor, lesson, { id: correction.id });
+test("a blocked tutor's access to live lesson routes", async (t) => {
+  const { tutor, student, table } = await createScenario(t, (statuses) => statuses.slice(-1));
   await student.api.post('/me/blocks').send({ userId: tutor.user.id }).expect(200);
-  await checkCaller('blocked tutor', tutor.api, (statuses) => statuses[3]);
+  await testAccessTable(t, { ...table, clients: { blockedTutor: tutor.api } });
 });

@@ -102,3 +102,13 @@ test('the room closes 15 minutes after the end, with its attendance', async (t) 
   await Promise.all([waitForEvent(studentSocket, 'ended'), server.advanceClock(45)]);
   assert.equal((await getLesson(student, lesson.id)).outcome, 'attended');
 });
+
+test("a tutor's suspension closes the room and refuses a new token", async (t) => {
+  const { server, tutor, lesson, tutorSocket } = await createLiveLesson(await startTestServer(t));
+  await server.models.TutorProfile.update(
+    { isSuspended: true },
+    { where: { userId: tutor.user.id } },
+  );
+  await Promise.all([waitForEvent(tutorSocket, 'disconnect'), server.runDueJobs()]);
+  await tutor.api.post(`/lessons/${lesson.id}/call-token`).expect(404);
+});

@@ -79,7 +79,9 @@ test('refuses an invalid pointer', async (t) => {
 
 test('refuses an event that only the server sends', async (t) => {
   const { studentSocket } = await createLiveLesson(await startTestServer(t));
-  assert.equal((await studentSocket.emitWithAck('ended', {})).error.code, 'not_found');
+  for (const eventName of ['ended', 'error']) {
+    assert.equal((await studentSocket.emitWithAck(eventName, {})).error.code, 'not_found');
+  }
 });
 
 test('refuses events above the rate limit', async (t) => {
