@@ -7,6 +7,11 @@ import { CorrectedWord } from './CorrectedWord';
 
 const WORD_FONT_SIZE = 24;
 
+/** A note keeps its own writing direction, which may not be the app's. */
+function isolateNote(note) {
+  return note && `\u2068${note}\u2069`;
+}
+
 function PlayWordButton({ correction, title }) {
   const { t } = useTranslation('reports');
   const player = usePassagePlayer();
@@ -25,7 +30,9 @@ export function CorrectionRow({ correction, renderAction = renderPlayButton }) {
   return (
     <ListRow
       title={title}
-      subtitle={[describeCorrection(correction), correction.note].filter(Boolean).join('\n')}
+      subtitle={[describeCorrection(correction), isolateNote(correction.note)]
+        .filter(Boolean)
+        .join('\n')}
       leading={renderAction({ correction, title })}
       trailing={<CorrectedWord correction={correction} fontSize={WORD_FONT_SIZE} />}
     />

@@ -27,7 +27,7 @@ export function ReportFields({ form }) {
           <Button
             isCompact
             variant="text"
-            label={t('editor.noRange')}
+            label={t('editor.clearRange')}
             onPress={() => form.setFieldValue('range', null)}
           />
         )}
