@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { findPage, findRecord } from '../../queries.js';
 import { findAccessibleRecording } from '../homework/access.js';
-import { canTutorSeeLearner, findVisibleLearner } from '../marketplace/learnerAccess.js';
+import { assertTutorOfLearner, findVisibleLearner } from '../marketplace/learnerAccess.js';
 import { findAccessibleLesson } from './lessonAccess.js';
 import { broadcastEvent, getRooms } from './rooms.js';
 
@@ -20,12 +20,6 @@ export const OPEN_CORRECTION_CONDITION = { category: MISTAKE_CATEGORIES, resolve
 function broadcastChange(context, learnerId, change) {
   for (const room of getRooms(context).values()) {
     if (room.lesson.learnerId === learnerId) broadcastEvent(room, 'correction', change);
-  }
-}
-
-async function assertTutorOfLearner(context, tutorId, learnerId, transaction) {
-  if (!(await canTutorSeeLearner(context, tutorId, learnerId, transaction))) {
-    throw createNotFoundError('Learner');
   }
 }
 

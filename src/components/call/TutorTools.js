@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { HifzTool } from '../hifz/tutor/HifzTool';
 import { Row } from '../kit';
 import { BoardTool } from './BoardTool';
 import { MushafTools } from './MushafTools';
 import { ToolButton } from './ToolButton';
 
-export function TutorTools({ call, view, versePlayer }) {
+export function TutorTools({ call, learnerId, view, versePlayer }) {
   const { t } = useTranslation('call');
   const hasBoard = view.board.content !== null;
   return (
@@ -19,6 +20,7 @@ export function TutorTools({ call, view, versePlayer }) {
         <MushafTools call={call} view={view} versePlayer={versePlayer} />
       )}
       <BoardTool call={call} isActive={hasBoard} />
+      <HifzTool call={call} learnerId={learnerId} verseKey={view.pointer.verseKey} />
     </Row>
   );
 }

@@ -102,7 +102,12 @@ export function TutorWorkspace({ call, lesson, view, corrections }) {
             {view.concealment.isHidden && !board && (
               <RevealButton call={call} view={view} verses={passageQuery.data} />
             )}
-            <TutorTools call={call} view={view} versePlayer={versePlayer} />
+            <TutorTools
+              call={call}
+              learnerId={lesson.learnerId}
+              view={view}
+              versePlayer={versePlayer}
+            />
           </>
         )}
       </BottomPanel>

@@ -2,13 +2,15 @@ import { pollStats } from './statsPolling';
 
 const SAMPLE_INTERVAL_MS = 150;
 
+async function exchangeDescriptions(sender, receiver) {
+  await sender.setLocalDescription();
+  await receiver.setRemoteDescription(sender.localDescription);
+  await receiver.setLocalDescription();
+  await sender.setRemoteDescription(receiver.localDescription);
+}
+
 async function connectLocally(sender, receiver) {
-  const negotiation = (async () => {
-    await sender.setLocalDescription();
-    await receiver.setRemoteDescription(sender.localDescription);
-    await receiver.setLocalDescription();
-    await sender.setRemoteDescription(receiver.localDescription);
-  })();
+  const negotiation = exchangeDescriptions(sender, receiver);
   // The sender learns the receiver's address from its connectivity checks.
   sender.onicecandidate = ({ candidate }) => {
     if (candidate) negotiation.then(() => receiver.addIceCandidate(candidate)).catch(() => {});
