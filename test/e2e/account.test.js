@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
+  pressBack,
   pressButton,
   pressDialogButton,
   pullPlaylists,
@@ -51,13 +52,14 @@ test('the merge question waits until the task that needed the account is left', 
   await completeSignIn(page, server, 'khadija@example.com', 'Khadija');
   await expect(page.getByRole('heading', { name: 'Blocked people' })).toBeVisible();
   await expect(page.getByText(MERGE_QUESTION)).toBeHidden();
-  await pressButton(page, 'Back');
+  await pressBack(page, t);
   await expect(page.getByText(MERGE_QUESTION)).toBeVisible();
 });
 
 test('a playlist that is deleted while another phone is offline stays deleted on both', async ({
   openPhone,
   server,
+  t,
 }) => {
   const account = await createStudent(server);
   const playlist = await pushPlaylist(account, 'Evening');
@@ -70,7 +72,7 @@ test('a playlist that is deleted while another phone is offline stays deleted on
   await pressButton(page, 'Rename playlist');
   await page.getByLabel('Playlist name').fill('Night');
   await pressDialogButton(page, 'Save');
-  await pressButton(page, 'Back');
+  await pressBack(page, t);
 
   await setPhoneOffline(page, false);
   await expect(page.getByText('No playlists yet')).toBeVisible();
@@ -80,13 +82,14 @@ test('a playlist that is deleted while another phone is offline stays deleted on
 test('signing out offline warns of unsynced changes, and is completed on reconnect', async ({
   openPhone,
   server,
+  t,
 }) => {
   const page = await openPhone('/settings', { email: 'khadija@example.com' });
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await setPhoneOffline(page, true);
   await pressButton(page, 'Script, layout and text size');
   for (const index of [0, 1, 2]) await page.getByRole('switch').nth(index).click();
-  await pressButton(page, 'Back');
+  await pressBack(page, t);
   await pressButton(page, 'Sign out');
   await expect(page.getByText('3 changes have not been synced')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { pressButton, pressDialogButton } from '../support/accountSteps.js';
+import { pressBack, pressButton, pressDialogButton } from '../support/accountSteps.js';
 import { readSignInCode } from '../support/apiClient.js';
 import { createPlaylist } from '../support/listenSteps.js';
 import { setPhoneOffline } from '../support/preview.js';
@@ -17,7 +17,7 @@ test('settings of a guest', async ({ openPhone, server, captureScreen, t }) => {
   for (const name of ['privacy', 'credits']) {
     await pressButton(page, t(`account:rows.${name}.title`));
     await captureScreen(page, `settings-${name}`);
-    await pressButton(page, t('back'));
+    await pressBack(page, t);
   }
 
   const { email } = TEST_LOGINS.parent;
@@ -45,12 +45,12 @@ test('settings of an account', async ({ openPhone, captureScreen, t }) => {
   await pressButton(page, t('account:rows.deletion.title'));
   await page.getByText(t('account:deletion.kept.title')).waitFor();
   await captureScreen(page, 'settings-deletion');
-  await page.getByRole('button', { name: t('back'), exact: true }).click();
+  await pressBack(page, t);
 
   await setPhoneOffline(page, true);
   await pressButton(page, t('account:rows.reader.subtitle'));
   await page.getByRole('switch').first().click();
-  await pressButton(page, t('back'));
+  await pressBack(page, t);
   await page
     .getByRole('button', { name: t('errors:network_unreachable') })
     .scrollIntoViewIfNeeded();

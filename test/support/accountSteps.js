@@ -23,3 +23,7 @@ export function pressButton(scope, name) {
 export function pressDialogButton(page, name) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
+
+export function pressBack(page, t) {
+  return page.getByRole('button', { name: t('back'), exact: true }).click();
+}

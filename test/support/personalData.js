@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buildAssignment, postVoiceReview, putRecording } from './homework.js';
 import {
   attendLesson,
   bookLesson,
@@ -53,6 +54,7 @@ async function addOwnData(person, { lesson, thread }, { displayName, deviceToken
 }
 
 async function addFeedback({ tutor, student, lesson }) {
+  const assignment = buildAssignment(lesson);
   await tutor.api
     .put(`/corrections/${randomUUID()}`)
     .send({
@@ -67,11 +69,15 @@ async function addFeedback({ tutor, student, lesson }) {
     .put(`/lessons/${lesson.id}/report`)
     .send({
       grade: 'good',
-      range: null,
+      homework: [assignment],
       tutorNote: FREE_TEXT,
       privateNote: PRIVATE_NOTE_PREFIX + FREE_TEXT,
     })
     .expect(200);
+  const { recording } = (await putRecording(student, assignment).expect(200)).body;
+  await postVoiceReview(tutor, recording, { verdict: 'accepted', replyText: FREE_TEXT }).expect(
+    200,
+  );
   await student.api
     .post(`/lessons/${lesson.id}/rating`)
     .send({ rating: 5, comment: FREE_TEXT })

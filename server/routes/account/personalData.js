@@ -1,4 +1,4 @@
-import { serializeChange } from '@rehal/domain/sync/changes';
+import { serializeExportedRecord } from '@rehal/domain/sync/exportedRecords';
 import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { limitRequestsByUser } from '../../middleware/rateLimits.js';
@@ -19,7 +19,7 @@ export function createPersonalDataRouter(context) {
       user: serializeUser(context, user),
       lessons: serializeLessons(context, lessons, user.id),
       ...tables,
-      records: records.map(serializeChange),
+      records: records.map(serializeExportedRecord),
     });
   });
 

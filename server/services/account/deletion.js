@@ -25,7 +25,10 @@ export async function previewDeletion(context, userId, transaction) {
   };
   const profile = await TutorProfile.findByPk(userId, { transaction });
   return {
-    cancellations,
+    // A tutor is never shown a lesson that was not paid for.
+    cancellations: cancellations.filter(
+      ({ lesson, role }) => role === 'student' || lesson.state === 'booked',
+    ),
     hasLessonInProgress: (await Lesson.count({ where, transaction })) > 0,
     balances: profile ? await listBalances(context, profile, transaction) : [],
     payoutAccountId: profile?.payoutAccountId,

@@ -1,4 +1,4 @@
-import { serializeChange } from '@rehal/domain/sync/changes';
+import { serializeExportedRecord } from '@rehal/domain/sync/exportedRecords';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
@@ -17,7 +17,7 @@ async function readPhoneData() {
   // The first three describe the server and earlier sessions, not the user.
   const { audioCatalog, revocations, serverClock, ...states } = getPersistedStates();
   const entries = await readStoredEntries(useRecordStore.getState().scope);
-  return { ...states, records: entries.map(serializeChange) };
+  return { ...states, records: entries.map(serializeExportedRecord) };
 }
 
 /** A mutation that shares one JSON file with the user's data from the phone and the server. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../store/confirmation';
+import { useWriteQueueStore } from '../../store/writeQueue';
 import { showErrorToast } from '../../utils/errorMessages';
 import { useLeaveAccount } from './useLeaveAccount';
 import { useSyncStatus } from './useSyncStatus';
@@ -9,7 +10,8 @@ export function useSignOut() {
   const { t } = useTranslation('account');
   const leaveAccount = useLeaveAccount();
   const { waitingCount, rejectedCount } = useSyncStatus();
-  const count = waitingCount + rejectedCount;
+  const rejectedUploadCount = useWriteQueueStore((state) => state.rejectedUploads.length);
+  const count = waitingCount + rejectedCount + rejectedUploadCount;
   const question = {
     title: t('signOut.title'),
     message: t('signOut.message'),

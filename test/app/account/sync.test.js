@@ -1,6 +1,7 @@
 import '../../../src/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS, MINUTE_MS } from '@rehal/domain/time';
+import { setLessonReminders, useLessonRemindersStore } from '../../../src/store/lessonReminders';
 import { findRecord, loadRecords, saveValues, useRecordStore } from '../../../src/store/records';
 import { recordServerTime } from '../../../src/store/serverClock';
 import { expireSession, signOut } from '../../../src/store/session';
@@ -131,6 +132,15 @@ test("signing out removes the account's files and its token", async () => {
   await signOut(services);
   expect(services.files.removeDirectory).toHaveBeenCalledWith('accounts/user-1');
   expect(await services.tokenStorage.getToken()).toBeNull();
+});
+
+test("signing out tells the reminder scheduler that the account's lessons are gone", async () => {
+  setLessonReminders([{ lessonId: 'lesson-1' }]);
+  const listener = jest.fn();
+  const unsubscribe = useLessonRemindersStore.subscribe(listener);
+  await signOut(services);
+  unsubscribe();
+  expect(listener).toHaveBeenLastCalledWith({ lessons: [] }, expect.anything());
 });
 
 test('retries the revocation of a session until the server has it', async () => {

@@ -75,6 +75,12 @@ test('deletion frees a slot that was held for payment', async (t) => {
   assert.ok((await listTutorSlots(server, tutor)).includes(lessons[0].startAt));
 });
 
+test("a tutor's preview omits a lesson that is not paid for", async (t) => {
+  const { server, student, tutor } = await startMarketplace(t);
+  await createBooking(server, student, tutor);
+  assert.deepEqual((await tutor.api.get('/me/deletion-preview')).body.cancellations, []);
+});
+
 test('a deleted tutor leaves the listing at once', async (t) => {
   const { server, tutor } = await startMarketplace(t);
   await deleteAccount(tutor);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertApiError, createStudent } from '../../support/marketplace.js';
+import { assertApiError, blockUser, createStudent } from '../../support/marketplace.js';
 import { PRIVATE_NOTE_PREFIX, startWithHistory } from '../../support/personalData.js';
 
 function getExport(person) {
@@ -20,6 +20,7 @@ test('the export', async (t) => {
 
   await t.test("has every kind of the student's data", () => {
     assert.deepEqual(listNonEmptyTables(studentExport), [
+      'assignments',
       'bookings',
       'corrections',
       'deviceTokens',
@@ -29,6 +30,7 @@ test('the export', async (t) => {
       'lessons',
       'messages',
       'problemReports',
+      'recordings',
       'records',
       'sessions',
       'threads',
@@ -64,4 +66,15 @@ test('the export', async (t) => {
   await t.test('is refused to a guest', () =>
     assertApiError(server.guest.get('/me/export'), 401, 'unauthorized'),
   );
+});
+
+test("a blocked tutor's export has none of the learner's records", async (t) => {
+  const { student, tutor } = await startWithHistory(t);
+  async function countLearnerRecords() {
+    const { corrections, lessonReports, assignments, recordings } = (await getExport(tutor)).body;
+    return [corrections, lessonReports, assignments, recordings].map(({ length }) => length);
+  }
+  assert.deepEqual(await countLearnerRecords(), [1, 1, 1, 1]);
+  await blockUser(student, tutor);
+  assert.deepEqual(await countLearnerRecords(), [0, 0, 0, 0]);
 });

@@ -51,6 +51,13 @@ test("a purge removes the tutor's upload directory and keeps the student's", asy
   assert.deepEqual(await readdir(uploadDirectory), [student.user.id]);
 });
 
+test("a student's purge also removes the tutor's files and voice replies for that student", async (t) => {
+  const { server, tutor, student } = await startWithHistory(t);
+  await deleteAndPurge(server, student);
+  const uploadDirectory = path.join(server.context.settings.dataDirectory, 'uploads');
+  assert.deepEqual(await readdir(uploadDirectory, { recursive: true }), [tutor.user.id]);
+});
+
 test('a finished purge is no longer due', async (t) => {
   const { server, student } = await startWithHistory(t);
   await deleteAndPurge(server, student);

@@ -4,10 +4,11 @@ import { Op } from 'sequelize';
 // the evidence for a report before an administrator has read it.
 export const CONTACT_POLICIES = {
   // An unsent notice to another user can contain this user's name.
-  Notice: ({ userId, lessonIds, threadIds }) => ({
+  Notice: ({ userId, lessonIds, recordingIds, threadIds }) => ({
     erasedOnDeletion: [{ where: { userId } }],
     erasedOnPurge: [
       { where: { 'data.lessonId': { [Op.in]: lessonIds } } },
+      { where: { 'data.recordingId': { [Op.in]: recordingIds } } },
       { where: { 'data.threadId': { [Op.in]: threadIds } } },
       { where: { 'data.tutorId': userId } },
     ],

@@ -19,19 +19,6 @@ export const LESSON_POLICIES = {
     erasedOnDeletion: [{ where: { userId }, values: { label: null, removedAt: deletedAt } }],
   }),
 
-  Correction: ({ userId, learnerIds }) => ({
-    exported: { where: { [Op.or]: { learnerId: learnerIds, tutorId: userId } } },
-    erasedOnDeletion: [
-      { where: { learnerId: learnerIds } },
-      { where: { tutorId: userId }, values: { note: null } },
-    ],
-  }),
-
-  HifzConfirmation: ({ userId, learnerIds }) => ({
-    exported: { where: { [Op.or]: { learnerId: learnerIds, tutorId: userId } } },
-    erasedOnDeletion: [{ where: { learnerId: learnerIds } }],
-  }),
-
   // A file that a tutor prepared for this student can name the student.
   LessonFile: ({ userId, studentLessonIds }) => {
     const where = { [Op.or]: { uploaderId: userId, lessonId: studentLessonIds } };
@@ -58,8 +45,7 @@ export const LESSON_POLICIES = {
     ],
   }),
 
-  // These three hold only verse keys, grades and amounts.
-  LessonReport: ({ lessonIds }) => ({ exported: { where: { lessonId: lessonIds } } }),
+  // These two hold only verse keys and amounts.
   LessonRoom: () => ({}),
   PaymentOperation: () => ({}),
 };

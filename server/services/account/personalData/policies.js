@@ -1,5 +1,6 @@
 import { ACCOUNT_POLICIES } from './accountPolicies.js';
 import { CONTACT_POLICIES } from './contactPolicies.js';
+import { LEARNING_POLICIES } from './learningPolicies.js';
 import { LESSON_POLICIES } from './lessonPolicies.js';
 
 /**
@@ -15,6 +16,7 @@ import { LESSON_POLICIES } from './lessonPolicies.js';
  */
 export const PERSONAL_DATA_POLICIES = {
   ...CONTACT_POLICIES,
+  ...LEARNING_POLICIES,
   ...LESSON_POLICIES,
   ...ACCOUNT_POLICIES,
 };
