@@ -1,7 +1,12 @@
 import { MISTAKE_CATEGORIES } from '@rehal/domain/corrections';
 import { getAssignmentStatus } from '@rehal/domain/homework/assignments';
-import { compareWordKeys, getVerseKeyOfWord, isVerseInRange } from '@rehal/domain/verseKeys';
-import { Op } from 'sequelize';
+import {
+  compareWordKeys,
+  getVerseKeyOfWord,
+  isVerseInRange,
+  parseVerseKey,
+} from '@rehal/domain/verseKeys';
+import { cast, col, Op, where as matchExpression } from 'sequelize';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { deleteStoredFile, storeFile } from '../../fileStorage.js';
 import { assertContactOpen, isContactClosed } from '../marketplace/contacts.js';
@@ -19,9 +24,14 @@ async function canFetchReply(context, recording) {
 
 /** The learner's other corrections in the recorded range that were open when it was submitted. */
 async function listEarlierCorrections({ database }, recording, { lesson, range }) {
+  const surahBounds = [range.firstVerseKey, range.lastVerseKey].map(
+    (key) => parseVerseKey(key).surah,
+  );
   const corrections = await database.models.Correction.findAll({
     where: {
       learnerId: lesson.learnerId,
+      // SQLite casts a word key to its leading integer, which is the surah.
+      [Op.and]: matchExpression(cast(col('word_key'), 'integer'), { [Op.between]: surahBounds }),
       category: MISTAKE_CATEGORIES,
       recordingId: { [Op.or]: [null, { [Op.ne]: recording.id }] },
       resolvedAt: { [Op.or]: [null, { [Op.gte]: recording.submittedAt }] },

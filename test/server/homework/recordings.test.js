@@ -165,3 +165,18 @@ test("a tutor cannot attach a correction to another tutor's recording", async (t
     positionMs: 0,
   }).expect(404);
 });
+
+test('a recording lists the earlier corrections inside its range only', async (t) => {
+  const range = { firstVerseKey: '99:7', lastVerseKey: '100:2' };
+  const { tutor, lesson, recording } = await createSubmittedHomework(await startTestServer(t), [
+    { range },
+  ]);
+  for (const wordKey of ['100:2:1', '99:6:1', '99:7:1', '113:1:1']) {
+    await addCorrection(tutor, lesson, { wordKey });
+  }
+  const { body } = await tutor.api.get(`/recordings/${recording.id}`);
+  assert.deepEqual(
+    body.recording.earlierCorrections.map(({ wordKey }) => wordKey),
+    ['99:7:1', '100:2:1'],
+  );
+});
