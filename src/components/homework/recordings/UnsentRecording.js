@@ -3,9 +3,9 @@ import { useDiscardUploadMutation, useUploadFileQuery } from '../../../api/recor
 import { useServices } from '../../../services/ServicesContext';
 import { retryUpload } from '../../../store/writeQueue';
 import { getErrorMessage, showErrorToast } from '../../../utils/errorMessages';
-import { Button, Notice, Screen } from '../../kit';
+import { Button, Notice } from '../../kit';
 import { PassageList } from '../PassageList';
-import { AssignmentHeader } from '../tasks/AssignmentHeader';
+import { TaskLayout } from '../tasks/TaskLayout';
 import { AudioBar } from './AudioBar';
 import { DeleteRecordingButton } from './DeleteRecordingButton';
 
@@ -17,11 +17,6 @@ export function UnsentRecording({ upload }) {
   const { data: file } = useUploadFileQuery(upload);
   const { assignment, body, errorCode } = upload;
 
-  const header = (
-    <AssignmentHeader assignment={assignment}>
-      <DeleteRecordingButton mutation={discardMutation} />
-    </AssignmentHeader>
-  );
   const footer = file && (
     <>
       <AudioBar
@@ -58,8 +53,12 @@ export function UnsentRecording({ upload }) {
   );
 
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
+    <TaskLayout
+      assignment={assignment}
+      headerAction={<DeleteRecordingButton mutation={discardMutation} />}
+      footer={footer}
+    >
       <PassageList range={assignment.range} header={notice} />
-    </Screen>
+    </TaskLayout>
   );
 }

@@ -1,13 +1,13 @@
 import { listVerseKeys } from '@rehal/domain/verseKeys';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProgressBar, Screen } from '../../kit';
+import { ProgressBar } from '../../kit';
 import { RecordAndCompare } from '../../tajweed/RecordAndCompare';
 import { Instructions } from '../Instructions';
 import { PassageList } from '../PassageList';
 import { StepButtons } from '../StepButtons';
-import { AssignmentHeader } from './AssignmentHeader';
 import { CompletionButton } from './CompletionButton';
+import { TaskLayout } from './TaskLayout';
 
 /** Hear, record and compare, one verse at a time. */
 export function PractiseTask({ assignment }) {
@@ -32,11 +32,7 @@ export function PractiseTask({ assignment }) {
     </>
   );
   return (
-    <Screen
-      header={<AssignmentHeader assignment={assignment} />}
-      footer={footer}
-      isScrollable={false}
-    >
+    <TaskLayout assignment={assignment} footer={footer}>
       <PassageList
         key={index}
         range={passage}
@@ -44,6 +40,6 @@ export function PractiseTask({ assignment }) {
         header={instructions}
         footer={<RecordAndCompare passage={passage} />}
       />
-    </Screen>
+    </TaskLayout>
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { usePlayerControls } from '../../../hooks/listen/usePlayerControls';
-import { Button, Screen } from '../../kit';
+import { Button } from '../../kit';
 import { MiniPlayer } from '../../listen/MiniPlayer';
 import { Instructions } from '../Instructions';
 import { PassageList } from '../PassageList';
-import { AssignmentHeader } from './AssignmentHeader';
 import { CompletionButton } from './CompletionButton';
+import { TaskLayout } from './TaskLayout';
 
 const REPEAT_COUNTS = { listen: { rangeRepeatCount: 3 }, memorize: { verseRepeatCount: 3 } };
 
@@ -31,11 +31,7 @@ export function RecitationTask({ assignment, getWordProps, children }) {
     </>
   );
   return (
-    <Screen
-      header={<AssignmentHeader assignment={assignment} />}
-      footer={footer}
-      isScrollable={false}
-    >
+    <TaskLayout assignment={assignment} footer={footer}>
       <PassageList
         range={range}
         focusRuleId={focusRuleId}
@@ -43,6 +39,6 @@ export function RecitationTask({ assignment, getWordProps, children }) {
         header={instructions}
       />
       <MiniPlayer />
-    </Screen>
+    </TaskLayout>
   );
 }

@@ -1,12 +1,12 @@
 import { getAssignmentStatus } from '@rehal/domain/homework/assignments';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Screen } from '../../kit';
+import { ListCard } from '../../kit';
 import { Instructions } from '../Instructions';
 import { PassageList } from '../PassageList';
 import { RecordingRow } from '../recordings/RecordingRow';
 import { VERDICT_ICONS } from '../recordings/verdictIcons';
-import { AssignmentHeader } from './AssignmentHeader';
 import { RecorderFooter } from './RecorderFooter';
+import { TaskLayout } from './TaskLayout';
 
 function SentRecordingRow({ recording }) {
   const { t } = useTranslation('homework');
@@ -38,12 +38,11 @@ export function RecordTask({ assignment }) {
     </>
   );
   return (
-    <Screen
-      header={<AssignmentHeader assignment={assignment} />}
+    <TaskLayout
+      assignment={assignment}
       footer={canRecord && <RecorderFooter assignment={assignment} />}
-      isScrollable={false}
     >
       <PassageList range={range} focusRuleId={canRecord ? focusRuleId : null} header={listHeader} />
-    </Screen>
+    </TaskLayout>
   );
 }

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useHomeworkLabels } from '../../../hooks/homework/useHomeworkLabels';
 import { joinDetails } from '../../../utils/joinDetails';
-import { Header } from '../../kit';
+import { Header, Screen } from '../../kit';
 
-export function AssignmentHeader({ assignment, children }) {
+/** The Screen of an assignment. By default its content is a list that scrolls by itself. */
+export function TaskLayout({ assignment, headerAction, ...screenProps }) {
   const { t } = useTranslation('homework');
   const { getAssignmentTitle, formatDueDate } = useHomeworkLabels();
   const { learnerName, completedAt, dueDate } = assignment;
   const status = completedAt ? t('statuses.completed') : formatDueDate(dueDate);
-  return (
+  const header = (
     <Header title={getAssignmentTitle(assignment)} subtitle={joinDetails([learnerName, status])}>
-      {children}
+      {headerAction}
     </Header>
   );
+  return <Screen header={header} isScrollable={false} {...screenProps} />;
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useUnitsQuery } from '../../../data/courses';
 import { useOpenUnit } from '../../../hooks/homework/useOpenUnit';
-import { Button, EmptyState, QueryView, Screen } from '../../kit';
+import { Button, EmptyState, QueryView } from '../../kit';
 import { KIND_ICONS } from '../kindIcons';
-import { AssignmentHeader } from './AssignmentHeader';
 import { CompletionButton } from './CompletionButton';
+import { TaskLayout } from './TaskLayout';
 
 export function UnitTask({ assignment }) {
   const { t } = useTranslation('homework');
@@ -17,7 +17,7 @@ export function UnitTask({ assignment }) {
     </>
   );
   return (
-    <Screen header={<AssignmentHeader assignment={assignment} />} footer={footer}>
+    <TaskLayout isScrollable assignment={assignment} footer={footer}>
       <QueryView query={useUnitsQuery()}>
         {(units) => (
           <EmptyState
@@ -27,6 +27,6 @@ export function UnitTask({ assignment }) {
           />
         )}
       </QueryView>
-    </Screen>
+    </TaskLayout>
   );
 }
