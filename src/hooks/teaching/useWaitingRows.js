@@ -4,6 +4,7 @@ import { useUnfinishedReportsQuery } from '../../api/reports';
 import { useUnreadCountQuery } from '../../api/threads';
 import { getServerNowMs } from '../../store/serverClock';
 import { joinDetails } from '../../utils/joinDetails';
+import { useRecordingsToReviewRow } from '../homework/useRecordingsToReviewRow';
 import { useLessonLabels } from '../lessons/useLessonLabels';
 import { useFormatters } from '../useFormatters';
 import { useRefetchOnFocus } from '../useRefetchOnFocus';
@@ -47,5 +48,7 @@ function useUnreadMessagesRow() {
 
 /** The ListRow props of each kind of task that awaits the tutor. */
 export function useWaitingRows() {
-  return [useUnfinishedReportsRow(), useUnreadMessagesRow()].filter(Boolean);
+  return [useRecordingsToReviewRow(), useUnfinishedReportsRow(), useUnreadMessagesRow()].filter(
+    Boolean,
+  );
 }
