@@ -56,6 +56,14 @@ test('a learner records an example, then hears the reciter and the recording in 
   await expect(page.getByRole('status')).toBeHidden();
 });
 
+test('a child can hear the letter that an exercise asks for', async ({ openPhone }) => {
+  const page = await openPhone('/courses/letters');
+  await getButton(page, 'Go to the exercises').click();
+  const audioResponse = page.waitForResponse(/\/audio\//);
+  await getButton(page, 'Hear it in a word').click();
+  expect((await audioResponse).ok()).toBe(true);
+});
+
 test('the colour of an idgham covers the nun and no other letter', async ({ openPhone }) => {
   const page = await openPhone('/tajweed-colours');
   // Waw, mim and nun, so the nun is the leftmost third of the ink.

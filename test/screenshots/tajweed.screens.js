@@ -41,6 +41,10 @@ test('reading from zero', async ({ openPhone, captureScreen, t }) => {
   await page.goto('/courses/long-vowels');
   await turnPages(page, t, 1);
   await captureScreen(page, 'reading-syllables');
+
+  await page.goto('/courses/first-verses');
+  await turnPages(page, t, 1);
+  await captureScreen(page, 'reading-examples');
 });
 
 test('a Tajweed unit', async ({ openPhone, captureScreen, t }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSampleWordsQuery } from '../../../data/courses';
 import { usePassagePlayer } from '../../../hooks/tajweed/usePassagePlayer';
-import { Button } from '../../kit';
+import { PlayButton } from '../PlayButton';
 
 /** Plays a word with the sound to find, for a child who cannot read the question yet. */
 export function SoundHint({ letterId, signId }) {
@@ -10,11 +10,6 @@ export function SoundHint({ letterId, signId }) {
   const word = useSampleWordsQuery(signId).data?.[letterId];
   if (!word) return null;
   return (
-    <Button
-      variant="tonal"
-      icon="volume-high"
-      label={t('letter.inWord')}
-      onPress={() => player.playPassage({ wordKey: word.wordKey })}
-    />
+    <PlayButton player={player} passage={{ wordKey: word.wordKey }} label={t('letter.inWord')} />
   );
 }

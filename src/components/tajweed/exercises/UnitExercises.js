@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useExerciseAttempt } from '../../../hooks/tajweed/useExerciseAttempt';
 import { useExerciseText } from '../../../hooks/tajweed/useExerciseText';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
-import { AppText, Button, Card, Notice, Row } from '../../kit';
+import { AppText, Button, Card, Column, Notice, Row } from '../../kit';
 import { UnitLayout } from '../courses/UnitLayout';
 import { CourseText } from '../study/CourseText';
 import { Glyphs } from '../study/Glyphs';
@@ -22,13 +22,17 @@ function QuestionCard({ attempt, prompt, glyphs, sound }) {
   const Prompt = type === 'quiz' ? CourseText : AppText;
   return (
     <Card>
-      <Prompt role="heading" variant="header">
-        {prompt}
-      </Prompt>
+      <Row>
+        <Column isFlexible>
+          <Prompt role="heading" variant="header">
+            {prompt}
+          </Prompt>
+        </Column>
+        {sound && <SoundHint {...sound} />}
+      </Row>
       {glyphs && (
         <Glyphs text={glyphs} fontSize={GLYPHS_FONT_SIZE} color="primary" style={styles.glyphs} />
       )}
-      {sound && <SoundHint {...sound} />}
       {verse && (
         <>
           <ExerciseVerse attempt={attempt} />
