@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useQuranTypography } from '../../../hooks/useQuranTypography';
 import { usePlayerStore } from '../../../store/player';
 import { usePreferencesStore } from '../../../store/preferences';
-import { SPACING } from '../../../theme';
+import { createStyleHook, SPACING } from '../../../theme';
 import { AppText, Card } from '../../kit';
 import { QuranWord } from '../../quran/QuranWord';
 import { WordFlow } from '../../quran/WordFlow';
@@ -12,6 +12,7 @@ import { VerseCaptions } from '../../reader/layouts/VerseCaptions';
 
 function PracticeWord({ word, typography, isHidden, isHinted, onHint }) {
   const { t } = useTranslation('hifz');
+  const styles = useStyles();
   const isPlaying = usePlayerStore((state) => state.wordKey === word.wordKey);
   const restingHighlight = isHinted ? 'minor' : undefined;
   return (
@@ -22,7 +23,7 @@ function PracticeWord({ word, typography, isHidden, isHinted, onHint }) {
       isHidden={isHidden}
       label={t('practice.showWord', { number: word.position })}
       onPress={isHidden ? onHint : undefined}
-      style={styles.word}
+      style={[styles.word, isHidden && styles.blank]}
     />
   );
 }
@@ -36,6 +37,7 @@ export function PracticeVerses({
   hintedWordKeys,
   onHint,
 }) {
+  const styles = useStyles();
   const typography = useQuranTypography();
   const showTranslit = usePreferencesStore((state) => state.showTranslit);
   const playingVerseKey = usePlayerStore((state) => state.verseKey);
@@ -84,9 +86,10 @@ export function PracticeVerses({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   verse: { gap: SPACING.xs, padding: SPACING.md },
-  // Keeps neighbouring blanks apart.
-  word: { marginHorizontal: 2 },
-});
+  // A revealed word keeps its blank's margin and border width, so that the line does not reflow.
+  word: { marginHorizontal: 2, borderWidth: 1, borderColor: 'transparent' },
+  blank: { borderColor: colors.strongBorder },
+}));
