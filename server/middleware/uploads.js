@@ -4,6 +4,7 @@ import { object, string } from '@rehal/domain/schemas/yup';
 import { normalizeSingleLineText } from '@rehal/domain/textInput';
 import { MAX_UPLOAD_BYTE_COUNT } from '@rehal/domain/uploads';
 import { fileTypeFromBuffer } from 'file-type';
+import { BufferSource, Input, MP4, WEBM } from 'mediabunny';
 import multer from 'multer';
 import { ApiError } from '../errors.js';
 import { parseInput } from '../parseInput.js';
@@ -17,8 +18,7 @@ const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|]/g;
 
 const MP4_AUDIO = { kind: 'audio', mimeType: 'audio/mp4', extension: 'm4a' };
 const OGG_AUDIO = { kind: 'audio', mimeType: 'audio/ogg', extension: 'ogg' };
-// Keyed by the extension that file-type detects. Android and browsers record audio in the generic
-// MP4 and WebM containers, whose signature does not tell audio from video.
+// Keyed by the extension that file-type detects.
 const FILE_TYPES = {
   pdf: { kind: 'pdf', mimeType: 'application/pdf', extension: 'pdf' },
   jpg: { kind: 'image', mimeType: 'image/jpeg', extension: 'jpg' },
@@ -34,6 +34,8 @@ const FILE_TYPES = {
   ogg: OGG_AUDIO,
   opus: OGG_AUDIO,
 };
+// Android and browsers record audio in these containers, whose signature is the same for video.
+const GENERIC_CONTAINER_TYPES = ['audio/mp4', 'audio/webm'];
 
 const nameSchema = object({ name: string() });
 
@@ -52,8 +54,22 @@ function sanitizeFileName(originalName, extension) {
   return `${baseName || 'file'}.${extension}`;
 }
 
-async function describeUpload({ file: { buffer, originalname }, body }, kinds) {
+async function hasOnlyAudioTracks(buffer) {
+  const input = new Input({ source: new BufferSource(buffer), formats: [MP4, WEBM] });
+  // A malformed container has no readable track.
+  const tracks = await input.getTracks().catch(() => []);
+  return tracks.length > 0 && tracks.every((track) => track.isAudioTrack());
+}
+
+/** Returns an entry of FILE_TYPES, or undefined. */
+async function detectFileType(buffer) {
   const fileType = FILE_TYPES[(await fileTypeFromBuffer(buffer))?.ext];
+  if (!GENERIC_CONTAINER_TYPES.includes(fileType?.mimeType)) return fileType;
+  return (await hasOnlyAudioTracks(buffer)) ? fileType : undefined;
+}
+
+async function describeUpload({ file: { buffer, originalname }, body }, kinds) {
+  const fileType = await detectFileType(buffer);
   if (!kinds.includes(fileType?.kind)) {
     throw new ApiError(415, 'unsupported_file', `file content must be one of ${kinds.join(', ')}`);
   }

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import supertest from 'supertest';
 import { assertApiError, blockUser, createStudent } from '../../support/marketplace.js';
 import { startMarketplace, startWithLesson } from '../../support/marketplaceServer.js';
-import { createSamplePhoto, SAMPLE_PDF } from '../../support/sampleFiles.js';
+import { createSampleMedia, createSamplePhoto, SAMPLE_PDF } from '../../support/sampleFiles.js';
 
 function uploadFile(participant, lesson, buffer, name = 'notes.pdf') {
   return participant.api
@@ -47,6 +47,19 @@ test('lesson files', async (t) => {
       'unsupported_file',
     );
   });
+
+  for (const container of ['mp4', 'webm']) {
+    await t.test(`accepts ${container} audio`, async () => {
+      const audio = await createSampleMedia(container, { hasVideo: false });
+      const { body } = await uploadFile(student, lesson, audio);
+      assert.equal(body.file.mimeType, `audio/${container}`);
+    });
+
+    await t.test(`refuses ${container} video`, async () => {
+      const video = await createSampleMedia(container, { hasVideo: true });
+      await assertApiError(uploadFile(student, lesson, video), 415, 'unsupported_file');
+    });
+  }
 
   await t.test('the size limit is 10 MB inclusive', async () => {
     const padFile = (byteCount) => Buffer.concat([SAMPLE_PDF], byteCount);
