@@ -5,7 +5,7 @@ import {
   createSingleLineField,
 } from './fields.js';
 import { pageQuerySchema } from './paging.js';
-import { currencyField, tutorSearchSchema } from './tutors.js';
+import { currencyField, tutorSearchSchema, ijazahField } from './tutors.js';
 import { boolean, object, string } from './yup.js';
 
 export const PROBLEM_REASONS = ['no_show', 'technical', 'quality', 'conduct', 'safety', 'other'];
@@ -35,7 +35,12 @@ export const problemReportQuerySchema = pageQuerySchema.shape({
   status: string().oneOf(['open', 'resolved']).default('open'),
 });
 
-export const verificationSchema = object({ isApproved: boolean().required(), note: noteField });
+export const verificationSchema = object({
+  isApproved: boolean().required(),
+  // The claim that the administrator compared with the certificate.
+  ijazah: ijazahField,
+  note: noteField,
+});
 export const suspensionSchema = object({ isSuspended: boolean().required(), note: noteField });
 export const resolutionSchema = object({ shouldRefund: boolean().required(), note: noteField });
 

@@ -15,7 +15,7 @@ import { pageQuerySchema } from './paging.js';
 import { array, boolean, object, string } from './yup.js';
 
 export const MAX_BIO_LENGTH = 1000;
-export const MAX_IJAZAH_LENGTH = 80;
+const MAX_IJAZAH_LENGTH = 80;
 export const MAX_RATE_MINOR = 1_000_000_000;
 const MAX_PAYOUT_ACCOUNT_LENGTH = 120;
 export const MAX_LANGUAGE_COUNT = 12;
@@ -43,6 +43,7 @@ const genderField = string().oneOf(GENDERS);
 const rateField = createIntegerField(0, MAX_RATE_MINOR);
 const weekdayField = createIntegerField(WEEKDAYS[0], WEEKDAYS.at(-1));
 
+export const ijazahField = createSingleLineField(MAX_IJAZAH_LENGTH);
 export const currencyField = createNormalizedStringField((text) => text.trim().toUpperCase()).oneOf(
   CURRENCIES,
 );
@@ -58,7 +59,7 @@ export const tutorProfileSchema = object({
   currency: currencyField.required(),
   active: boolean(),
   offersTrial: boolean(),
-  ijazah: createSingleLineField(MAX_IJAZAH_LENGTH),
+  ijazah: ijazahField,
   payoutAccountId: createSingleLineField(MAX_PAYOUT_ACCOUNT_LENGTH),
 });
 

@@ -59,7 +59,7 @@ export async function getAdminTutorDetails(context, tutorId) {
 }
 
 /** Rejecting a later certificate leaves an earlier verification in place. */
-export async function reviewCertificate(context, tutorId, { isApproved, note }) {
+export async function reviewCertificate(context, tutorId, { isApproved, ijazah, note }) {
   await context.database.runTransaction(async (transaction) => {
     const profile = await findTutorProfile(context, tutorId, transaction);
     if (profile.certificateStatus !== 'pending') {
@@ -67,7 +67,11 @@ export async function reviewCertificate(context, tutorId, { isApproved, note }) 
       throw new ApiError(409, 'certificate_not_pending', message);
     }
     const changes = isApproved
-      ? { certificateStatus: 'approved', isVerified: true, verifiedIjazah: profile.ijazah }
+      ? {
+          certificateStatus: 'approved',
+          isVerified: true,
+          verifiedIjazah: ijazah ?? profile.ijazah,
+        }
       : { certificateStatus: 'rejected' };
     await profile.update({ ...changes, certificateNote: note || null }, { transaction });
     const kind = isApproved ? 'certificateApproved' : 'certificateRejected';

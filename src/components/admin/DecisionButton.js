@@ -20,16 +20,16 @@ const DECISIONS = {
 
 /**
  * Confirms the decision `name`, a key of DECISIONS, and sends it with an optional note through
- * `mutation`. `textValues` are interpolated into its texts.
+ * `mutation`. `textValues` are interpolated into its texts, and `fields` are sent with it.
  */
-export function DecisionButton({ name, mutation, textValues }) {
+export function DecisionButton({ name, mutation, textValues, fields }) {
   const { t } = useTranslation('admin');
   const { schema, body, variant } = DECISIONS[name];
   const getText = (key) => t(`decisions.${name}.${key}`, textValues);
   const dialog = useActionDialog({
     schema,
     mutation,
-    initialValues: { ...body, note: '' },
+    initialValues: { ...body, ...fields, note: '' },
     successMessage: getText('done'),
   });
   return (

@@ -19,7 +19,13 @@ function VerificationButtons({ tutor }) {
     <Row>
       <DecisionButton name="reject" mutation={mutation} textValues={textValues} />
       <Column isFlexible>
-        <DecisionButton name="approve" mutation={mutation} textValues={textValues} />
+        <DecisionButton
+          key={tutor.ijazah}
+          name="approve"
+          fields={{ ijazah: tutor.ijazah }}
+          mutation={mutation}
+          textValues={textValues}
+        />
       </Column>
     </Row>
   );

@@ -30,7 +30,7 @@ async function startWithReport(testContext) {
   return { ...fixture, reportId: body.problemReport.id };
 }
 
-async function reviewCertificate(testContext, isApproved) {
+async function reviewCertificate(testContext, isApproved, ijazah) {
   const { server, tutor } = await startMarketplace(testContext, {
     isVerified: false,
     profile: { ijazah: 'Hafs' },
@@ -38,7 +38,7 @@ async function reviewCertificate(testContext, isApproved) {
   await tutor.api.put('/me/tutor-profile/certificate').attach('file', SAMPLE_PDF, 'ijazah.pdf');
   const { api } = await signInAdministrator(server);
   const [{ id }] = (await api.get('/admin/tutors?status=pending')).body.tutors;
-  const { body } = await api.post(`/admin/tutors/${id}/verification`).send({ isApproved });
+  const { body } = await api.post(`/admin/tutors/${id}/verification`).send({ isApproved, ijazah });
   return { tutor, profile: body.tutor };
 }
 
@@ -141,6 +141,11 @@ test('an ijazah that is edited after verification is only a claim', async (t) =>
     .put('/me/tutor-profile')
     .send({ ...TUTOR_PROFILE, ijazah: 'Warsh' });
   assert.deepEqual([body.tutor.isVerified, body.tutor.isIjazahVerified], [true, false]);
+});
+
+test('an ijazah that is edited during the review is only a claim', async (t) => {
+  const { profile } = await reviewCertificate(t, true, 'An earlier claim');
+  assert.equal(profile.isIjazahVerified, false);
 });
 
 test('a suspension refunds even a lesson that is about to start', async (t) => {
