@@ -4,6 +4,7 @@ import { createLogger } from '@rehal/server/logger.js';
 import { createMailer } from '@rehal/server/mailer.js';
 import { handleError } from '@rehal/server/middleware/handleError.js';
 import { createPushService } from '@rehal/server/pushService.js';
+import { extendSlotIndex } from '@rehal/server/services/marketplace/slotIndex.js';
 import { startServer } from '@rehal/server/startServer.js';
 import cors from 'cors';
 import express from 'express';
@@ -42,6 +43,10 @@ export async function startDevServer({
   async function setClock(now) {
     context.clock.setNow(now);
     await server.runDueJobs();
+    // A job run rebuilds a limited number of tutors, and a jump makes all of them due at once.
+    let rebuiltCount;
+    do rebuiltCount = await extendSlotIndex(context);
+    while (rebuiltCount > 0);
   }
 
   const app = express()

@@ -11,7 +11,6 @@ import {
 // An interval is `{ startMs, endMs }` in epoch milliseconds, and endMs is exclusive.
 // A wall-clock value is a local date and time, encoded as the same date and time in UTC.
 
-const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 const MAX_CACHE_SIZE = 50_000;
 
 // A zone lookup through Intl is most of the cost of listing slots, and schedules repeat its inputs.
@@ -66,13 +65,14 @@ function mergeIntervals(intervals) {
 /** Returns the merged intervals that `rules` cover on each local date from `from` to `until`. */
 export function expandWeeklyRules({ tz, rules, blockedDates = [] }, from, until) {
   const dayRules = rules.flatMap(splitRuleAtMidnight);
+  const blockedDatesMs = blockedDates.map(getEpochMs);
   const firstDateMs = Math.floor(convertToWallClockMs(from, tz) / DAY_MS) * DAY_MS;
   const lastWallClockMs = convertToWallClockMs(until, tz);
   const intervals = [];
   for (let dateMs = firstDateMs; dateMs <= lastWallClockMs; dateMs += DAY_MS) {
-    const date = new Date(dateMs);
-    if (blockedDates.includes(date.toISOString().slice(0, ISO_DATE_LENGTH))) continue;
-    for (const rule of dayRules.filter(({ weekday }) => weekday === date.getUTCDay())) {
+    if (blockedDatesMs.includes(dateMs)) continue;
+    const dateWeekday = new Date(dateMs).getUTCDay();
+    for (const rule of dayRules.filter(({ weekday }) => weekday === dateWeekday)) {
       intervals.push({
         startMs: convertFromWallClockMs(dateMs + rule.startMin * MINUTE_MS, tz),
         endMs: convertFromWallClockMs(dateMs + rule.endMin * MINUTE_MS, tz),

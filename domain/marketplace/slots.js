@@ -26,15 +26,25 @@ export function listSlots({ schedule, busyLessons, durationMin, now, dayCount })
   const durationMs = durationMin * MINUTE_MS;
   const bufferMs = schedule.bufferMinutes * MINUTE_MS;
   const busyIntervals = busyLessons.map(getLessonInterval);
-  const hasConflict = (slotMs) =>
-    busyIntervals.some(
-      ({ startMs, endMs }) => slotMs < endMs + bufferMs && startMs < slotMs + durationMs + bufferMs,
+  const hasConflict = (busyInterval, startMs, endMs) =>
+    startMs < busyInterval.endMs + bufferMs && busyInterval.startMs < endMs + bufferMs;
+
+  function listOpenStarts(interval) {
+    const conflicts = busyIntervals.filter((busyInterval) =>
+      hasConflict(busyInterval, interval.startMs, interval.endMs),
     );
+    return listStarts(interval, durationMs).filter(
+      (slotMs) =>
+        slotMs >= earliestMs &&
+        slotMs < untilMs &&
+        !conflicts.some((conflict) => hasConflict(conflict, slotMs, slotMs + durationMs)),
+    );
+  }
 
   // Starts are counted from the start of a merged interval, which can be up to a week before now.
   return expandWeeklyRules(schedule, nowMs - DAYS_PER_WEEK * DAY_MS, untilMs + durationMs)
-    .flatMap((interval) => listStarts(interval, durationMs))
-    .filter((slotMs) => slotMs >= earliestMs && slotMs < untilMs && !hasConflict(slotMs));
+    .filter((interval) => interval.endMs > earliestMs)
+    .flatMap(listOpenStarts);
 }
 
 /** Compresses ascending slots into runs whose starts are SLOT_STEP_MS apart. */

@@ -10,10 +10,14 @@ export function hashToken(token) {
   return createHash('sha256').update(token).digest('hex');
 }
 
+export function getSessionExpiry(startInstant) {
+  return addMinutes(startInstant, SESSION_LIFETIME_MINUTES);
+}
+
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession({ database, clock }, userId, transaction) {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  const expiresAt = addMinutes(clock.getNow(), SESSION_LIFETIME_MINUTES);
+  const expiresAt = getSessionExpiry(clock.getNow());
   await database.models.Session.create(
     { tokenHash: hashToken(token), userId, expiresAt },
     { transaction },

@@ -48,6 +48,7 @@ export async function updateSlotIndex(context, { tutorId, learnerId }, transacti
   for (const profile of profiles) await rebuildSlotIndex(context, profile, transaction);
 }
 
+/** Returns the number of tutors whose rows it rebuilt. */
 export async function extendSlotIndex(context) {
   const { database, clock } = context;
   const now = clock.getNow();
@@ -64,12 +65,22 @@ export async function extendSlotIndex(context) {
       await profile.update({ slotsIndexedAt: now }, { transaction });
     });
   }
+  return profiles.length;
 }
 
 /** SQL for a run's first start at or after each of `bounds`, none of which is after its last. */
 function selectFirstStart(...bounds) {
   const stepCount = `(last_start_ms - MAX(first_start_ms, ${bounds.join()})) / ${SLOT_STEP_MS}`;
   return `last_start_ms - ${stepCount} * ${SLOT_STEP_MS}`;
+}
+
+/** SQL that rejects, by binary search, a run that lies in a gap before one of the sorted `intervals`. */
+function matchOverlappingRun(intervals) {
+  if (intervals.length === 1) return `last_start_ms >= ${intervals[0].startMs}`;
+  const middleIndex = Math.floor(intervals.length / 2);
+  return `CASE WHEN first_start_ms < ${intervals[middleIndex - 1].endMs}
+    THEN ${matchOverlappingRun(intervals.slice(0, middleIndex))}
+    ELSE ${matchOverlappingRun(intervals.slice(middleIndex))} END`;
 }
 
 /**
@@ -87,7 +98,7 @@ export function selectNextSlotMs(intervals, now) {
   const intervalStartMs = `CASE ${cases.join(' ')} END`;
   return literal(`(
     SELECT ${selectFirstStart(noticeEndMs, intervalStartMs)} FROM slot_runs
-    WHERE tutor_id = "TutorProfile".user_id
+    WHERE tutor_id = "TutorProfile".user_id AND ${matchOverlappingRun(intervals)}
       AND last_start_ms >= ${noticeEndMs} AND last_start_ms >= ${intervalStartMs}
     ORDER BY last_start_ms LIMIT 1
   )`);

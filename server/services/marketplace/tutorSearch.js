@@ -5,16 +5,21 @@ import { findPage } from '../../queries.js';
 import { listBlockedUserIds } from './contacts.js';
 import { selectNextSlotMs } from './slotIndex.js';
 
+const UNLISTED_ATTRIBUTES = ['rules', 'blockedDates'];
 const RATING_ORDER = [
   ['ratingAvg', 'DESC NULLS LAST'],
   ['ratingCount', 'DESC'],
 ];
-const SORT_ORDERS = {
-  soonest: [[col('nextSlotMs'), 'ASC NULLS LAST'], ...RATING_ORDER],
-  rating: RATING_ORDER,
-  // Amounts in different currencies are not comparable: free tutors, then each currency in turn.
-  price: [literal('rate30_minor > 0'), 'currency', 'rate30Minor', ...RATING_ORDER],
-};
+
+function getSortOrder(sort, nextSlotMs) {
+  const leadingOrders = {
+    soonest: [[nextSlotMs, 'ASC NULLS LAST']],
+    rating: [],
+    // Amounts in different currencies are not comparable: free tutors, then each currency in turn.
+    price: [literal('rate30_minor > 0'), 'currency', 'rate30Minor'],
+  };
+  return [...leadingOrders[sort], ...RATING_ORDER, 'userId'];
+}
 
 function matchListItem(columnName, item) {
   return where(cast(col(columnName), 'text'), Op.like, `%"${item}"%`);
@@ -61,21 +66,21 @@ export async function searchTutors(context, viewer, filters) {
     conditions.push({ userId: { [Op.notIn]: await listBlockedUserIds(context, viewer.id) } });
   }
 
-  // Whole profiles are loaded afterwards, so that the sort handles narrow rows.
+  // Whole profiles and their next slots are loaded afterwards, for one page only.
   const { rows, nextCursor } = await findPage(TutorProfile, {
-    attributes: ['userId', [nextSlotMs, 'nextSlotMs'], [literal('COUNT(*) OVER ()'), 'totalCount']],
+    attributes: ['userId', [literal('COUNT(*) OVER ()'), 'totalCount']],
     where: { [Op.and]: conditions },
-    order: [...SORT_ORDERS[filters.sort], 'userId'],
+    order: getSortOrder(filters.sort, nextSlotMs),
     cursor: filters.cursor,
     raw: true,
   });
   const profiles = await TutorProfile.findAll({
+    attributes: { include: [[nextSlotMs, 'nextSlotMs']], exclude: UNLISTED_ATTRIBUTES },
     where: { userId: rows.map((row) => row.userId) },
-    include: 'user',
+    include: { association: 'user', attributes: ['id', 'displayName'] },
   });
-  const tutors = rows.map((row) => ({
-    profile: profiles.find(({ userId }) => userId === row.userId),
-    nextSlotMs: row.nextSlotMs,
-  }));
+  const tutors = rows
+    .map((row) => profiles.find(({ userId }) => userId === row.userId))
+    .map((profile) => ({ profile, nextSlotMs: profile.get('nextSlotMs') }));
   return { tutors, totalCount: rows[0]?.totalCount ?? 0, nextCursor };
 }
