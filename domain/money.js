@@ -17,6 +17,9 @@ const MINOR_UNIT_DIGITS = {
   MYR: 2,
 };
 const AMOUNT_PATTERN = /^(\d+)(?:\.(\d*))?$/;
+const TRAILING_SYMBOL_PATTERN = /[A-Z][$£]$/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export const CURRENCIES = Object.keys(MINOR_UNIT_DIGITS);
 
@@ -27,6 +30,12 @@ export function getMinorUnitDigits(currency) {
 /** For display only. All arithmetic is in minor units. */
 export function convertToMajorUnits(amountMinor, currency) {
   return amountMinor / 10 ** getMinorUnitDigits(currency);
+}
+
+/** Arabic amounts end in a symbol such as "US$", which a right-to-left line shows as "$US". */
+export function markSymbolDirection(amountText) {
+  const hasTrailingSymbol = TRAILING_SYMBOL_PATTERN.test(amountText);
+  return hasTrailingSymbol ? amountText + LEFT_TO_RIGHT_MARK + RIGHT_TO_LEFT_MARK : amountText;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { APP_LANGUAGES } from '@rehal/domain/languages';
-import { convertToMajorUnits, getMinorUnitDigits } from '@rehal/domain/money';
+import { convertToMajorUnits, getMinorUnitDigits, markSymbolDirection } from '@rehal/domain/money';
 import { getEpochMs, MINUTES_PER_HOUR, resolveZoneName, SECOND_MS } from '@rehal/domain/time';
 import { DateTime, Duration } from 'luxon';
 
@@ -69,12 +69,13 @@ export function createFormatters({ t, language, viewerTz, uses24HourClock }) {
     const digitCount =
       showsFraction || !Number.isInteger(amount) ? getMinorUnitDigits(currency) : 0;
     // Without a region, English gives "$8" where en-GB gives "US$8".
-    return getCachedFormatter(Intl.NumberFormat, `${language}-u-nu-latn`, {
+    const formatter = getCachedFormatter(Intl.NumberFormat, `${language}-u-nu-latn`, {
       style: 'currency',
       currency,
       minimumFractionDigits: digitCount,
       maximumFractionDigits: digitCount,
-    }).format(amount);
+    });
+    return markSymbolDirection(formatter.format(amount));
   }
 
   return {

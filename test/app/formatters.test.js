@@ -29,6 +29,7 @@ test("names tomorrow by the viewer's midnight, not UTC's", () => {
 test.each([
   ['en', 800, 'USD', '$8'],
   ['en', 1250, 'GBP', '£12.50'],
+  ['ar', 800, 'USD', '\u200f8\u00a0US$\u200e\u200f'],
   ['fr', 1250, 'EUR', '12,50\u00a0€'],
 ])('in %s, formats %d minor units of %s as %s', (language, amountMinor, currency, expectedText) => {
   expect(getFormatters({ language }).formatMoney(amountMinor, currency)).toBe(expectedText);

@@ -1,5 +1,5 @@
 import { APP_LANGUAGES } from '@rehal/domain/languages';
-import { convertToMajorUnits } from '@rehal/domain/money';
+import { convertToMajorUnits, markSymbolDirection } from '@rehal/domain/money';
 import { getZoneCityName } from '@rehal/domain/time';
 import { DateTime } from 'luxon';
 import { getTranslator } from '../../translations.js';
@@ -21,7 +21,7 @@ function formatValue(value, recipient) {
   if (value?.currency) {
     const { amountMinor, currency } = value;
     const amount = convertToMajorUnits(amountMinor, currency);
-    return amount.toLocaleString(locale, { style: 'currency', currency });
+    return markSymbolDirection(amount.toLocaleString(locale, { style: 'currency', currency }));
   }
   return value;
 }

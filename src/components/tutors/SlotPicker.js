@@ -3,10 +3,10 @@ import {
   groupSlotsByTimeOfDay,
   listSpacedSlots,
 } from '@rehal/domain/marketplace/slotCalendar';
-import { getZoneCityName } from '@rehal/domain/time';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useZoneCityName } from '../../data/cities';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getServerNowMs } from '../../store/serverClock';
@@ -43,7 +43,7 @@ function ZoneCaption({ slot, tutor }) {
   const { t } = useTranslation('tutors');
   const { viewerTz } = useFormatters();
   const hasTwoTimes = useLessonLabels().formatOtherLocalTime(slot, tutor) !== null;
-  const cities = { city: getZoneCityName(viewerTz), tutorCity: getZoneCityName(tutor.tz) };
+  const cities = { city: useZoneCityName(viewerTz), tutorCity: useZoneCityName(tutor.tz) };
   return (
     <Row gap="xs">
       <Icon name="globe-outline" size="small" color="primary" />

@@ -20,6 +20,9 @@ import { SlotFooter } from './SlotFooter';
 import { SlotPicker } from './SlotPicker';
 import { TutorProfileHeader } from './TutorProfileHeader';
 
+// A third of a narrow phone's width.
+const MAX_ONE_LINE_LABEL_LENGTH = 10;
+
 function TutorDetailHeader({ person }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
@@ -39,11 +42,17 @@ function TutorDetailHeader({ person }) {
 function DurationControl({ tutor, ...controlProps }) {
   const { t } = useTranslation('tutors');
   const { formatPrice } = useTutorLabels();
-  const options = LESSON_DURATIONS.map((durationMin) => {
-    const price = formatPrice(getLessonPrice(tutor, { durationMin }), tutor.currency);
-    const duration = t('common:duration.minutes', { minutes: durationMin });
-    return { value: durationMin, label: joinDetails([duration, price]) };
-  });
+  const listDetails = (durationMin) => [
+    t('common:duration.minutes', { minutes: durationMin }),
+    formatPrice(getLessonPrice(tutor, { durationMin }), tutor.currency),
+  ];
+  const needsTwoLines = LESSON_DURATIONS.some(
+    (durationMin) => listDetails(durationMin).join('').length > MAX_ONE_LINE_LABEL_LENGTH,
+  );
+  const options = LESSON_DURATIONS.map((value) => ({
+    value,
+    label: needsTwoLines ? listDetails(value).join('\n') : joinDetails(listDetails(value)),
+  }));
   return <SegmentedControl label={t('profile.duration')} options={options} {...controlProps} />;
 }
 

@@ -3,9 +3,9 @@ import { parsePriceRange } from '@rehal/domain/marketplace/tutorFilters';
 import { GENDERS, SPECIALITIES } from '@rehal/domain/marketplace/tutors';
 import { CURRENCIES } from '@rehal/domain/money';
 import { MAX_LANGUAGE_COUNT } from '@rehal/domain/schemas/tutors';
-import { getZoneCityName } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useZoneCityName } from '../../data/cities';
 import { useFilterLabels } from '../../hooks/tutors/useFilterLabels';
 import { TUTOR_LANGUAGES } from '../../hooks/tutors/useTutorLabels';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -35,7 +35,7 @@ function PriceFields({ filters, onChange }) {
 /** The controls of one `group` of the filter sheet. */
 export function TutorFilterGroup({ group, filters, onChange }) {
   const { t } = useTranslation('tutors');
-  const { viewerTz } = useFormatters();
+  const city = useZoneCityName(useFormatters().viewerTz);
   const { labelGetters } = useFilterLabels();
   const bindValue = (name) => ({
     value: filters[name],
@@ -65,10 +65,7 @@ export function TutorFilterGroup({ group, filters, onChange }) {
     availability: (
       <>
         <MultipleChoiceChips options={WEEKDAYS} {...bindChips('weekday')} />
-        <Field
-          label={t('filters.timeOfDay')}
-          counter={t('zoneTime', { city: getZoneCityName(viewerTz) })}
-        >
+        <Field label={t('filters.timeOfDay')} counter={t('zoneTime', { city })}>
           <MultipleChoiceChips options={TIMES_OF_DAY} {...bindChips('timeOfDay')} />
         </Field>
       </>

@@ -1,7 +1,7 @@
 import { LESSON_DURATIONS } from '@rehal/domain/marketplace/tutors';
-import { getZoneCityName } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useZoneCityName } from '../../data/cities';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme';
@@ -39,7 +39,7 @@ export function TutorProfileHeader({ tutor }) {
   const { t } = useTranslation('tutors');
   const { formatDuration, formatNumber } = useFormatters();
   const { formatLanguages, formatPrice, formatRating, getTutorName } = useTutorLabels();
-  const zoneLabel = t('zoneTime', { city: getZoneCityName(tutor.tz) });
+  const zoneLabel = t('zoneTime', { city: useZoneCityName(tutor.tz) });
   return (
     <Column gap="md">
       <Row gap="md">

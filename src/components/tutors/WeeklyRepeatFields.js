@@ -46,7 +46,7 @@ export function WeeklyRepeatFields({ form, weeks, remainingLessonCount }) {
         icon="repeat"
         title={t('repeat.title')}
         subtitle={
-          canRepeat
+          canRepeat && !isRepeating
             ? t('repeat.hint', { count: maxWeekCount })
             : t('repeat.limit', { max: MAX_UPCOMING_LESSON_COUNT })
         }
