@@ -6,7 +6,7 @@ export const LESSON_LEAD_MINUTES = [MINUTES_PER_DAY, MINUTES_PER_HOUR, 10];
 export const DEFAULT_LESSON_LEAD_MINUTES = [MINUTES_PER_HOUR, 10];
 const PRAYER_REMINDER_DAY_COUNT = 7;
 // iOS keeps at most this many pending notifications for an app.
-const MAX_REMINDER_COUNT = 64;
+export const MAX_REMINDER_COUNT = 64;
 
 export function hasPrayerReminders({ reminders }) {
   return Object.values(reminders).some(({ on }) => on);

@@ -26,8 +26,11 @@ function ListFooter({ query }) {
 export function PagedList({ query, renderItem, header, emptyState, ...listProps }) {
   const refreshProps = usePullToRefresh(query.refetch);
 
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  async function handleEndReached() {
+    if (query.isFetchingNextPage) return;
+    // The list reports its end once only, so the next page must follow a refetch in progress.
+    const result = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    if (result.hasNextPage && !result.isError) query.fetchNextPage();
   }
 
   return (

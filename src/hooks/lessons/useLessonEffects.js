@@ -1,3 +1,4 @@
+import { MAX_REMINDER_COUNT } from '@rehal/domain/reminders';
 import { useEffect, useEffectEvent } from 'react';
 import { useDeviceTokenRegistration } from '../../api/deviceToken';
 import { useLearnersQuery } from '../../api/learners';
@@ -9,13 +10,22 @@ import { useNotificationPermission } from '../reminders/useNotificationPermissio
 import { useIsSignedIn } from '../useSession';
 import { useLessonLabels } from './useLessonLabels';
 
-// The first page of upcoming lessons is enough: it is refetched as lessons pass.
-function useLessonReminderSync(isSignedIn) {
-  const { getOtherPerson } = useLessonLabels();
-  const { data } = useLessonsQuery(
+/** Loads pages until there are more lessons than the phone can hold reminders for. */
+function useUpcomingLessonData(isSignedIn) {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useLessonsQuery(
     { period: 'upcoming' },
     { enabled: isSignedIn, refetchInterval: LESSON_POLL_INTERVAL_MS },
   );
+  const needsNextPage = isSignedIn && hasNextPage && data.items.length < MAX_REMINDER_COUNT;
+  useEffect(() => {
+    if (needsNextPage && !isFetching && !isError) fetchNextPage();
+  }, [needsNextPage, isFetching, isError, fetchNextPage]);
+  return data;
+}
+
+function useLessonReminderSync(isSignedIn) {
+  const { getOtherPerson } = useLessonLabels();
+  const data = useUpcomingLessonData(isSignedIn);
   const storeReminders = useEffectEvent((lessons) => {
     const reminders = lessons
       .filter(({ state }) => state === 'booked')
