@@ -5,7 +5,7 @@ import { addMinutes, getEpochMs, MINUTES_PER_HOUR } from '../time.js';
 export const PAYMENT_TIMEOUT_MINUTES = 15;
 export const MAX_UPCOMING_LESSON_COUNT = 5;
 export const JOIN_LEAD_MINUTES = 10;
-export const OVERRUN_MINUTES = 15;
+const OVERRUN_MINUTES = 15;
 export const FREE_CANCELLATION_HOURS = 24;
 export const PROBLEM_REPORT_HOURS = 72;
 

@@ -21,7 +21,7 @@ export function normalizeEmail(text) {
   return normalizeDigits(normalizeSingleLineText(text)).toLowerCase();
 }
 
-export function normalizeSignInCode(text) {
+function normalizeSignInCode(text) {
   return normalizeDigits(normalizeSingleLineText(text)).replace(/[ -]/g, '');
 }
 

@@ -1,3 +1,4 @@
+import { UPCOMING_STATES } from '../marketplace/lessons.js';
 import { LESSON_DURATIONS, SPECIALITIES } from '../marketplace/tutors.js';
 import { MAX_WEEK_COUNT } from '../marketplace/weeklyRepeats.js';
 import {
@@ -8,9 +9,10 @@ import {
   createSingleLineField,
 } from './fields.js';
 import { pageQuerySchema } from './paging.js';
+import { MAX_RATE_MINOR } from './tutors.js';
 import { boolean, number, object, string } from './yup.js';
 
-export const MAX_LEARNER_LABEL_LENGTH = 60;
+const MAX_LEARNER_LABEL_LENGTH = 60;
 export const MAX_GOAL_NOTE_LENGTH = 500;
 export const MAX_REVIEW_LENGTH = 1000;
 export const MAX_RATING = 5;
@@ -57,6 +59,12 @@ export const lessonQuerySchema = pageQuerySchema.shape({
   role: string().oneOf(['student', 'tutor']),
   period: string().oneOf(['upcoming', 'past']),
   learnerId: createIdField(),
+});
+
+// The terms that the user agreed to.
+export const cancellationSchema = object({
+  expectedState: string().oneOf(UPCOMING_STATES),
+  expectedRefundMinor: createIntegerField(0, MAX_RATE_MINOR),
 });
 
 export const rescheduleSchema = bookingSchema.pick(['startAt']);

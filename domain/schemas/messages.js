@@ -6,7 +6,7 @@ import {
 } from './fields.js';
 import { object, string } from './yup.js';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 const MAX_DEVICE_TOKEN_LENGTH = 4096;
 
 export const threadSchema = object({

@@ -39,8 +39,8 @@ export function useLessonSlotsQuery(lessonId) {
 }
 
 export function useCancelLessonMutation(lessonId) {
-  return useInvalidatingMutation(LESSON_QUERY_ROOTS, (api) =>
-    api.post(`/lessons/${lessonId}/cancel`),
+  return useInvalidatingMutation(LESSON_QUERY_ROOTS, (api, expectedTerms) =>
+    api.post(`/lessons/${lessonId}/cancel`, expectedTerms),
   );
 }
 

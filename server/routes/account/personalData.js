@@ -17,7 +17,7 @@ export function createPersonalDataRouter(context) {
     const { lessons, records, ...tables } = await exportPersonalData(context, user);
     response.json({
       user: serializeUser(context, user),
-      lessons: serializeLessons(context, lessons, user.id),
+      lessons: serializeLessons(lessons, user.id),
       ...tables,
       records: records.map(serializeExportedRecord),
     });
@@ -30,7 +30,7 @@ export function createPersonalDataRouter(context) {
     );
     response.json({
       cancellations: cancellations.map(({ lesson, refundMinor }) => ({
-        lesson: serializeLesson(context, lesson, user.id),
+        lesson: serializeLesson(lesson, user.id),
         refundMinor,
       })),
       balances,

@@ -6,7 +6,7 @@ export function serializeUser(context, user) {
     id: user.id,
     email: user.email,
     displayName: user.displayName ?? null,
-    roles: user.isTutor ? ['student', 'tutor'] : ['student'],
+    role: user.isTutor ? ['student', 'tutor'] : ['student'],
     isAdmin: isAdministrator(context, user),
     tz: user.tz,
     appLang: user.appLang,

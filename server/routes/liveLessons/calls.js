@@ -29,7 +29,7 @@ export function createCallRouter(context) {
 
   router.post('/lessons/:id/end', requireUser, async ({ user, params }, response) => {
     const lesson = await endLesson(context, user.id, params.id);
-    response.json({ lesson: serializeLesson(context, lesson, user.id) });
+    response.json({ lesson: serializeLesson(lesson, user.id) });
   });
 
   router.post('/lessons/:id/end-request', limitEndRequests, async ({ user, params }, response) => {
@@ -41,7 +41,7 @@ export function createCallRouter(context) {
     const { user, params, body } = request;
     const answer = parseInput(endResponseSchema, body);
     const lesson = await answerEndRequest(context, user.id, params.id, answer);
-    response.json({ lesson: serializeLesson(context, lesson, user.id) });
+    response.json({ lesson: serializeLesson(lesson, user.id) });
   });
 
   return router;

@@ -24,7 +24,7 @@ export function createReportRouter(context) {
 
   router.get('/me/unfinished-reports', requireUser, async ({ user }, response) => {
     const lessons = await listUnreportedLessons(context, user.id);
-    response.json({ lessons: serializeLessons(context, lessons, user.id) });
+    response.json({ lessons: serializeLessons(lessons, user.id) });
   });
 
   router.get('/learners/:id/summary', requireUser, async ({ user, params }, response) => {

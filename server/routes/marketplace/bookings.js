@@ -7,7 +7,7 @@ import { confirmBooking, getOwnBookingDetails } from '../../services/marketplace
 import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { serializeLessons } from './serializeLesson.js';
 
-function serializeBooking(context, { booking, lessons }) {
+function serializeBooking({ booking, lessons }) {
   return {
     id: booking.id,
     state: booking.state,
@@ -15,7 +15,7 @@ function serializeBooking(context, { booking, lessons }) {
     amountMinor: booking.amountMinor,
     currency: booking.currency,
     expiresAt: booking.expiresAt,
-    lessons: serializeLessons(context, lessons, booking.studentId),
+    lessons: serializeLessons(lessons, booking.studentId),
   };
 }
 
@@ -26,17 +26,17 @@ export function createBookingRouter(context) {
     const input = parseInput(bookingSchema, request.body);
     const idempotencyKey = readIdempotencyKey(request);
     const details = await createBooking(context, request.user, input, idempotencyKey);
-    response.status(201).json({ booking: serializeBooking(context, details) });
+    response.status(201).json({ booking: serializeBooking(details) });
   });
 
   router.get('/bookings/:id', requireUser, async ({ user, params }, response) => {
     const details = await getOwnBookingDetails(context, user.id, params.id);
-    response.json({ booking: serializeBooking(context, details) });
+    response.json({ booking: serializeBooking(details) });
   });
 
   router.post('/bookings/:id/confirm', requireUser, async ({ user, params }, response) => {
     const details = await confirmBooking(context, user.id, params.id);
-    response.json({ booking: serializeBooking(context, details) });
+    response.json({ booking: serializeBooking(details) });
   });
 
   return router;

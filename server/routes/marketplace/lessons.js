@@ -1,4 +1,9 @@
-import { lessonQuerySchema, ratingSchema, rescheduleSchema } from '@rehal/domain/schemas/bookings';
+import {
+  cancellationSchema,
+  lessonQuerySchema,
+  ratingSchema,
+  rescheduleSchema,
+} from '@rehal/domain/schemas/bookings';
 import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { parseInput } from '../../parseInput.js';
@@ -16,17 +21,18 @@ export function createLessonRouter(context) {
   router.get('/lessons', requireUser, async ({ user, query }, response) => {
     const filters = parseInput(lessonQuerySchema, query);
     const { lessons, nextCursor } = await listLessonPage(context, user.id, filters);
-    response.json({ lessons: serializeLessons(context, lessons, user.id), nextCursor });
+    response.json({ lessons: serializeLessons(lessons, user.id), nextCursor });
   });
 
   router.get('/lessons/:id', requireUser, async ({ user, params }, response) => {
     const lesson = await findParticipantLesson(context, user.id, params.id);
-    response.json({ lesson: serializeLesson(context, lesson, user.id) });
+    response.json({ lesson: serializeLesson(lesson, user.id) });
   });
 
-  router.post('/lessons/:id/cancel', requireUser, async ({ user, params }, response) => {
-    const lesson = await cancelLesson(context, user.id, params.id);
-    response.json({ lesson: serializeLesson(context, lesson, user.id) });
+  router.post('/lessons/:id/cancel', requireUser, async ({ user, params, body }, response) => {
+    const expectedTerms = parseInput(cancellationSchema, body);
+    const lesson = await cancelLesson(context, user.id, params.id, expectedTerms);
+    response.json({ lesson: serializeLesson(lesson, user.id) });
   });
 
   router.get('/lessons/:id/slots', requireUser, async ({ user, params }, response) => {
@@ -37,12 +43,12 @@ export function createLessonRouter(context) {
   router.post('/lessons/:id/reschedule', requireUser, async ({ user, params, body }, response) => {
     const { startAt } = parseInput(rescheduleSchema, body);
     const lesson = await rescheduleLesson(context, user.id, params.id, startAt);
-    response.json({ lesson: serializeLesson(context, lesson, user.id) });
+    response.json({ lesson: serializeLesson(lesson, user.id) });
   });
 
   router.post('/lessons/:id/rating', requireUser, async ({ user, params, body }, response) => {
     const lesson = await rateLesson(context, user.id, params.id, parseInput(ratingSchema, body));
-    response.json({ lesson: serializeLesson(context, lesson, user.id) });
+    response.json({ lesson: serializeLesson(lesson, user.id) });
   });
 
   router.get('/lessons/:id/calendar.ics', requireUser, async ({ user, params }, response) => {

@@ -26,6 +26,7 @@ function serializeReceipt({ booking, priceMinor, currency, refundedMinor, refund
 function serializeRoleFields(lesson, role) {
   if (role === 'tutor') return { privateNote: lesson.privateNote, feeMinor: lesson.feeMinor };
   return {
+    paymentId: lesson.booking.paymentId,
     checkoutUrl: lesson.booking.checkoutUrl,
     expiresAt: lesson.booking.expiresAt,
     bookingAmountMinor: lesson.booking.amountMinor,
@@ -35,7 +36,7 @@ function serializeRoleFields(lesson, role) {
 }
 
 /** `lesson` has its details loaded, and `viewerId` is the id of its tutor or its student. */
-export function serializeLesson(context, lesson, viewerId) {
+export function serializeLesson(lesson, viewerId) {
   const { tutor, tutorProfile, student, learner } = lesson;
   const role = getLessonRole(lesson, viewerId);
   return {
@@ -61,6 +62,7 @@ export function serializeLesson(context, lesson, viewerId) {
     learner: serializeLearner(learner),
     learnerLabel: learner.label,
     learnerName: learner.label ?? student.displayName,
+    roomName: lesson.roomName,
     speciality: lesson.speciality,
     goalNote: lesson.goalNote,
     tutorNote: lesson.tutorNote,
@@ -77,6 +79,6 @@ export function serializeLesson(context, lesson, viewerId) {
   };
 }
 
-export function serializeLessons(context, lessons, viewerId) {
-  return lessons.map((lesson) => serializeLesson(context, lesson, viewerId));
+export function serializeLessons(lessons, viewerId) {
+  return lessons.map((lesson) => serializeLesson(lesson, viewerId));
 }

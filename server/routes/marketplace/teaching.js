@@ -30,8 +30,8 @@ export function createTeachingRouter(context) {
     response.json({
       ...summary,
       tutor: serializePrivateTutor(profile),
-      nextLesson: nextLesson && serializeLesson(context, nextLesson, user.id),
-      todayLessons: serializeLessons(context, todayLessons, user.id),
+      nextLesson: nextLesson && serializeLesson(nextLesson, user.id),
+      todayLessons: serializeLessons(todayLessons, user.id),
     });
   });
 

@@ -56,7 +56,7 @@ export function createTutorProfileRouter(context) {
     const { profile, affectedLessons } = await saveAvailability(context, user.id, schedule);
     response.json({
       availability: serializeAvailability(profile),
-      affectedLessons: serializeLessons(context, affectedLessons, user.id),
+      affectedLessons: serializeLessons(affectedLessons, user.id),
     });
   });
 

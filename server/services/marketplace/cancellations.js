@@ -36,7 +36,16 @@ async function applyCancellation(context, { lesson, role, refundMinor }, transac
   await notifyParticipants(context, lesson, { kind }, transaction);
 }
 
-export async function cancelLesson(context, userId, lessonId) {
+/** A lesson can be paid for, or pass its deadline, after the client has shown its terms. */
+function assertTermsUnchanged({ lesson, refundMinor }, expectedTerms) {
+  const { expectedState = lesson.state, expectedRefundMinor = refundMinor } = expectedTerms;
+  if (expectedState !== lesson.state || expectedRefundMinor !== refundMinor) {
+    const message = `lesson ${lesson.id} has state ${lesson.state} and a refund of ${refundMinor}`;
+    throw new ApiError(409, 'cancellation_terms_changed', message);
+  }
+}
+
+export async function cancelLesson(context, userId, lessonId, expectedTerms) {
   await context.database.runTransaction(async (transaction) => {
     const lesson = await findParticipantLesson(context, userId, lessonId, transaction);
     const cancellation = planCancellation(context, userId, lesson);
@@ -44,6 +53,7 @@ export async function cancelLesson(context, userId, lessonId) {
       const message = `lesson ${lessonId} has started or ended; its state is ${lesson.state}`;
       throw new ApiError(409, 'lesson_not_cancellable', message);
     }
+    assertTermsUnchanged(cancellation, expectedTerms);
     await applyCancellation(context, cancellation, transaction);
   });
   await settlePayments(context, { lessonId });

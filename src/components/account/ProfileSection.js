@@ -39,7 +39,7 @@ export function ProfileSection({ user }) {
           subtitle={t('prayer:zoneCaption', { city, offset: formatUtcOffset(nowMs, user.tz) })}
           onPress={() => setEditedField('zone')}
         />
-        {user.roles.includes('tutor') ? (
+        {user.role.includes('tutor') ? (
           <RouteRow
             name="tutorProfile"
             routeName="TutorProfileEditor"

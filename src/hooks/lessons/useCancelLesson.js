@@ -41,7 +41,13 @@ export function useCancelLesson(lesson) {
 
   async function cancelLesson() {
     if (!(await confirmTerms())) return;
-    await cancellation.mutateAsync().then(() => showToast(t('cancel.done')), showErrorToast);
+    const expectedTerms = {
+      expectedState: lesson.state,
+      expectedRefundMinor: calculateRefundAmount(lesson, lesson.role, getServerNowMs()),
+    };
+    await cancellation
+      .mutateAsync(expectedTerms)
+      .then(() => showToast(t('cancel.done')), showErrorToast);
   }
 
   return { cancelLesson, isCancelling: cancellation.isPending };

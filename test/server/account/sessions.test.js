@@ -57,7 +57,7 @@ test('ignores fields that a user may not change', async (t) => {
   const server = await startTestServer(t);
   const { user } = await signInUser(server, EMAIL, { email: 'admin@rehal.example', isTutor: true });
   assert.equal(user.email, EMAIL);
-  assert.deepEqual(user.roles, ['student']);
+  assert.deepEqual(user.role, ['student']);
 });
 
 test('names the field when the time zone is unknown', async (t) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addMinutes } from '@rehal/domain/time';
 import { injectPaymentFaults, PAYMENT_FAULTS } from '../../fakes/paymentFaults.js';
 import {
   assertApiError,
@@ -126,4 +127,24 @@ test('a failed refund does not fail the cancellation and is retried', async (t) 
   assert.equal(body.lesson.receipt.refundedAt, null);
   await server.advanceClock(1);
   assert.equal(findPayment(server, lesson.bookingId).refundedMinor, 800);
+});
+
+test('a payment confirmed before an outage keeps its lesson after it', async (t) => {
+  const { server, student, booking, lesson } = await startWithHold(t);
+  injectPaymentFaults(server).push(PAYMENT_FAULTS.lostReply);
+  await payBooking(server, student, booking);
+  await server.advanceClock(60);
+  assert.equal((await getLesson(student, lesson.id)).state, 'booked');
+});
+
+test('refuses a cancellation on obsolete terms', async (t) => {
+  const { server, student, lesson } = await startWithLesson(t);
+  await server.setClock(addMinutes(lesson.freeCancellationUntil, 1));
+
+  for (const terms of [{ expectedState: 'pending_payment' }, { expectedRefundMinor: 800 }]) {
+    await t.test(JSON.stringify(terms), async () => {
+      const request = student.api.post(`/lessons/${lesson.id}/cancel`).send(terms);
+      await assertApiError(request, 409, 'cancellation_terms_changed');
+    });
+  }
 });

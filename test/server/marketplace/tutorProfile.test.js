@@ -11,7 +11,7 @@ import { startMarketplace, startWithLesson } from '../../support/marketplaceServ
 
 test('publishing a profile adds the tutor role', async (t) => {
   const { tutor } = await startMarketplace(t);
-  assert.deepEqual((await tutor.api.get('/me')).body.user.roles, ['student', 'tutor']);
+  assert.deepEqual((await tutor.api.get('/me')).body.user.role, ['student', 'tutor']);
 });
 
 test('a tutor cannot set the verification or the rating', async (t) => {
