@@ -1,5 +1,7 @@
+import { getRunRange, listRuns } from '../hifz/runs.js';
 import { shiftDate } from '../prayer/calendar.js';
 import { DAYS_PER_WEEK, MINUTE_MS } from '../time.js';
+import { listVerseKeys, parseVerseKey } from '../verseKeys.js';
 import { rankWeakPoints } from './weakPoints.js';
 
 export const ASSIGNMENT_KINDS = ['record', 'listen', 'practise', 'memorize', 'unit'];
@@ -34,4 +36,13 @@ export function suggestAssignment(kind, { range, corrections, today, lessonDates
   }
   const focusRuleId = weakPoints.find(({ ruleId }) => ruleId)?.ruleId ?? null;
   return { kind, dueDate, unitId: null, range, focusRuleId };
+}
+
+/** Divides `range` into the passages of a Hifz practice, none of which crosses a surah. */
+export function listMemorizationRanges(range) {
+  const verses = listVerseKeys(range).map(parseVerseKey);
+  const surahs = [...new Set(verses.map(({ surah }) => surah))];
+  return surahs
+    .flatMap((surah) => listRuns(verses.filter((verse) => verse.surah === surah)))
+    .map(getRunRange);
 }

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { RECITATION_CATEGORIES } from '@rehal/domain/corrections';
 import { UNIT_IDS } from '@rehal/domain/courses/catalog';
-import { getAssignmentStatus, suggestAssignment } from '@rehal/domain/homework/assignments';
+import {
+  getAssignmentStatus,
+  listMemorizationRanges,
+  suggestAssignment,
+} from '@rehal/domain/homework/assignments';
 import { getCorrectionUnitId, rankWeakPoints } from '@rehal/domain/homework/weakPoints';
 import { lessonReportSchema } from '@rehal/domain/schemas/lessonReports';
 import { validateInput } from '@rehal/domain/schemas/validateInput';
@@ -73,4 +77,11 @@ test('every recitation category has a course unit', () => {
   for (const category of RECITATION_CATEGORIES) {
     assert.ok(UNIT_IDS.includes(getCorrectionUnitId({ category })), category);
   }
+});
+
+test('a range to memorize is divided at the end of a surah', () => {
+  assert.deepEqual(listMemorizationRanges({ firstVerseKey: '113:1', lastVerseKey: '114:6' }), [
+    getSurahRange(113),
+    getSurahRange(114),
+  ]);
 });

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useAssignmentQuery } from '../../api/homework';
 import { useUnsentRecording } from '../../api/recordings';
 import { UnsentRecording } from '../../components/homework/recordings/UnsentRecording';
+import { ListenTask } from '../../components/homework/tasks/ListenTask';
 import { MemorizeTask } from '../../components/homework/tasks/MemorizeTask';
 import { PractiseTask } from '../../components/homework/tasks/PractiseTask';
-import { RecitationTask } from '../../components/homework/tasks/RecitationTask';
 import { RecordTask } from '../../components/homework/tasks/RecordTask';
 import { UnitTask } from '../../components/homework/tasks/UnitTask';
 import { QueryScreen } from '../../components/lessons/QueryScreen';
@@ -12,7 +12,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 const TASK_COMPONENTS = {
   record: RecordTask,
-  listen: RecitationTask,
+  listen: ListenTask,
   practise: PractiseTask,
   memorize: MemorizeTask,
   unit: UnitTask,

@@ -1,36 +1,19 @@
-import { compareWordKeys } from '@rehal/domain/verseKeys';
-import { useState } from 'react';
+import { listMemorizationRanges } from '@rehal/domain/homework/assignments';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../kit';
-import { RecitationTask } from './RecitationTask';
+import { useLearnerNavigation } from '../../../hooks/homework/useLearnerNavigation';
+import { Button } from '../../kit';
+import { PassageTask } from './PassageTask';
 
-const MODES = ['read', 'test'];
-
-/** In the test mode the text is hidden, and a tap reveals it up to the tapped word. */
+/** Opens the Hifz practice, so that the memorized verses enter the learner's revision schedule. */
 export function MemorizeTask({ assignment }) {
   const { t } = useTranslation('homework');
-  const [mode, setMode] = useState('read');
-  const [lastRevealedWord, setLastRevealedWord] = useState(null);
-
-  function changeMode(value) {
-    setMode(value);
-    setLastRevealedWord(null);
-  }
-
-  function getWordProps({ wordKey }) {
-    const isRevealed = lastRevealedWord && compareWordKeys(wordKey, lastRevealedWord.wordKey) <= 0;
-    if (mode === 'read' || isRevealed) return {};
-    return { isHidden: true, label: t('task.revealWord'), onPress: setLastRevealedWord };
-  }
-
+  const navigateAsLearner = useLearnerNavigation(assignment.learnerId);
+  const openPractice = () =>
+    navigateAsLearner('HifzPractice', { ranges: listMemorizationRanges(assignment.range) });
   return (
-    <RecitationTask assignment={assignment} getWordProps={getWordProps}>
-      <SegmentedControl
-        label={t('kinds.memorize')}
-        options={MODES.map((value) => ({ value, label: t(`task.modes.${value}`) }))}
-        value={mode}
-        onChange={changeMode}
-      />
-    </RecitationTask>
+    <PassageTask
+      assignment={assignment}
+      startButton={<Button label={t('task.memorize')} onPress={openPractice} />}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useUnitsQuery } from '../../../data/courses';
-import { useOpenUnit } from '../../../hooks/homework/useOpenUnit';
+import { useLearnerNavigation } from '../../../hooks/homework/useLearnerNavigation';
 import { Button, EmptyState, QueryView } from '../../kit';
 import { KIND_ICONS } from '../kindIcons';
 import { CompletionButton } from './CompletionButton';
@@ -9,10 +9,13 @@ import { TaskLayout } from './TaskLayout';
 export function UnitTask({ assignment }) {
   const { t } = useTranslation('homework');
   const { learnerId, unitId } = assignment;
-  const openUnit = useOpenUnit(learnerId);
+  const navigateAsLearner = useLearnerNavigation(learnerId);
   const footer = (
     <>
-      <Button label={t('task.openUnit')} onPress={() => openUnit(unitId)} />
+      <Button
+        label={t('task.openUnit')}
+        onPress={() => navigateAsLearner('CourseUnit', { unitId })}
+      />
       <CompletionButton assignment={assignment} />
     </>
   );

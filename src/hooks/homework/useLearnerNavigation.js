@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useLearnersQuery } from '../../api/learners';
 import { selectLearner } from '../../store/selectedLearner';
 
-/** Returns `openUnit(unitId)`. It selects the learner, for whom the unit then saves its progress. */
-export function useOpenUnit(learnerId) {
+/** Returns a `navigate` that first selects the learner, for whom courses and Hifz save progress. */
+export function useLearnerNavigation(learnerId) {
   const { navigate } = useNavigation();
   const { data: learners } = useLearnersQuery();
   // A tutor's students are not among the tutor's own learners.
   const learner = learners?.find(({ id }) => id === learnerId);
-  return (unitId) => {
+  return (routeName, params) => {
     if (learner) selectLearner(learner.label ? learner : null);
-    navigate('CourseUnit', { unitId });
+    navigate(routeName, params);
   };
 }
