@@ -1,13 +1,8 @@
 import { TEST_TONES_RECITER } from '../../dev/audio/testTones.js';
+import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import { addCorrection } from '../support/calls.js';
-import {
-  getButton,
-  getMushafWord,
-  goToVerse,
-  joinCall,
-  prepareLesson,
-} from '../support/callSteps.js';
+import { getMushafWord, goToVerse, joinCall, prepareLesson } from '../support/callSteps.js';
 import { createHomework, putHomework } from '../support/homework.js';
 import { getPassageWord, recordAudio } from '../support/homeworkSteps.js';
 import { attendLesson, bookLesson } from '../support/marketplace.js';

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
+import { getButton } from '../support/bookingSteps.js';
 import { addCorrection } from '../support/calls.js';
-import { getButton } from '../support/callSteps.js';
 import { createHomework, putHomework } from '../support/homework.js';
 import { getPassageWord, recordAudio } from '../support/homeworkSteps.js';
 import { setPhoneOffline } from '../support/preview.js';

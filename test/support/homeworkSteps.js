@@ -1,4 +1,4 @@
-import { getButton } from './callSteps.js';
+import { getButton } from './bookingSteps.js';
 
 const ENGLISH_STOP_LABEL = 'Stop recording';
 
