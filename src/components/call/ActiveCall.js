@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useCallCorrections } from '../../api/corrections';
@@ -16,7 +17,9 @@ function Workspace({ call, lesson }) {
   const view = useStore(call.store, (state) => state.view);
   const corrections = useCallCorrections(lesson);
   const RoleWorkspace = WORKSPACES[lesson.role];
-  if (!view) return <LoadingState />;
+  // A deferred first render yields to the signalling events that set up the media.
+  const canRender = useDeferredValue(view !== null);
+  if (!view || !canRender) return <LoadingState />;
   return <RoleWorkspace call={call} lesson={lesson} view={view} corrections={corrections} />;
 }
 

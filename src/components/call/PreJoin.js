@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { usePassagePreload } from '../../hooks/call/usePassagePreload';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { RADIUS } from '../../theme';
 import { Button, Header, Notice, Screen, SegmentedControl } from '../kit';
@@ -21,6 +22,7 @@ export function PreJoin({ call, lesson, onJoin }) {
   const { chosenKinds, capturedKinds, isMediaReady, localStream } = useStore(call.store);
   const missingKinds = chosenKinds.filter((kind) => !capturedKinds.includes(kind));
   const joinMode = getMode(isMediaReady ? capturedKinds : chosenKinds);
+  usePassagePreload(lesson.learnerId);
 
   return (
     <Screen
