@@ -24,7 +24,7 @@ export function createSyncDevice(postSync) {
     cursor = reply.cursor;
   }
 
-  async function synchronize() {
+  async function synchronizeRecords() {
     let reply;
     do {
       const request = createRequest();
@@ -37,7 +37,7 @@ export function createSyncDevice(postSync) {
     return Object.fromEntries([...entriesById].map(([recordId, { value }]) => [recordId, value]));
   }
 
-  return { saveValue, createRequest, receiveReply, synchronize, getValues };
+  return { saveValue, createRequest, receiveReply, synchronizeRecords, getValues };
 }
 
 /** `account` is the result of `signInUser`. Resolves to the reply's body. */

@@ -160,8 +160,8 @@ test('records that exceed one request and one page all reach another device', as
   for (let index = 0; index <= MAX_PAGE_RECORD_COUNT; index += 1) {
     sender.saveValue({ collection: 'playlists', key: randomUUID(), value }, 1);
   }
-  await sender.synchronize();
-  await receiver.synchronize();
+  await sender.synchronizeRecords();
+  await receiver.synchronizeRecords();
   assert.deepEqual(receiver.getValues(), sender.getValues());
 });
 

@@ -48,7 +48,7 @@ async function simulateDevices(server, skewsMs, steps) {
       writes.push({ recordId, value, replacedValue: device.getValues()[recordId] });
       device.saveValue(entry, clock.getNow().getTime() + skewsMs[deviceIndex]);
     },
-    sync: (device) => device.synchronize(),
+    sync: (device) => device.synchronizeRecords(),
     async writeDuringSync(device, step) {
       const request = device.createRequest();
       actions.write(device, step);
@@ -64,7 +64,7 @@ async function simulateDevices(server, skewsMs, steps) {
     await actions[step.action](devices[step.deviceIndex], step);
     clock.setNow(new Date(clock.getNow().getTime() + STEP_INTERVAL_MS));
   }
-  for (const device of [...devices, ...devices]) await device.synchronize();
+  for (const device of [...devices, ...devices]) await device.synchronizeRecords();
   return { writes, deviceValues: devices.map((device) => device.getValues()) };
 }
 

@@ -28,7 +28,7 @@ test('plans created offline on two phones become one plan with the verses of bot
   first.saveValue({ collection: 'hifzVerses', key: 'self/114/1', value: VERSE_VALUE }, 1000);
   second.saveValue({ collection: 'hifzPlans', key: 'self/plan', value: laterPlan }, 2000);
   second.saveValue({ collection: 'hifzVerses', key: 'self/114/2', value: VERSE_VALUE }, 2000);
-  for (const device of [second, first, second]) await device.synchronize();
+  for (const device of [second, first, second]) await device.synchronizeRecords();
 
   const expectedValues = {
     'hifzPlans/self/plan': laterPlan,
@@ -42,9 +42,9 @@ for (const value of [null, { achievedAt: '2027-02-01T10:00:00.000Z' }]) {
   test(`a milestone is not replaced by ${JSON.stringify(value)}`, async (t) => {
     const [first, second] = await createDevices(t);
     first.saveValue(MILESTONE, 1000);
-    await first.synchronize();
+    await first.synchronizeRecords();
     second.saveValue({ ...MILESTONE, value }, 2000);
-    await second.synchronize();
+    await second.synchronizeRecords();
     assert.deepEqual(second.getValues(), { 'hifzMilestones/self/114': MILESTONE.value });
   });
 }
