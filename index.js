@@ -1,3 +1,4 @@
+import './src/i18n';
 import { registerRootComponent } from 'expo';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';

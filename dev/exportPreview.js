@@ -16,6 +16,7 @@ const INPUT_PATHS = [
   'dev/browser',
   'dev/preview',
   'dev/testLogins.js',
+  'metro.config.cjs',
   'package-lock.json',
 ];
 

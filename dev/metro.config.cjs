@@ -1,8 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;

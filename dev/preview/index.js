@@ -1,4 +1,5 @@
 import './browserPatches';
+import '../../src/i18n';
 import { registerRootComponent } from 'expo';
 import { DesktopPreview } from './DesktopPreview';
 import { PhonePreview } from './PhonePreview';

@@ -3,6 +3,8 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { QURAN_FONTS } from '../../assets/generated/fonts';
+import { useDatabaseOpener } from '../data/useContentQuery';
+import { QURAN_DATABASE } from '../data/verses';
 import { followLanguagePreference } from '../i18n';
 import { useServices } from '../services/ServicesContext';
 import { loadStoredData } from '../store/session';
@@ -12,8 +14,15 @@ export function useStartup() {
   const services = useServices();
   const { showBoundary } = useErrorBoundary();
   const [isReady, setIsReady] = useState(false);
+  const openQuranDatabase = useDatabaseOpener(QURAN_DATABASE);
 
   useEffect(() => followLanguagePreference(services.locale), [services]);
+
+  // The first launch copies this database, which can overlap the rest of the startup. After a
+  // failure, the first query opens it again and reports the error.
+  useEffect(() => {
+    openQuranDatabase().catch(() => {});
+  }, [openQuranDatabase]);
 
   useEffect(() => {
     Promise.all([loadFonts({ ...Ionicons.font, ...QURAN_FONTS }), loadStoredData(services)])

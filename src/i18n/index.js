@@ -4,16 +4,29 @@ import { APP_LANGUAGE_CODES, DEFAULT_LANGUAGE } from '@rehal/domain/languages';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { usePreferencesStore } from '../store/preferences';
-import * as ar from './locales/ar';
 import * as en from './locales/en';
-import * as fr from './locales/fr';
-import * as id from './locales/id';
-import * as ur from './locales/ur';
 
 export const NAMESPACES = Object.keys(en);
 
+// The getters evaluate a language's files only when that language is used.
+const RESOURCES = {
+  en,
+  get ar() {
+    return require('./locales/ar');
+  },
+  get fr() {
+    return require('./locales/fr');
+  },
+  get id() {
+    return require('./locales/id');
+  },
+  get ur() {
+    return require('./locales/ur');
+  },
+};
+
 i18next.use(initReactI18next).init({
-  resources: { en, ar, ur, id, fr },
+  resources: RESOURCES,
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
