@@ -1,5 +1,11 @@
 import { getRecitationKey, registerDownload, unregisterDownload } from '../store/listen/library';
-import { removeTransfer, updateTransfer, useTransferStore } from '../store/listen/transfers';
+import {
+  removeTransfer,
+  savePendingDownloads,
+  updateTransfer,
+  usePendingDownloadStore,
+  useTransferStore,
+} from '../store/listen/transfers';
 import { removeRecitationFiles, saveRecitationFiles } from './recitationFiles';
 import { fetchRecitation } from './recitations';
 
@@ -53,16 +59,20 @@ export function createDownloadQueue(context) {
     while (!activeDownload && findQueuedTransfer()) await runTransfer(findQueuedTransfer());
   }
 
+  /** Each item is `{ reciter, surah, sizeBytes }`. A failed one is queued again. */
+  function startDownloads(items) {
+    for (const { reciter, surah, sizeBytes } of items) {
+      const key = getRecitationKey({ reciter, surah });
+      if (getTransfers()[key]?.status === 'downloading') continue;
+      updateTransfer(key, { reciter, surah, sizeBytes, status: 'queued', fraction: 0 });
+    }
+    savePendingDownloads();
+    return runQueue();
+  }
+
   return {
-    /** Each item is `{ reciter, surah, sizeBytes }`. A failed one is queued again. */
-    startDownloads(items) {
-      for (const { reciter, surah, sizeBytes } of items) {
-        const key = getRecitationKey({ reciter, surah });
-        if (getTransfers()[key]?.status === 'downloading') continue;
-        updateTransfer(key, { reciter, surah, sizeBytes, status: 'queued', fraction: 0 });
-      }
-      return runQueue();
-    },
+    startDownloads,
+    resumeDownloads: () => startDownloads(usePendingDownloadStore.getState().items),
 
     cancelDownload(item) {
       const key = getRecitationKey(item);

@@ -1,6 +1,6 @@
 import { useAudioEngine } from './useAudioEngine';
 
-/** Returns `{ startDownloads, cancelDownload, deleteDownload }`. */
+/** Returns `{ startDownloads, resumeDownloads, cancelDownload, deleteDownload }`. */
 export function useDownloadQueue() {
   return useAudioEngine().downloadQueue;
 }

@@ -5,6 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useLastPlayedStore } from '../../store/listen/listenSettings';
 import { usePlaybackStore } from '../../store/listen/playback';
 import { showErrorToast } from '../../utils/errorMessages';
+import { useDownloadQueue } from './useDownloadQueue';
 import { usePlayback } from './usePlayback';
 import { usePlayerControls } from './usePlayerControls';
 import { usePlaylist } from './usePlaylists';
@@ -32,9 +33,13 @@ function usePlaylistUpdates() {
 /** Mounted once. */
 export function usePlaybackEffects() {
   const { audio } = useServices();
+  const { resumeDownloads } = useDownloadQueue();
   useEffect(() => {
     audio.setSessionMode('playback').catch(showErrorToast);
   }, [audio]);
+  useEffect(() => {
+    resumeDownloads();
+  }, [resumeDownloads]);
   useEffect(() => usePlaybackStore.subscribe(saveListeningPosition), []);
   usePlaylistUpdates();
 }

@@ -27,7 +27,13 @@ export function unregisterDownload(item) {
   }));
 }
 
-export function registerDownload({ reciter: { id, name, nameArabic }, surah, sizeBytes }) {
-  const download = { reciter: { id, name, nameArabic }, surah, sizeBytes };
+/** Omits the reciter's list of surahs, which is too large to store with every item. */
+export function createStoredItem({ reciter: { id, name, nameArabic }, surah, sizeBytes }) {
+  return { reciter: { id, name, nameArabic }, surah, sizeBytes };
+}
+
+export function registerDownload(item) {
+  unregisterDownload(item);
+  const download = createStoredItem(item);
   useDownloadStore.setState(({ downloads }) => ({ downloads: [...downloads, download] }));
 }

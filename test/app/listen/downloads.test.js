@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { createDownloadQueue } from '../../../src/audio/downloadQueue';
 import { useDownloadStore } from '../../../src/store/listen/library';
 import { useTransferStore } from '../../../src/store/listen/transfers';
+import { loadDeviceStores } from '../../../src/store/persistence';
 import { ALAFASY, createAudioContext } from '../support/audioContext';
 
 const ITEM = { reciter: ALAFASY, surah: 112 };
@@ -16,6 +17,12 @@ function truncateNextDownload() {
   jest
     .spyOn(File, 'downloadFileAsync')
     .mockImplementationOnce(async (url, file) => file.write('0'));
+}
+
+async function restartQueue() {
+  useTransferStore.setState(useTransferStore.getInitialState());
+  await loadDeviceStores();
+  await createDownloadQueue(context).resumeDownloads();
 }
 
 beforeEach(() => {
@@ -61,4 +68,20 @@ test('deleting a download removes its recording', async () => {
   expect(await findRecording()).not.toBeNull();
   await queue.deleteDownload(ITEM);
   expect([listSavedSurahs(), await findRecording()]).toEqual([[], null]);
+});
+
+test('downloads that were unfinished at a restart are completed', async () => {
+  // The first queue never gets past its connection check.
+  context.network.isOnline.mockReturnValueOnce(new Promise(() => {}));
+  queue.startDownloads([ITEM, { ...ITEM, surah: 113 }]);
+  await restartQueue();
+  expect(listSavedSurahs()).toEqual([112, 113]);
+});
+
+test('a cancelled download does not resume after a restart', async () => {
+  const completion = queue.startDownloads([ITEM]);
+  queue.cancelDownload(ITEM);
+  await completion;
+  await restartQueue();
+  expect(listSavedSurahs()).toEqual([]);
 });
