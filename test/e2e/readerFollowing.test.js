@@ -52,3 +52,18 @@ test('stays where the user has scrolled until asked to return', async ({ openPho
   await followButton.click();
   await expect(getRecitedWord(page, '78')).toBeInViewport();
 });
+
+test('the player returns to the opening verse after the user has scrolled', async ({
+  openPhone,
+}) => {
+  const page = await openPhone('/reader/78:1');
+  await page.getByTestId('word-78:1:1').click({ delay: LONG_PRESS_MS });
+  await page.getByRole('button', { name: 'Repeat verse' }).click();
+  await page.getByTestId('verse-list').hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByTestId('verse-78:1')).not.toBeInViewport();
+
+  await page.getByRole('button', { name: /· 1/ }).click();
+  await page.getByRole('button', { name: 'Open in the reader' }).click();
+  await expect(page.getByTestId('word-78:1:1')).toBeInViewport();
+});
