@@ -32,7 +32,7 @@ export function createReaderViewStore(openingVerseKey) {
       isFollowing: false,
       tooltip: null,
       sheetName: null,
-      sheetVerseKey: openingVerseKey,
+      sheetVerseKey: null,
 
       setVisibleRange(range) {
         if (!isVerseInRange(getState().verseKey, range))

@@ -136,3 +136,10 @@ test('shows the tooltip of a tapped word in airplane mode', async ({ openPhone }
   await expect(page.getByRole('tooltip')).toContainText('the Lord');
   await expect(page.getByRole('status')).toHaveText('Audio unavailable offline');
 });
+
+test('a tap on a printed line opens the tooltip of the word under it', async ({ openPhone }) => {
+  const preferences = { layout: 'page', showTajweed: true };
+  const page = await openPhone('/reader/1:1', { preferences });
+  await page.getByTestId('word-1:2:3').click();
+  await expect(page.getByRole('tooltip')).toContainText('the Lord');
+});

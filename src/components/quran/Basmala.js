@@ -5,8 +5,12 @@ import { QuranText } from './QuranText';
 
 /** The basmala that precedes the surah numbered `surah`. Renders nothing for surahs 1 and 9. */
 export function Basmala({ surah, typography, style }) {
-  const { data: verses } = useVersesQuery({ firstVerseKey: BASMALA_VERSE_KEY });
-  if (!hasOpeningBasmala(surah)) return null;
+  const isShown = hasOpeningBasmala(surah);
+  const { data: verses } = useVersesQuery(
+    { firstVerseKey: BASMALA_VERSE_KEY },
+    { enabled: isShown },
+  );
+  if (!isShown) return null;
   return (
     <QuranText
       testID="basmala"

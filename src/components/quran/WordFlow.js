@@ -4,11 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../Layout';
 import { QuranText } from './QuranText';
 import { QuranWord } from './QuranWord';
-
-// Android clips a glyph that overhangs its Text, as the pause marks above a verse marker do.
-function padGlyphs(text) {
-  return `\u00a0${text}\u00a0`;
-}
+import { padGlyphs } from './WordGlyphs';
 
 export function VerseMarker({ verse, typography, style }) {
   return (

@@ -10,6 +10,8 @@ export function ReaderSheets() {
   const viewActions = useReaderViewActions();
   const sheetName = useReaderView((view) => view.sheetName);
   const verseKey = useReaderView((view) => view.sheetVerseKey);
+  // The sheets mount on first use, and then stay mounted for their closing animation.
+  if (verseKey === null) return null;
 
   function getSheetProps(name) {
     return { isOpen: sheetName === name, onClose: () => viewActions.closeSheet(name) };

@@ -12,6 +12,7 @@ function measureView(view) {
 
 /** Returns the value of ReaderViewContext. Attach `viewportRef` to the view that holds the text. */
 export function createReaderView(verseKey) {
+  const store = createReaderViewStore(verseKey);
   const viewportRef = createRef();
 
   /** Resolves to the word's frame relative to the viewport, with the viewport's size. */
@@ -20,7 +21,15 @@ export function createReaderView(verseKey) {
     return { ...word, x: word.x - viewport.x, y: word.y - viewport.y, viewport };
   }
 
-  return { store: createReaderViewStore(verseKey), viewportRef, measureWord };
+  async function selectWord(word, wordView) {
+    store.getState().showTooltip(word, await measureWord(wordView));
+  }
+
+  function openVerseActions(word) {
+    store.getState().openSheet('actions', word.verseKey);
+  }
+
+  return { store, viewportRef, measureWord, selectWord, openVerseActions };
 }
 
 export function useReaderView(selector) {

@@ -77,3 +77,20 @@ export function useWordScroller(scrollBy) {
     [store, measureWord, scrollBy],
   );
 }
+
+/** Returns "active" for the recited word, and "verse" for the other words of its verse. */
+export function getRecitationHighlight({ verseKey, wordKey }, word) {
+  if (wordKey === word.wordKey) return 'active';
+  return verseKey === word.verseKey ? 'verse' : undefined;
+}
+
+/** Scrolls the word at `viewRef` into view when the recitation reaches it. */
+export function useWordFollowing(viewRef, word, recitationHighlight) {
+  const revealWord = useContext(WordScrollerContext);
+  const isRecited = recitationHighlight === 'active';
+  // Without word timings no word is active, so a verse is also followed by its first word.
+  const isFollowed = isRecited || (recitationHighlight === 'verse' && word.position === 1);
+  useEffect(() => {
+    if (isFollowed) revealWord(viewRef.current);
+  }, [isFollowed, isRecited, revealWord, viewRef]);
+}

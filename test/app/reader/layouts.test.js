@@ -44,9 +44,7 @@ describe.each(LAYOUTS)('the %s layout', (layout) => {
   test('highlights only the recited word', async () => {
     await setHighlight('112:1', '112:1:2');
     await setHighlight('112:1', '112:1:3');
-    const highlightedWords = screen
-      .getAllByTestId(/^word-/)
-      .filter(({ props }) => props.accessibilityState.selected);
+    const highlightedWords = screen.getAllByRole('button', { selected: true });
     expect(highlightedWords.map(({ props }) => props.testID)).toEqual(['word-112:1:3']);
   });
 

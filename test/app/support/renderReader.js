@@ -1,5 +1,5 @@
 import { DEFAULT_READER_PREFERENCES } from '@rehal/domain/readerPreferences';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listVerses, QURAN_DATABASE } from '../../../src/data/verses';
 import { ReaderScreen } from '../../../src/screens/reader/ReaderScreen';
 import { updatePreferences } from '../../../src/store/preferences';
@@ -18,6 +18,10 @@ export async function renderReader(verseKey, { preferences, services } = {}) {
     fireEvent(screen.getByTestId('page-area'), 'layout', { nativeEvent: { layout: PAGE_AREA } });
   }
   await screen.findByTestId(`word-${verseKey}:1`, {}, LOAD_OPTIONS);
+  await waitFor(() => {
+    for (const basmala of screen.queryAllByTestId('basmala'))
+      expect(basmala).toHaveTextContent(/./);
+  }, LOAD_OPTIONS);
   // FlashList finishes its first layout in the next frame.
   await act(() => new Promise(requestAnimationFrame));
 }

@@ -1,12 +1,12 @@
 import { fitPrintedLines, listLineItems, MIN_WORD_GAP } from '@rehal/domain/printedPages';
 import { SCRIPT_METRICS } from '@rehal/domain/readerPreferences';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createQuranTypography } from '../../../hooks/useQuranTypography';
 import { DirectionView } from '../../kit';
 import { Basmala } from '../../quran/Basmala';
 import { SurahBanner } from '../../quran/SurahBanner';
-import { QuarterMark, VerseMarker } from '../../quran/WordFlow';
-import { ReaderWord } from '../ReaderWord';
+import { PrintedTextLine } from './PrintedTextLine';
 
 // The banner's font size as a fraction of the line height, which leaves room for its border.
 const BANNER_FONT_FRACTION = 0.44;
@@ -34,62 +34,45 @@ function getLineWidth(line, { typography, lineWidth }) {
   );
 }
 
-/** The items share the spare width, so the gaps are equal and each belongs to a touch target. */
-function getJustifiedStyle(index, itemCount) {
-  if (index === 0) return styles.firstItem;
-  return index === itemCount - 1 ? styles.lastItem : styles.middleItem;
-}
+/** A page with the line breaks of the print, sized to fit `area`. */
+export function PrintedLines({ page: { lines, verses }, area, settings }) {
+  const { t } = useTranslation('reader');
+  const metrics = measurePage(lines, area, settings);
+  const { typography, glyphStyle, lineHeight } = metrics;
+  const longPressLabel = t('word.verseActions');
 
-function TextLine({ line, verses, metrics: { typography, glyphStyle } }) {
-  const items = listLineItems(verses, line.lineNumber, typography.script);
-  return items.map(({ kind, verse, word }, index) => {
-    const style = getJustifiedStyle(index, items.length);
-    if (kind === 'word') {
+  function renderLine(line) {
+    const size = { width: getLineWidth(line, metrics), height: lineHeight };
+    if (line.kind === 'text') {
       return (
-        <ReaderWord
-          key={index}
-          isVerseTinted
-          word={word}
+        <PrintedTextLine
+          key={line.lineNumber}
+          items={listLineItems(verses, line.lineNumber, typography.script)}
           typography={typography}
+          longPressLabel={longPressLabel}
           glyphStyle={glyphStyle}
-          style={style}
+          style={size}
         />
       );
     }
-    const Ornament = kind === 'marker' ? VerseMarker : QuarterMark;
     return (
-      <View key={index} style={style}>
-        <Ornament verse={verse} typography={typography} style={glyphStyle} />
+      <View key={line.lineNumber} testID="printed-line" style={[styles.line, size]}>
+        {line.kind === 'banner' ? (
+          <SurahBanner
+            surah={line.surah}
+            fontSize={(lineHeight / settings.spacing) * BANNER_FONT_FRACTION}
+            style={styles.banner}
+          />
+        ) : (
+          <Basmala surah={line.surah} typography={typography} style={glyphStyle} />
+        )}
       </View>
     );
-  });
-}
+  }
 
-/** A page with the line breaks of the print, sized to fit `area`. */
-export function PrintedLines({ page: { lines, verses }, area, settings }) {
-  const metrics = measurePage(lines, area, settings);
-  const { typography, glyphStyle, lineHeight } = metrics;
   return (
     <DirectionView direction="rtl" style={styles.page}>
-      {lines.map((line) => (
-        <View
-          key={line.lineNumber}
-          testID="printed-line"
-          style={[styles.line, { width: getLineWidth(line, metrics), height: lineHeight }]}
-        >
-          {line.kind === 'banner' && (
-            <SurahBanner
-              surah={line.surah}
-              fontSize={(lineHeight / settings.spacing) * BANNER_FONT_FRACTION}
-              style={styles.banner}
-            />
-          )}
-          {line.kind === 'basmala' && (
-            <Basmala surah={line.surah} typography={typography} style={glyphStyle} />
-          )}
-          {line.kind === 'text' && <TextLine line={line} verses={verses} metrics={metrics} />}
-        </View>
-      ))}
+      {lines.map(renderLine)}
     </DirectionView>
   );
 }
@@ -98,7 +81,4 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   banner: { flex: 1 },
-  firstItem: { flexGrow: 1, alignItems: 'flex-start' },
-  middleItem: { flexGrow: 2, alignItems: 'center' },
-  lastItem: { flexGrow: 1, alignItems: 'flex-end' },
 });
