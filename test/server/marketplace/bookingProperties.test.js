@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { UPCOMING_STATES } from '@rehal/domain/marketplace/lessons';
+import { PAYMENT_TIMEOUT_MINUTES, UPCOMING_STATES } from '@rehal/domain/marketplace/lessons';
 import { addMinutes } from '@rehal/domain/time';
 import fc from 'fast-check';
 import { injectPaymentFaults, PAYMENT_FAULTS } from '../../fakes/paymentFaults.js';
@@ -14,6 +14,7 @@ import { startTestServer, TEST_START_INSTANT } from '../../support/testServer.js
 
 const BUFFER_MINUTES = 10;
 const MAX_RETRY_DELAY_MINUTES = 60;
+const OUTAGE_REQUEST_COUNT = 4;
 
 // Starts are close together, so that requests conflict, and near the free-cancellation deadline.
 function getStartAt({ slotIndex }) {
@@ -40,6 +41,13 @@ const COMMANDS = {
     return reply;
   },
   pay: ({ server }, command, { student, booking }) => payBooking(server, student, booking),
+  // The processor sends no reply until the hold has expired.
+  async payDuringOutage({ server, faults }, command, { student, booking }) {
+    faults.unshift(...Array(OUTAGE_REQUEST_COUNT).fill(PAYMENT_FAULTS.lostReply));
+    const reply = await payBooking(server, student, booking);
+    await server.advanceClock(PAYMENT_TIMEOUT_MINUTES);
+    return reply;
+  },
   decline: ({ server }, command, { student, booking }) =>
     payBooking(server, student, booking, 'decline'),
   expire: ({ server }, { elapsedMinutes }) => server.advanceClock(elapsedMinutes),
