@@ -9,6 +9,7 @@ import { Column, Row } from './Layout';
 export function Notice({
   title,
   message,
+  MessageText = AppText,
   icon = 'information-circle',
   tone = 'primary',
   actionLabel,
@@ -26,7 +27,7 @@ export function Notice({
               {title}
             </AppText>
           )}
-          <AppText color={text}>{message}</AppText>
+          <MessageText color={text}>{message}</MessageText>
         </Column>
       </Row>
       {actionLabel && <Button isCompact variant="outline" label={actionLabel} onPress={onAction} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CONFIRMED_STATES } from '@rehal/domain/marketplace/lessons';
+import { CONFIRMED_STATES, UPCOMING_STATES } from '@rehal/domain/marketplace/lessons';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../kit';
@@ -7,7 +7,7 @@ import { JoinButton } from './JoinButton';
 
 /** A past lesson has none for its tutor, or after the tutor's account is deleted. */
 export function hasMainButton({ state, role, tutor }) {
-  return CONFIRMED_STATES.includes(state) || (role === 'student' && tutor.displayName !== null);
+  return UPCOMING_STATES.includes(state) || (role === 'student' && tutor.displayName !== null);
 }
 
 /** Join, Pay or Book again, according to the lesson's state. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useLessonProblemReportsQuery } from '../../api/problemReports';
 import { Notice } from '../kit';
+import { UserText } from '../messages/UserText';
 
 /** The status of each problem that the user has reported about the lesson. */
 export function LessonProblemReports({ lessonId }) {
@@ -13,6 +14,7 @@ export function LessonProblemReports({ lessonId }) {
       tone={status === 'open' ? 'warning' : 'neutral'}
       title={t(`report.statuses.${status}`)}
       message={resolutionNote || t(`report.reasons.${reason}`)}
+      MessageText={UserText}
     />
   ));
 }

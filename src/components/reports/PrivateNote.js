@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../kit';
+import { UserText } from '../messages/UserText';
 
 export function PrivateNote({ report: { privateNote } }) {
   const { t } = useTranslation('reports');
@@ -10,6 +11,7 @@ export function PrivateNote({ report: { privateNote } }) {
       tone="accent"
       title={t('editor.privateNote')}
       message={privateNote}
+      MessageText={UserText}
     />
   );
 }

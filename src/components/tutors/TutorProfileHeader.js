@@ -24,7 +24,7 @@ function IjazahBadge({ tutor }) {
 
 function Statistic({ value, label }) {
   return (
-    <Column isFlexible accessible>
+    <Column accessible style={styles.statistic}>
       <AppText isCentered variant="header">
         {value}
       </AppText>
@@ -78,5 +78,7 @@ export function TutorProfileHeader({ tutor }) {
 
 const styles = StyleSheet.create({
   ijazah: { alignSelf: 'flex-start', marginTop: SPACING.xs },
-  statistics: { flexDirection: 'row', paddingVertical: 10 },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 10 },
+  // A long price takes more than a third of the row instead of breaking.
+  statistic: { flexGrow: 1, minWidth: '22%' },
 });
