@@ -79,8 +79,11 @@ export const availabilitySchema = object({
   minNoticeMinutes: createIntegerField(0, MAX_NOTICE_MINUTES),
 });
 
-export const tutorSearchSchema = pageQuerySchema.shape({
+export const nameSearchSchema = pageQuerySchema.shape({
   search: createSingleLineField(MAX_DISPLAY_NAME_LENGTH),
+});
+
+export const tutorSearchSchema = nameSearchSchema.shape({
   language: languagesField,
   speciality: specialitiesField,
   gender: genderField,

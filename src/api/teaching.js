@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -13,11 +13,13 @@ export function useDashboardQuery(options) {
   });
 }
 
-export function useStudentsQuery() {
+export function useStudentsQuery(search) {
   return usePagedQuery({
-    queryKey: ['lessons', 'students'],
+    queryKey: ['lessons', 'students', search],
     path: '/me/students',
+    query: { search },
     itemsKey: 'students',
+    placeholderData: keepPreviousData,
   });
 }
 

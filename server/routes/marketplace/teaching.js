@@ -1,10 +1,10 @@
-import { pageQuerySchema } from '@rehal/domain/schemas/paging';
+import { nameSearchSchema } from '@rehal/domain/schemas/tutors';
 import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { parseInput } from '../../parseInput.js';
 import { getDashboard } from '../../services/marketplace/dashboard.js';
 import { getEarnings } from '../../services/marketplace/earnings.js';
-import { findStudent, listStudentPage } from '../../services/marketplace/students.js';
+import { findStudent, searchStudents } from '../../services/marketplace/students.js';
 import {
   serializeLearner,
   serializeLesson,
@@ -36,7 +36,7 @@ export function createTeachingRouter(context) {
   });
 
   router.get('/me/students', requireUser, async ({ user, query }, response) => {
-    const page = await listStudentPage(context, user.id, parseInput(pageQuerySchema, query));
+    const page = await searchStudents(context, user.id, parseInput(nameSearchSchema, query));
     response.json({ ...page, students: page.students.map(serializeStudent) });
   });
 

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@rehal/domain/textInput';
 import { col, literal, Op } from 'sequelize';
 import { createNotFoundError } from '../../errors.js';
 import { findPage, findRecord } from '../../queries.js';
@@ -18,8 +19,28 @@ const HISTORY_ORDER = [
   'learnerId',
 ];
 
-/** Lists the learners for whom `canTutorSeeLearner` is true, or only `learnerId`. */
-export async function listStudentPage(context, tutorId, { cursor, learnerId }) {
+/** Each word must occur in the learner's or the account's name. A tutor has few enough to scan. */
+async function searchLearnerIds({ database }, tutorId, search) {
+  const { Learner, Lesson } = database.models;
+  const lessons = await Lesson.findAll({
+    attributes: ['learnerId'],
+    where: { tutorId },
+    group: ['learner_id'],
+    raw: true,
+  });
+  const where = { id: lessons.map(({ learnerId }) => learnerId) };
+  const learners = await Learner.findAll({ where, include: 'user' });
+  const words = normalizeSearchText(search).split(' ');
+  return learners
+    .filter(({ label, user }) => {
+      const names = normalizeSearchText([label, user.displayName].join(' '));
+      return words.every((word) => names.includes(word));
+    })
+    .map(({ id }) => id);
+}
+
+/** Lists the learners for whom `canTutorSeeLearner` is true, optionally among `learnerIds` only. */
+async function listStudentPage(context, tutorId, { cursor, learnerIds }) {
   const { Learner, Lesson } = context.database.models;
   const profile = await findTutorProfile(context, tutorId);
   if (profile.isSuspended) return { students: [], nextCursor: null };
@@ -27,7 +48,7 @@ export async function listStudentPage(context, tutorId, { cursor, learnerId }) {
   const blockedUserIds = await listBlockedUserIds(context, tutorId);
   const { rows, nextCursor } = await findPage(Lesson, {
     attributes: HISTORY_ATTRIBUTES,
-    where: { tutorId, ...(learnerId && { learnerId }), ...TAUGHT_LESSON_CONDITION },
+    where: { tutorId, ...(learnerIds && { learnerId: learnerIds }), ...TAUGHT_LESSON_CONDITION },
     include: {
       association: 'learner',
       attributes: [],
@@ -49,10 +70,15 @@ export async function listStudentPage(context, tutorId, { cursor, learnerId }) {
   return { students, nextCursor };
 }
 
+export async function searchStudents(context, tutorId, { cursor, search }) {
+  const learnerIds = search ? await searchLearnerIds(context, tutorId, search) : null;
+  return listStudentPage(context, tutorId, { cursor, learnerIds });
+}
+
 export async function findStudent(context, tutorId, learnerId) {
   const { Learner } = context.database.models;
   const learner = await findRecord(Learner, learnerId);
-  const { students } = await listStudentPage(context, tutorId, { learnerId: learner.id });
+  const { students } = await listStudentPage(context, tutorId, { learnerIds: [learner.id] });
   if (students.length === 0) throw createNotFoundError(Learner.name);
   return students[0];
 }

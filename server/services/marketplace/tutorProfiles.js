@@ -28,14 +28,15 @@ export function saveTutorProfile(context, user, input) {
   });
 }
 
-/** Returns the profile, and the booked lessons that are now outside its hours. They stay booked. */
+/** Returns the profile, and the booked lessons that the change puts outside its hours. They stay booked. */
 export function saveAvailability(context, tutorId, schedule) {
   return context.database.runTransaction(async (transaction) => {
     const profile = await findTutorProfile(context, tutorId, transaction);
+    const lessons = await listDetailedLessons(context, { tutorId, state: 'booked' }, transaction);
+    const coveredLessons = lessons.filter((lesson) => isWithinSchedule(profile, lesson));
     await profile.update(schedule, { transaction });
     await rebuildSlotIndex(context, profile, transaction);
-    const lessons = await listDetailedLessons(context, { tutorId, state: 'booked' }, transaction);
-    const affectedLessons = lessons.filter((lesson) => !isWithinSchedule(profile, lesson));
+    const affectedLessons = coveredLessons.filter((lesson) => !isWithinSchedule(profile, lesson));
     return { profile, affectedLessons };
   });
 }

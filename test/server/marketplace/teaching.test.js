@@ -105,3 +105,24 @@ test('after a payout of 500 from earnings of 800', async (t) => {
     await assertApiError(recordPayout(100, 'Transfer 1'), 409, 'payout_already_recorded');
   });
 });
+
+test('searches students', async (t) => {
+  const { server, tutor, student } = await startWithLesson(t, {
+    bookingFields: { learnerLabel: 'Yūsuf' },
+  });
+  await bookLesson(server, student, tutor, { startAt: '2027-03-04T08:00:00Z' });
+
+  for (const [search, expectedNames] of [
+    [' YUS', ['Yūsuf']],
+    ['noor', ['Yūsuf', 'Layla Noor']],
+    ['maryam', []],
+  ]) {
+    await t.test(search, async () => {
+      const { students } = (await tutor.api.get('/me/students').query({ search })).body;
+      assert.deepEqual(
+        students.map(({ name }) => name),
+        expectedNames,
+      );
+    });
+  }
+});

@@ -99,6 +99,14 @@ test('new hours list the lessons outside them, which stay booked', async (t) => 
   );
 });
 
+test('new hours do not list a lesson that was already outside the old ones', async (t) => {
+  const { tutor } = await startWithLesson(t);
+  const schedule = { ...ALWAYS_AVAILABLE, blockedDates: ['2027-03-03'] };
+  await tutor.api.put('/me/availability').send(schedule);
+  const { body } = await tutor.api.put('/me/availability').send({ ...schedule, bufferMinutes: 5 });
+  assert.deepEqual(body.affectedLessons, []);
+});
+
 test('refuses a rule that is empty or malformed', async (t) => {
   const { tutor } = await startMarketplace(t);
   for (const rule of [
