@@ -6,17 +6,17 @@ import { QuranText } from './QuranText';
 import { QuranWord } from './QuranWord';
 import { padGlyphs } from './WordGlyphs';
 
-export function VerseMarker({ verse, typography, style }) {
+export function VerseMarker({ verse, typography, ...textProps }) {
   return (
-    <QuranText typography={typography} color="primary" style={style}>
+    <QuranText typography={typography} color="primary" {...textProps}>
       {padGlyphs(verse.marker[typography.script])}
     </QuranText>
   );
 }
 
-export function QuarterMark({ verse, typography, style }) {
+export function QuarterMark({ verse, typography, ...textProps }) {
   return (
-    <QuranText aria-hidden typography={typography} color="accentText" style={style}>
+    <QuranText aria-hidden typography={typography} color="accentText" {...textProps}>
       {padGlyphs(verse.quarterMark)}
     </QuranText>
   );

@@ -50,10 +50,11 @@ describe.each(LAYOUTS)('the %s layout', (layout) => {
 
   test('marks the recited verse when there are no word timings', async () => {
     await setHighlight('112:2', null);
-    const [testId, expectedStyle] =
-      layout === 'card'
-        ? ['verse-112:2', { borderColor: PALETTES.light.primary }]
-        : ['word-112:2:2', { backgroundColor: PALETTES.light.subtleFill }];
+    const [testId, expectedStyle] = {
+      card: ['verse-112:2', { borderColor: PALETTES.light.primary }],
+      word: ['word-112:2:2', { backgroundColor: PALETTES.light.subtleFill }],
+      page: ['printed-verse-112:2', { backgroundColor: PALETTES.light.subtleFill }],
+    }[layout];
     expect(screen.getByTestId(testId)).toHaveStyle(expectedStyle);
   });
 

@@ -4,7 +4,12 @@ import { createApiClient } from '../../../src/api/client';
 import { cancelPackDownload, installPack } from '../../../src/api/packs';
 import { useInstalledPacksStore, usePackDownloadsStore } from '../../../src/store/packs';
 import { createFakeServices } from '../support/fakeServices';
-import { LOAD_OPTIONS, mockServerReply, renderReader } from '../support/renderReader';
+import {
+  LOAD_OPTIONS,
+  mockServerReply,
+  renderReader,
+  waitForListLayout,
+} from '../support/renderReader';
 
 const FRENCH_PACK = { id: 'language-fr', sizeBytes: 100, sha256: 'abc' };
 const ARABIC_PACK = { ...FRENCH_PACK, id: 'language-ar' };
@@ -76,6 +81,7 @@ test('replaces the English once a retried download succeeds', async () => {
   const retryButton = await findText(i18next.t('tryAgain'));
   await act(async () => fireEvent.press(retryButton));
   expect(await findText(/Il est Allah/)).toBeOnTheScreen();
+  await waitForListLayout();
 });
 
 test("falls back to English when an installed pack's file has gone", async () => {

@@ -10,6 +10,11 @@ const PAGE_AREA = { width: 390, height: 660 };
 // The first query of a test file also opens the database.
 export const LOAD_OPTIONS = { timeout: 20_000 };
 
+/** FlashList finishes its first layout in the next frame. */
+export function waitForListLayout() {
+  return act(() => new Promise(requestAnimationFrame));
+}
+
 /** Resolves once the first word of `verseKey` is displayed. */
 export async function renderReader(verseKey, { preferences, services } = {}) {
   updatePreferences({ ...DEFAULT_READER_PREFERENCES, ...preferences });
@@ -22,8 +27,7 @@ export async function renderReader(verseKey, { preferences, services } = {}) {
     for (const basmala of screen.queryAllByTestId('basmala'))
       expect(basmala).toHaveTextContent(/./);
   }, LOAD_OPTIONS);
-  // FlashList finishes its first layout in the next frame.
-  await act(() => new Promise(requestAnimationFrame));
+  await waitForListLayout();
 }
 
 export async function readVerses(firstVerseKey, lastVerseKey = firstVerseKey) {

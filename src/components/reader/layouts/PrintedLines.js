@@ -26,37 +26,42 @@ function measurePage(lines, area, settings) {
   return { typography, glyphStyle, lineWidth, lineHeight };
 }
 
-function getLineWidth(line, { typography, lineWidth }) {
-  if (line.kind !== 'text' || !line.isCentered) return lineWidth;
-  return Math.min(
-    lineWidth,
-    line.width[typography.script] * typography.fontSize * CENTERED_LINE_STRETCH,
-  );
+/** A line has half a gap beyond each end, so it is one gap wider than its justified text. */
+function getTextLineWidth(line, itemCount, { typography, lineWidth }) {
+  const naturalWidth = line.width[typography.script] * typography.fontSize;
+  const textWidth = line.isCentered
+    ? Math.min(lineWidth, naturalWidth * CENTERED_LINE_STRETCH)
+    : lineWidth;
+  return textWidth + (textWidth - naturalWidth) / (itemCount - 1);
 }
 
 /** A page with the line breaks of the print, sized to fit `area`. */
 export function PrintedLines({ page: { lines, verses }, area, settings }) {
   const { t } = useTranslation('reader');
   const metrics = measurePage(lines, area, settings);
-  const { typography, glyphStyle, lineHeight } = metrics;
+  const { typography, glyphStyle, lineWidth, lineHeight } = metrics;
   const longPressLabel = t('word.verseActions');
 
   function renderLine(line) {
-    const size = { width: getLineWidth(line, metrics), height: lineHeight };
     if (line.kind === 'text') {
+      const items = listLineItems(verses, line.lineNumber, typography.script);
       return (
         <PrintedTextLine
           key={line.lineNumber}
-          items={listLineItems(verses, line.lineNumber, typography.script)}
+          items={items}
           typography={typography}
           longPressLabel={longPressLabel}
           glyphStyle={glyphStyle}
-          style={size}
+          style={{ width: getTextLineWidth(line, items.length, metrics), height: lineHeight }}
         />
       );
     }
     return (
-      <View key={line.lineNumber} testID="printed-line" style={[styles.line, size]}>
+      <View
+        key={line.lineNumber}
+        testID="printed-line"
+        style={[styles.line, { width: lineWidth, height: lineHeight }]}
+      >
         {line.kind === 'banner' ? (
           <SurahBanner
             surah={line.surah}

@@ -1,16 +1,11 @@
 import { useCallback, useContext, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { ReaderViewContext, useReaderView } from '../../../hooks/reader/useReaderView';
 import { getRecitationHighlight } from '../../../hooks/reader/useRecitationFollowing';
 import { usePlayerStore } from '../../../store/player';
+import { createStyleHook } from '../../../theme';
 import { QuarterMark, VerseMarker } from '../../quran/WordFlow';
 import { PrintedWord } from './PrintedWord';
-
-/** The items share the spare width, so the gaps are equal and each belongs to a touch target. */
-function getJustifiedStyle(index, itemCount) {
-  if (index === 0) return styles.firstItem;
-  return index === itemCount - 1 ? styles.lastItem : styles.middleItem;
-}
 
 /** A key that is not on this line is null, so a change elsewhere does not render the line. */
 function useLineHighlights(items) {
@@ -45,6 +40,8 @@ function useLinePress() {
   }
 
   const pressProps = {
+    // This runs before an item's handler, and clears the target of a touch between the items.
+    onStartShouldSetResponderCapture: () => recordTouch(null),
     onPress: handlePress,
     onLongPress: handleLongPress,
     onPressIn: () => setPressedWord(targetRef.current.word),
@@ -54,15 +51,16 @@ function useLinePress() {
 }
 
 /**
- * One line of `items`, from `listLineItems`. A page turn mounts about 130 words, so the line holds
- * the Pressable and the store subscriptions for all of its words.
+ * One line of `items`, from `listLineItems`. A page turn mounts about 130 words, so each word is a
+ * single Text, and the line holds the Pressable, the verse tint and the store subscriptions.
  */
 export function PrintedTextLine({ items, typography, longPressLabel, glyphStyle, style }) {
+  const styles = useStyles();
   const { recitation, selectedWordKey } = useLineHighlights(items);
   const { pressedWord, recordTouch, pressProps } = useLinePress();
+  const verses = [...new Set(items.map(({ verse }) => verse))];
 
   function renderItem({ kind, verse, word }, index) {
-    const itemStyle = getJustifiedStyle(index, items.length);
     if (kind === 'word') {
       return (
         <PrintedWord
@@ -74,19 +72,34 @@ export function PrintedTextLine({ items, typography, longPressLabel, glyphStyle,
           isPressed={word === pressedWord}
           longPressLabel={longPressLabel}
           onTouch={recordTouch}
-          glyphStyle={glyphStyle}
-          style={itemStyle}
+          style={glyphStyle}
         />
       );
     }
     const Ornament = kind === 'marker' ? VerseMarker : QuarterMark;
     return (
-      <View
+      <Ornament
         key={index}
+        verse={verse}
+        typography={typography}
         onStartShouldSetResponderCapture={() => recordTouch(word)}
-        style={itemStyle}
+        style={glyphStyle}
+      />
+    );
+  }
+
+  // Each verse takes spare width in proportion to its items, so all gaps on the line are equal.
+  function renderVerse(verse) {
+    const verseItems = items.filter((item) => item.verse === verse);
+    const isRecited = verse.verseKey === recitation.verseKey;
+    return (
+      <View
+        key={verse.verseKey}
+        testID={`printed-verse-${verse.verseKey}`}
+        collapsable={false}
+        style={[styles.verse, { flexGrow: verseItems.length }, isRecited && styles.recited]}
       >
-        <Ornament verse={verse} typography={typography} style={glyphStyle} />
+        {verseItems.map(renderItem)}
       </View>
     );
   }
@@ -99,15 +112,13 @@ export function PrintedTextLine({ items, typography, longPressLabel, glyphStyle,
       style={[styles.line, style]}
       {...pressProps}
     >
-      {items.map(renderItem)}
+      {verses.map(renderVerse)}
     </Pressable>
   );
 }
 
-// The items fill the line's height, so every touch on the line is on one of them.
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   line: { flexDirection: 'row', justifyContent: 'center' },
-  firstItem: { flexGrow: 1, alignItems: 'flex-start', justifyContent: 'center' },
-  middleItem: { flexGrow: 2, alignItems: 'center', justifyContent: 'center' },
-  lastItem: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center' },
-});
+  verse: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+  recited: { backgroundColor: colors.subtleFill },
+}));

@@ -1,7 +1,8 @@
 import { memo, useContext, useRef } from 'react';
 import { ReaderViewContext } from '../../../hooks/reader/useReaderView';
 import { useWordFollowing } from '../../../hooks/reader/useRecitationFollowing';
-import { QuranWord } from '../../quran/QuranWord';
+import { createStyleHook, RADIUS } from '../../../theme';
+import { WordGlyphs } from '../../quran/WordGlyphs';
 import { PRESSED_STYLE } from '../../Touchable';
 
 /**
@@ -16,12 +17,13 @@ export const PrintedWord = memo(function PrintedWord({
   isPressed,
   longPressLabel,
   onTouch,
-  glyphStyle,
   style,
 }) {
+  const styles = useStyles();
   const { selectWord, openVerseActions } = useContext(ReaderViewContext);
   const viewRef = useRef(null);
   useWordFollowing(viewRef, word, recitationHighlight);
+  const isActive = isSelected || recitationHighlight === 'active';
   const handleTouch = () => onTouch(word, viewRef.current);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
@@ -30,19 +32,24 @@ export const PrintedWord = memo(function PrintedWord({
   }
 
   return (
-    <QuranWord
+    <WordGlyphs
       ref={viewRef}
+      testID={`word-${word.wordKey}`}
       accessible
       role="button"
+      aria-selected={isActive}
       accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: longPressLabel }]}
       word={word}
       typography={typography}
-      highlight={isSelected ? 'active' : recitationHighlight}
       onAccessibilityAction={handleAccessibilityAction}
       onStartShouldSetResponderCapture={handleTouch}
       onFocus={handleTouch}
-      glyphStyle={glyphStyle}
-      style={[style, isPressed && PRESSED_STYLE]}
+      style={[style, isActive && styles.active, isPressed && PRESSED_STYLE]}
     />
   );
 });
+
+// Adjacent words overlap in their blank edges, so the fill must lie below the neighbours' glyphs.
+const useStyles = createStyleHook((colors) => ({
+  active: { zIndex: -1, borderRadius: RADIUS.small, backgroundColor: colors.highlightFill },
+}));
