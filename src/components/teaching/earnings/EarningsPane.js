@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDashboardQuery, useEarningsQuery } from '../../../api/teaching';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { AppText, EmptyState, ListCard, Section } from '../../kit';
 import { PayoutAccountRow } from '../profile/PayoutAccountRow';
 import { QueryPane } from '../QueryPane';
@@ -29,6 +30,7 @@ function MonthList({ months }) {
 
 export function EarningsPane() {
   const { t } = useTranslation('teaching');
+  const { formatNumber } = useFormatters();
   const tutor = useDashboardQuery().data?.tutor;
   return (
     <QueryPane query={useEarningsQuery()}>
@@ -37,7 +39,7 @@ export function EarningsPane() {
           <BalanceHero totals={totals} />
           {platformFeePercent > 0 && (
             <AppText variant="caption" color="mutedText">
-              {t('earnings.fee', { percent: platformFeePercent })}
+              {t('earnings.fee', { percent: formatNumber(platformFeePercent) })}
             </AppText>
           )}
           <MonthList months={months} />
