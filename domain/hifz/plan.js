@@ -65,6 +65,10 @@ export function listPlanSegments(plan) {
   );
 }
 
+export function listUnplannedSegments(plan) {
+  return SEGMENTS.filter((segment) => !isSegmentPlanned(segment, plan));
+}
+
 /** Counts from today, so a missed day moves the result. Returns null when nothing remains. */
 export function calculateFinishDay({ remainingCount, learnedTodayCount, dailyTarget, today }) {
   if (remainingCount === 0) return null;

@@ -3,10 +3,11 @@ import {
   isSegmentPlanned,
   isSegmentSelected,
   listPlanSegments,
+  listUnplannedSegments,
 } from './plan.js';
 import { formatSurahKey, listVerseStates } from './records.js';
 import { isKnown } from './scheduling.js';
-import { listStreamCandidates, selectStreams } from './streams.js';
+import { listStreamCandidates, omitNewCandidates, selectStreams } from './streams.js';
 
 function summarizeSegment(source, segment) {
   const states = listVerseStates(source, segment);
@@ -30,11 +31,14 @@ function sumCounts(segments) {
   };
 }
 
-function summarizePlan(segments, plan, today) {
+function summarizePlan({ segments, unplannedSegments }, plan, today) {
   const { dailyTarget } = plan;
   const { verseCount, knownCount, learnedTodayCount } = sumCounts(segments);
   const remainingCount = verseCount - knownCount;
-  const candidates = segments.map((segment) => segment.candidates);
+  const candidates = [
+    ...segments.map((segment) => segment.candidates),
+    ...unplannedSegments.map((segment) => omitNewCandidates(segment.candidates)),
+  ];
   return {
     plan,
     segments,
@@ -43,7 +47,7 @@ function summarizePlan(segments, plan, today) {
     finishDay: calculateFinishDay({ remainingCount, learnedTodayCount, dailyTarget, today }),
     streams: selectStreams(candidates, {
       newVerseLimit: dailyTarget - learnedTodayCount,
-      knownCount,
+      knownCount: knownCount + sumCounts(unplannedSegments).knownCount,
     }),
   };
 }
@@ -53,19 +57,27 @@ function summarizePlan(segments, plan, today) {
  * changed since the previous call. See `listVerseStates` for the parameters.
  */
 export function createProgressCalculator(plan, { learnerKey, correctedAtByVerseKey, today }) {
-  const entries = listPlanSegments(plan).map((segment) => ({
+  const createEntry = (segment) => ({
     segment,
     partitionName: formatSurahKey(learnerKey, segment.surah),
-  }));
-  return function calculateProgress(partitions) {
+  });
+  const plannedEntries = listPlanSegments(plan).map(createEntry);
+  const unplannedEntries = listUnplannedSegments(plan).map(createEntry);
+
+  return function calculateProgress(partitions = {}) {
     const source = { learnerKey, partitions, correctedAtByVerseKey, today };
-    for (const entry of entries) {
-      const records = partitions?.[entry.partitionName];
-      if (entry.summary && entry.records === records) continue;
-      Object.assign(entry, { records, summary: summarizeSegment(source, entry.segment) });
+    function summarizeEntry(entry) {
+      const records = partitions[entry.partitionName];
+      if (!entry.summary || entry.records !== records) {
+        Object.assign(entry, { records, summary: summarizeSegment(source, entry.segment) });
+      }
+      return entry.summary;
     }
-    const segments = entries.map(({ summary }) => summary);
-    return summarizePlan(segments, plan, today);
+    const segments = plannedEntries.map(summarizeEntry);
+    const unplannedSegments = unplannedEntries
+      .filter(({ partitionName }) => partitionName in partitions)
+      .map(summarizeEntry);
+    return summarizePlan({ segments, unplannedSegments }, plan, today);
   };
 }
 

@@ -58,6 +58,11 @@ export function listStreamCandidates(states, today) {
   };
 }
 
+/** A segment outside the plan is revised like any other, but offers no new verses. */
+export function omitNewCandidates(candidates) {
+  return { ...candidates, unlearnedStates: [], doneRuns: { ...candidates.doneRuns, new: [] } };
+}
+
 /** Segments that the learner has begun come before the rest of the plan. */
 function selectNewRuns(candidates, verseLimit) {
   const orderedCandidates = [

@@ -134,3 +134,23 @@ test('a correction does not make a new verse known', () => {
   correctVerse(learner, '114:1');
   assert.equal(learner.getState('114:1').status, 'new');
 });
+
+test('a known surah outside the plan is still revised', () => {
+  const learner = createHifzLearner({ juzNumbers: [29] });
+  learner.markKnown({ surahs: [114] });
+  assert.deepEqual(learner.listPendingRanges('older'), ['114:1-114:6']);
+});
+
+test('recent verses stay in revision when the plan moves on', () => {
+  const learner = createHifzLearner();
+  learner.gradeRange('78:1-78:3');
+  learner.source.today += 1;
+  learner.plan.juzNumbers = [29];
+  assert.deepEqual(learner.listPendingRanges('recent'), ['78:1-78:3']);
+});
+
+test('a surah outside the plan offers no new verses', () => {
+  const learner = createHifzLearner();
+  learner.setStatus('67:1', 'learning');
+  assert.deepEqual(learner.listPendingRanges('new'), ['114:1-114:3']);
+});
