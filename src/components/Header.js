@@ -23,7 +23,7 @@ export function Header({ title, subtitle, onBack, children }) {
             {title}
           </AppText>
         )}
-        {subtitle && (
+        {Boolean(subtitle) && (
           <AppText isCentered variant="caption" color="mutedText" numberOfLines={1}>
             {subtitle}
           </AppText>

@@ -1,12 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { PlanDashboard } from '../../components/hifz/PlanDashboard';
-import { EmptyState, Header, IconButton, Screen } from '../../components/kit';
+import { EmptyState, Header, IconButton, LoadingState, Screen } from '../../components/kit';
 import { SignInFlow } from '../../components/signIn/SignInFlow';
+import { useSyncStatus } from '../../hooks/account/useSyncStatus';
 import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
 import { useHifzPlan } from '../../hooks/hifz/useHifzRecords';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useUser } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/joinDetails';
+
+/** Waits for the first sync, because a second plan would replace the one that it may bring. */
+function PlanInvitation({ onStart }) {
+  const { t } = useTranslation('hifz');
+  const syncStatus = useSyncStatus();
+  if (syncStatus.name === 'syncing' && syncStatus.syncedAtMs === null) return <LoadingState />;
+  return (
+    <EmptyState
+      icon="ribbon-outline"
+      tone="accent"
+      title={t('welcome.title')}
+      message={t('welcome.message')}
+      actionLabel={t('welcome.action')}
+      onAction={onStart}
+    />
+  );
+}
 
 export function HifzScreen({ navigation }) {
   const { t } = useTranslation('hifz');
@@ -27,18 +45,7 @@ export function HifzScreen({ navigation }) {
   );
   return (
     <Screen header={header}>
-      {plan ? (
-        <PlanDashboard plan={plan} />
-      ) : (
-        <EmptyState
-          icon="ribbon-outline"
-          tone="accent"
-          title={t('welcome.title')}
-          message={t('welcome.message')}
-          actionLabel={t('welcome.action')}
-          onAction={openPlanForm}
-        />
-      )}
+      {plan ? <PlanDashboard plan={plan} /> : <PlanInvitation onStart={openPlanForm} />}
     </Screen>
   );
 }

@@ -13,8 +13,10 @@ import { useHifzFeedback } from '../../hooks/hifz/useHifzFeedback';
 import { useHifzSource, useMilestones } from '../../hooks/hifz/useHifzRecords';
 import { useVerseMarking } from '../../hooks/hifz/useVerseMarking';
 import { useVerseSelection } from '../../hooks/hifz/useVerseSelection';
+import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
+import { joinDetails } from '../../utils/joinDetails';
 
 function MilestoneNotice({ surah }) {
   const { t } = useTranslation('hifz');
@@ -29,6 +31,7 @@ export function HifzSurahScreen({ route }) {
   const { surah } = route.params;
   const { t } = useTranslation('hifz');
   const { getSurahName } = useVerseLabels();
+  const { label } = useSelectedLearner();
   const source = useHifzSource();
   const { confirmations } = useHifzFeedback();
   const { setStatus, milestone } = useVerseMarking(source);
@@ -42,10 +45,11 @@ export function HifzSurahScreen({ route }) {
     setSelection(null);
   }
 
-  const subtitle = t('summary.verses', {
+  const countText = t('summary.verses', {
     known: states.filter(isKnown).length,
     total: states.length,
   });
+  const subtitle = joinDetails([label, countText]);
   const footer = selection ? (
     <SelectionActions
       states={selectedStates}
