@@ -2,6 +2,7 @@
 // and also `isRejected` when the server refused it. An entry is a record with its `collection` and
 // `key`. `findRecord({ collection, key })` returns the device's current record, if any.
 import { getRecordId } from './changes.js';
+import { mergeRecordValues } from './mergeValues.js';
 
 /** A change must win over the record that it replaces, even when the clock went back. */
 export function createDirtyRecord(previousRecord, value, nowMs) {
@@ -36,7 +37,12 @@ export function mergeReply(findRecord, batch, reply) {
  * result is their union.
  */
 export function mergeGuestEntries(findRecord, guestEntries) {
-  return guestEntries
-    .filter((entry) => entry.updatedAt >= (findRecord(entry)?.updatedAt ?? 0))
-    .map((entry) => ({ ...entry, isDirty: true }));
+  return guestEntries.flatMap((entry) => {
+    const accountRecord = findRecord(entry);
+    const record =
+      entry.updatedAt >= (accountRecord?.updatedAt ?? 0)
+        ? mergeRecordValues(entry.collection, entry, accountRecord)
+        : mergeRecordValues(entry.collection, accountRecord, entry);
+    return record === accountRecord ? [] : [{ ...entry, ...record, isDirty: true }];
+  });
 }

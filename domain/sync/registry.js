@@ -14,6 +14,7 @@ import { PREFERENCES_COLLECTION } from './collections/preferences.js';
 
 // A collection is `{ name, isKey(key), valueSchema }`. With `isDeletionFinal`, a tombstone wins
 // over every other write, earlier or later. With `isWriteOnce`, the first stored value does.
+// With `mergeValues(winningValue, losingValue)`, a part of the losing write is kept.
 const COLLECTIONS = [
   ARTICLE_POSITIONS_COLLECTION,
   BOOKMARKS_COLLECTION,

@@ -5,6 +5,12 @@ import { object } from '../../schemas/yup.js';
 
 const KEY_PATTERN = /^(?:self|[0-9a-f-]{36})\/([a-z-]+)$/;
 
+/** Opening a unit on a phone that has not synced yet must not undo its completion. */
+function keepBestScore(winningValue, { bestScore }) {
+  const isBetter = (bestScore ?? 0) > (winningValue.bestScore ?? 0);
+  return isBetter ? { ...winningValue, bestScore } : winningValue;
+}
+
 /** The key is "<learner id or self>/<unit id>". */
 export const COURSE_PROGRESS_COLLECTION = {
   name: 'courseProgress',
@@ -13,4 +19,5 @@ export const COURSE_PROGRESS_COLLECTION = {
     pageIndex: createIntegerField(0, MAX_PAGE_INDEX).required(),
     bestScore: createIntegerField(0, EXERCISE_COUNT).nullable().defined(),
   }),
+  mergeValues: keepBestScore,
 };

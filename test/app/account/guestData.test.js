@@ -12,6 +12,10 @@ function createPlaylist(name) {
   return { collection: 'playlists', key: name, value: { name }, updatedAt: 1 };
 }
 
+function createUnitProgress(value, updatedAt) {
+  return { collection: 'courseProgress', key: 'self/madd', value, updatedAt };
+}
+
 /** Returns the account's values afterwards. */
 async function mergeEntries(guestEntries, accountEntries) {
   await putEntries(guestEntries);
@@ -34,6 +38,20 @@ test('keeps the newer bookmark of each surah', async () => {
 test('keeps the union of playlists', async () => {
   const values = await mergeEntries([createPlaylist('Evening')], [createPlaylist('Morning')]);
   expect(values).toEqual([{ name: 'Morning' }, { name: 'Evening' }]);
+});
+
+describe('a unit that was completed and later opened', () => {
+  const completed = [createUnitProgress({ pageIndex: 0, bestScore: 5 }, 1)];
+  const opened = [createUnitProgress({ pageIndex: 2, bestScore: null }, 2)];
+  const expectedValues = [{ pageIndex: 2, bestScore: 5 }];
+
+  test("keeps the account's score", async () => {
+    expect(await mergeEntries(opened, completed)).toEqual(expectedValues);
+  });
+
+  test("keeps the guest's score", async () => {
+    expect(await mergeEntries(completed, opened)).toEqual(expectedValues);
+  });
 });
 
 test("a guest's deletion does not delete the account's bookmark", async () => {

@@ -100,6 +100,21 @@ test("a playlist's deletion wins over a later rename that arrived first", async 
   assert.equal((await pullChanges(account))[0].value, null);
 });
 
+test("a unit's best score survives a later write, in either order of arrival", async (t) => {
+  const server = await startTestServer(t);
+  const unit = { collection: 'courseProgress', key: 'self/madd' };
+  const completed = { ...unit, value: { pageIndex: 0, bestScore: 5 }, updatedAt: getInstant(-2) };
+  const opened = { ...unit, value: { pageIndex: 2, bestScore: null }, updatedAt: getInstant(-1) };
+  for (const changes of [
+    [completed, opened],
+    [opened, completed],
+  ]) {
+    const account = await createStudent(server);
+    await pushEach(account, changes);
+    assert.deepEqual((await pullChanges(account))[0].value, { pageIndex: 2, bestScore: 5 });
+  }
+});
+
 test('a deleted bookmark can be set again', async (t) => {
   const { account } = await startWithAccount(t);
   await pushEach(account, [{ ...createBookmark('2:1', -1), value: null }, createBookmark('2:9')]);
