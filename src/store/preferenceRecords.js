@@ -1,5 +1,4 @@
 // Preferences belong to the phone. While an account is active, each one is mirrored in a record.
-import { DEFAULT_READER_PREFERENCES } from '@rehal/domain/readerPreferences';
 import {
   PREFERENCES_COLLECTION,
   SYNCED_PREFERENCE_NAMES,
@@ -9,6 +8,8 @@ import { findRecord, putEntries, saveValues, useRecordStore } from './records';
 import { GUEST_SCOPE } from './storage';
 
 const COLLECTION = PREFERENCES_COLLECTION.name;
+// Each phone asks for its language when it is set up, so only a later change of it is shared.
+const SEEDED_NAMES = SYNCED_PREFERENCE_NAMES.filter((name) => name !== 'appLang');
 
 function isAccountActive() {
   return useRecordStore.getState().scope !== GUEST_SCOPE;
@@ -37,19 +38,22 @@ function applyAccountPreferences() {
   if (changes.length > 0) updatePreferences(Object.fromEntries(changes));
 }
 
-/** Choices made before signing in have the earliest time, so any that the account has will win. */
+/**
+ * The phone's values get the earliest time, so any that the account has will win. Defaults are
+ * included: otherwise a sign-in on a borrowed phone would replace them on the account's own.
+ */
 function seedAccountPreferences() {
   if (!isAccountActive()) return;
   const preferences = usePreferencesStore.getState();
-  const entries = SYNCED_PREFERENCE_NAMES.filter((name) => getAccountPreference(name) === undefined)
-    .filter((name) => preferences[name] !== DEFAULT_READER_PREFERENCES[name])
-    .map((key) => ({
+  const entries = SEEDED_NAMES.filter((name) => getAccountPreference(name) === undefined).map(
+    (key) => ({
       collection: COLLECTION,
       key,
       value: { [key]: preferences[key] },
       updatedAt: 0,
       isDirty: true,
-    }));
+    }),
+  );
   putEntries(entries);
 }
 

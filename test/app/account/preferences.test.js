@@ -10,6 +10,10 @@ function listUnsentEntries() {
   return selectUnsentEntries(useRecordStore.getState());
 }
 
+function findUnsentEntry(name) {
+  return listUnsentEntries().find(({ key }) => key === name);
+}
+
 beforeEach(async () => {
   ({ api, runSender, mockReply } = await startAsGuest());
   stopMirroring = mirrorPreferences();
@@ -24,6 +28,7 @@ test("a guest's preferences are not records", async () => {
 
 test('a reader preference is queued, and the theme is not', async () => {
   await signIn();
+  await runSender();
   updatePreferences({ fontSize: 40, theme: 'night' });
   expect(listUnsentEntries()).toMatchObject([{ key: 'fontSize', value: { fontSize: 40 } }]);
 });
@@ -31,7 +36,18 @@ test('a reader preference is queued, and the theme is not', async () => {
 test('a choice made before signing in is queued with the earliest time', async () => {
   updatePreferences({ script: 'indopak' });
   await signIn();
-  expect(listUnsentEntries()).toMatchObject([{ value: { script: 'indopak' }, updatedAt: 0 }]);
+  expect(findUnsentEntry('script')).toMatchObject({ value: { script: 'indopak' }, updatedAt: 0 });
+});
+
+test("a default is queued too, so that a borrowed phone's choice cannot replace it", async () => {
+  await signIn();
+  expect(findUnsentEntry('script').value).toEqual({ script: 'uthmani' });
+});
+
+test("the phone's language does not become the account's at sign-in", async () => {
+  updatePreferences({ appLang: 'ur' });
+  await signIn();
+  expect(findUnsentEntry('appLang')).toBeUndefined();
 });
 
 test("another device's preference is applied and not sent back", async () => {
