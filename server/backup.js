@@ -4,20 +4,24 @@ import path from 'node:path';
 import { Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
 import { DATABASE_FILE_NAME } from './database.js';
+import { clearDatabaseId } from './databaseId.js';
 
 const UPLOAD_DIRECTORY_NAME = 'uploads';
 const OWNER_ONLY_MODE = 0o700;
 
+function createConnection(storage, mode) {
+  return new Sequelize({ dialect: 'sqlite', storage, dialectOptions: { mode }, logging: false });
+}
+
 /** `VACUUM INTO` writes a consistent snapshot while the server continues to write. */
 async function copyDatabase(sourcePath, destinationPath) {
-  const sequelize = new Sequelize({
-    dialect: 'sqlite',
-    storage: sourcePath,
-    dialectOptions: { mode: sqlite3.OPEN_READONLY },
-    logging: false,
-  });
-  await sequelize.query('VACUUM INTO ?', { replacements: [destinationPath] });
-  await sequelize.close();
+  const source = createConnection(sourcePath, sqlite3.OPEN_READONLY);
+  await source.query('VACUUM INTO ?', { replacements: [destinationPath] });
+  await source.close();
+
+  const destination = createConnection(destinationPath, sqlite3.OPEN_READWRITE);
+  await clearDatabaseId(destination);
+  await destination.close();
 }
 
 function ignoreMissingFile(error) {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { Mutex } from 'async-mutex';
 import { Sequelize, Transaction } from 'sequelize';
 import { SequelizeStorage, Umzug } from 'umzug';
+import { findOrCreateDatabaseId } from './databaseId.js';
 import { createWriteQueue } from './writeQueue.js';
 
 export const DATABASE_FILE_NAME = 'rehal.sqlite';
@@ -55,6 +56,7 @@ export async function openDatabase({ dataDirectory }) {
   const taskQueue = new Mutex();
   const runAfterWrites = (runTask) => taskQueue.runExclusive(() => waitForWrites().then(runTask));
   return {
+    id: await findOrCreateDatabaseId(sequelize),
     sequelize,
     models: sequelize.models,
     /** Every write goes through this function. Calls must not be nested. */

@@ -4,6 +4,7 @@ import { findRecord, putEntries, saveCursor, useRecordStore } from '../store/rec
 import { getServerNowMs } from '../store/serverClock';
 import { useRevocationStore, useTokenStore } from '../store/session';
 import {
+  queueAllRecords,
   selectUnsentEntries,
   useLastSyncStore,
   useSyncProgressStore,
@@ -23,6 +24,18 @@ function isSyncNeeded() {
   );
 }
 
+function assertSaved(isSaved) {
+  if (!isSaved) throw new ApiError({ code: 'storage_full', message: 'records were not saved' });
+}
+
+/** A server that was restored from a backup has lost later writes, which this phone may have. */
+async function adoptDatabaseId(databaseId, isSessionCurrent) {
+  const previousId = useLastSyncStore.getState().databaseId;
+  if (databaseId === previousId) return;
+  if (previousId !== null) assertSaved(await queueAllRecords());
+  if (isSessionCurrent()) useLastSyncStore.setState({ databaseId });
+}
+
 /** The user can sign out during any await, and nothing may be stored for the account after that. */
 async function exchangeChanges(api, isSessionCurrent) {
   let hasMore = true;
@@ -32,8 +45,8 @@ async function exchangeChanges(api, isSessionCurrent) {
     const reply = await api.post('/sync', { cursor, changes });
     if (!isSessionCurrent()) return;
 
-    const isSaved = await putEntries(mergeReply(findRecord, changes, reply));
-    if (!isSaved) throw new ApiError({ code: 'storage_full', message: 'records were not saved' });
+    assertSaved(await putEntries(mergeReply(findRecord, changes, reply)));
+    if (isSessionCurrent()) await adoptDatabaseId(reply.databaseId, isSessionCurrent);
     if (isSessionCurrent()) await saveCursor(reply.cursor);
     hasMore = reply.hasMore || listUnsentEntries().length > 0;
   }

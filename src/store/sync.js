@@ -2,7 +2,11 @@ import { create } from 'zustand';
 import { createAccountStore } from './persistence';
 import { listPartitionEntries, putEntries, useRecordStore } from './records';
 
-export const useLastSyncStore = createAccountStore('lastSync', { syncedAtMs: null });
+/** `databaseId` is the server's. It changes when the server is restored from a backup. */
+export const useLastSyncStore = createAccountStore('lastSync', {
+  syncedAtMs: null,
+  databaseId: null,
+});
 /** `error` is that of the last attempt. */
 export const useSyncProgressStore = create(() => ({ isSyncing: false, error: null }));
 /** The write queue's sender subscribes to this store. */
@@ -19,12 +23,14 @@ function listDirtyPartitionEntries(collection, partition) {
   return dirtyEntriesByPartition.get(partition);
 }
 
-function selectDirtyEntries({ collections }) {
+function selectEntries({ collections }, listEntries) {
   return Object.entries(collections).flatMap(([collection, partitions]) =>
-    Object.values(partitions).flatMap((partition) =>
-      listDirtyPartitionEntries(collection, partition),
-    ),
+    Object.values(partitions).flatMap((partition) => listEntries(collection, partition)),
   );
+}
+
+function selectDirtyEntries(state) {
+  return selectEntries(state, listDirtyPartitionEntries);
 }
 
 export function selectUnsentEntries(state) {
@@ -45,4 +51,10 @@ export function retrySync() {
   const entries = selectRejectedEntries(useRecordStore.getState());
   putEntries(entries.map((entry) => ({ ...entry, isRejected: false })));
   requestSync();
+}
+
+/** Queues every record, tombstones too, with its original time. Returns whether that was saved. */
+export function queueAllRecords() {
+  const entries = selectEntries(useRecordStore.getState(), listPartitionEntries);
+  return putEntries(entries.map((entry) => ({ ...entry, isDirty: true })));
 }

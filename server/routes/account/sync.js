@@ -11,7 +11,8 @@ export function createSyncRouter(context) {
   router.post('/sync', requireUser, async (request, response) => {
     const input = parseInput(syncRequestSchema, request.body);
     const { records, ...reply } = await synchronizeRecords(context, request.user.id, input);
-    response.json({ ...reply, changes: records.map(serializeChange) });
+    const changes = records.map(serializeChange);
+    response.json({ ...reply, changes, databaseId: context.database.id });
   });
 
   return router;

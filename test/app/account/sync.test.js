@@ -105,6 +105,17 @@ test('downloads everything again when a partition is damaged', async () => {
   expect(useRecordStore.getState().cursor).toBe(0);
 });
 
+test('sends its records again to a server that was restored from a backup', async () => {
+  await saveBookmark('2:255');
+  await runSender();
+  mockReply({ databaseId: 2 });
+  mockReply({ databaseId: 2 });
+  requestSync();
+  await runSender();
+  const batches = api.post.mock.calls.map(([, { changes }]) => changes);
+  expect(batches).toEqual([batches[0], [], batches[0]]);
+});
+
 test('sends the changes of an expired session once the same account signs in', async () => {
   await expireSession(services);
   await saveBookmark('2:255');

@@ -5,7 +5,7 @@ import { restoreSession, startSession } from '../../../src/store/session';
 import { useSyncProgressStore, useSyncRequestStore } from '../../../src/store/sync';
 import { createFakeServices } from './fakeServices';
 
-const EMPTY_REPLY = { cursor: 1, changes: [], hasMore: false, rejections: [] };
+const EMPTY_REPLY = { cursor: 1, changes: [], hasMore: false, rejections: [], databaseId: 1 };
 
 export const NETWORK_ERROR = new ApiError({ code: NETWORK_ERROR_CODE });
 export const services = createFakeServices();
