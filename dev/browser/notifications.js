@@ -1,4 +1,4 @@
-import { showNotificationBanner } from './notificationBanner';
+import { removeNotificationBanners, showNotificationBanner } from './notificationBanner';
 import { NOTIFICATION_PERMISSION_KEY, SCHEDULED_NOTIFICATIONS_KEY } from './storedNotifications';
 
 const DELIVERY_INTERVAL_MS = 1000;
@@ -66,5 +66,6 @@ export const notifications = {
   },
   listScheduledIds: async () => readSchedule().map(({ id }) => id),
   cancelNotification: async (id) => removeFromSchedule(id),
+  dismissDeliveredNotifications: async () => removeNotificationBanners(),
   subscribeToTaps,
 };

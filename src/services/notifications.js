@@ -73,5 +73,6 @@ export const notifications = {
   listScheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  dismissDeliveredNotifications: () => Notifications.dismissAllNotificationsAsync(),
   subscribeToTaps,
 };

@@ -11,3 +11,7 @@ export function getReportDraft(lessonId) {
 export function setReportDraft(lessonId, values) {
   useReportDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [lessonId]: values } }));
 }
+
+export function useReportDraftCount() {
+  return useReportDraftStore(({ drafts }) => Object.values(drafts).filter(Boolean).length);
+}

@@ -7,8 +7,8 @@ import {
   pushPlaylist,
 } from '../support/accountSteps.js';
 import { readSignInCode } from '../support/apiClient.js';
-import { getVisibleText } from '../support/bookingSteps.js';
-import { createPlaylist } from '../support/listenSteps.js';
+import { getButton, getVisibleText } from '../support/bookingSteps.js';
+import { createPlaylist, playSurah } from '../support/listenSteps.js';
 import { bookLesson, createStudent, createTutor } from '../support/marketplace.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { expect, test } from '../support/screenshotFixtures.js';
@@ -19,9 +19,9 @@ const MERGE_QUESTION = 'Add what you saved as a guest?';
 
 test.use({ serverOptions: { shouldSeed: false }, phonePreferences: { appLang: 'en' } });
 
-async function exportData(page) {
+async function exportData(page, buttonName = 'Export my data') {
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Export my data');
+  await pressButton(page, buttonName);
   return JSON.parse(await readFile(await (await download).path(), 'utf8'));
 }
 
@@ -102,6 +102,18 @@ test('signing out offline warns of unsynced changes, and is completed on reconne
   await expect.poll(() => Session.count()).toBe(0);
 });
 
+test('signing out stops playback', async ({ openPhone }) => {
+  const page = await openPhone('/listen', { email: 'khadija@example.com' });
+  await playSurah(page, 78);
+  await expect(getButton(page, 'Pause').first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Read' }).click();
+  await getButton(page, 'Settings').click();
+  await pressButton(page, 'Sign out');
+  await pressDialogButton(page, 'Sign out');
+  await expect(page.getByText('You are signed out')).toBeVisible();
+  await expect(getButton(page, 'Pause')).toHaveCount(0);
+});
+
 test("the app language becomes the language of the account's emails", async ({
   openPhone,
   server,
@@ -135,6 +147,18 @@ test("a guest exports the phone's data", async ({ openPhone, t }) => {
       preferences: { script: 'uthmani' },
       prayerSettings: { location: null },
     },
+    server: null,
+  });
+});
+
+test("offline, an account can still export the phone's data", async ({ openPhone }) => {
+  const email = 'khadija@example.com';
+  const page = await openPhone('/settings', { email });
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await setPhoneOffline(page, true);
+  await pressButton(page, 'Export my data');
+  expect(await exportData(page, 'Export from this phone')).toMatchObject({
+    phone: { user: { user: { email } } },
     server: null,
   });
 });

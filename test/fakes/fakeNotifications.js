@@ -9,6 +9,7 @@ export function createFakeNotifications({ permission = 'granted', launchTap, ...
     scheduleNotification: async (notification) => pendingById.set(notification.id, notification),
     listScheduledIds: async () => [...pendingById.keys()],
     cancelNotification: async (id) => pendingById.delete(id),
+    dismissDeliveredNotifications: async () => {},
     subscribeToTaps(listener) {
       if (launchTap) listener(launchTap);
       return () => {};

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../store/confirmation';
+import { useReportDraftCount } from '../../store/reportDrafts';
 import { useWriteQueueStore } from '../../store/writeQueue';
 import { showErrorToast } from '../../utils/errorMessages';
 import { useLeaveAccount } from './useLeaveAccount';
@@ -11,7 +12,8 @@ export function useSignOut() {
   const leaveAccount = useLeaveAccount();
   const { waitingCount, rejectedCount } = useSyncStatus();
   const rejectedUploadCount = useWriteQueueStore((state) => state.rejectedUploads.length);
-  const count = waitingCount + rejectedCount + rejectedUploadCount;
+  const reportDraftCount = useReportDraftCount();
+  const count = waitingCount + rejectedCount + rejectedUploadCount + reportDraftCount;
   const question = {
     title: t('signOut.title'),
     message: t('signOut.message'),

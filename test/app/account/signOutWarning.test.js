@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LeaveAccountCard } from '../../../src/components/account/LeaveAccountCard';
 import { useConfirmationStore } from '../../../src/store/confirmation';
 import { readStoredEntries, saveValues } from '../../../src/store/records';
+import { setReportDraft } from '../../../src/store/reportDrafts';
 import { enqueueWrite, rejectUpload } from '../../../src/store/writeQueue';
 import { signIn, startAsGuest } from '../support/accountContext';
 import { renderScreen } from '../support/renderScreen';
@@ -42,4 +43,10 @@ test('warns of queued writes and refused uploads', async () => {
   rejectUpload('recording', 'blocked');
   await pressSignOut();
   expect(screen.getByText('2 changes have not been synced')).toBeOnTheScreen();
+});
+
+test('warns of a lesson report that was not sent', async () => {
+  setReportDraft('lesson-1', { grade: 'good' });
+  await pressSignOut();
+  expect(screen.getByText('1 change has not been synced')).toBeOnTheScreen();
 });
