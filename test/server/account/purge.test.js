@@ -4,7 +4,12 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { MINUTES_PER_DAY } from '@rehal/domain/time';
 import { PERSONAL_DATA_POLICIES } from '../../../server/services/account/personalData/policies.js';
-import { bookLesson, getLesson, sendMessage } from '../../support/marketplace.js';
+import {
+  bookLesson,
+  getLesson,
+  sendMessage,
+  signInAdministrator,
+} from '../../support/marketplace.js';
 import {
   findStoredIdentifiers,
   startWithHistory,
@@ -89,4 +94,27 @@ test("a student keeps the lesson, its grade and its corrections after the tutor'
     body.report.corrections.map(({ category }) => category),
     ['madd'],
   );
+});
+
+test("a student keeps a purged tutor's written feedback, without the tutor's name", async (t) => {
+  const { server, tutor, student } = await startWithHistory(t);
+  await deleteAndPurge(server, tutor);
+  const { lessons, corrections, recordings } = (await student.api.get('/me/export')).body;
+  const texts = [lessons[0].tutorNote, corrections[0].note, recordings[0].replyText];
+  const { displayName, learnerLabel } = STUDENT_IDENTIFIERS;
+  for (const text of texts) assert.equal(text, `${displayName}, ${learnerLabel}, … …`);
+});
+
+test("a reported lesson can still be refunded after the tutor's purge", async (t) => {
+  const { server, tutor, student, lesson } = await startWithHistory(t);
+  await deleteAndPurge(server, tutor);
+  const { api } = await signInAdministrator(server);
+  const { problemReports } = (await api.get('/admin/problem-reports').expect(200)).body;
+  const { id } = problemReports.find(({ reporter }) => reporter.id === student.user.id);
+  await api.get(`/admin/problem-reports/${id}`).expect(200);
+  await api
+    .post(`/admin/problem-reports/${id}/resolution`)
+    .send({ shouldRefund: true })
+    .expect(200);
+  assert.equal((await getLesson(student, lesson.id)).refundedMinor, 800);
 });

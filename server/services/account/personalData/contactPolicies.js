@@ -14,10 +14,18 @@ export const CONTACT_POLICIES = {
     ],
   }),
 
-  ProblemReport: ({ userId }) => ({
-    exported: { where: { reporterId: userId } },
-    erasedOnPurge: [{ where: { [Op.or]: { reporterId: userId, reportedUserId: userId } } }],
-  }),
+  // An open report on a lesson can still end in a refund, so it stays without its text.
+  ProblemReport: ({ userId }) => {
+    const where = { [Op.or]: { reporterId: userId, reportedUserId: userId } };
+    const notRefundable = { [Op.or]: { status: 'resolved', lessonId: null } };
+    return {
+      exported: { where: { reporterId: userId } },
+      erasedOnPurge: [
+        { where: { [Op.and]: [where, notRefundable] } },
+        { where, values: { details: '', threadId: null } },
+      ],
+    };
+  },
 
   Message: ({ threadIds }) => ({
     exported: { where: { threadId: threadIds }, attributes: { exclude: ['idempotencyKey'] } },

@@ -9,7 +9,7 @@ export const LEARNING_POLICIES = {
     exported: { where: matchVisibleRows(subject) },
     erasedOnDeletion: [
       { where: { learnerId: subject.learnerIds } },
-      { where: { tutorId: subject.userId }, values: { note: null } },
+      { where: { tutorId: subject.userId }, redactedAttribute: 'note' },
     ],
   }),
 
@@ -21,9 +21,10 @@ export const LEARNING_POLICIES = {
   // A voice reply is among the tutor's uploads, and can name the student.
   Recording: ({ userId, visibleAssignmentIds }) => ({
     exported: { where: { assignmentId: visibleAssignmentIds } },
+    erasedOnDeletion: [{ where: { tutorId: userId }, redactedAttribute: 'replyText' }],
     erasedOnPurge: [
       { where: { studentId: userId }, getFileKey: ({ replyFile }) => replyFile?.fileKey },
-      { where: { tutorId: userId }, values: { replyText: null, replyFile: null } },
+      { where: { tutorId: userId }, values: { replyFile: null } },
     ],
   }),
 

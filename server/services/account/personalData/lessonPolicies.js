@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 
-// Free text can name either person, whoever wrote it.
+// Every text of a lesson is by the student or about the student.
 const BLANK_LESSON_TEXT = {
   goalNote: null,
   tutorNote: null,
@@ -10,8 +10,13 @@ const BLANK_LESSON_TEXT = {
 
 export const LESSON_POLICIES = {
   // The route exports lessons in the form that GET /lessons has, which depends on the user's role.
-  Lesson: ({ lessonIds }) => ({
-    erasedOnDeletion: [{ where: { id: lessonIds }, values: BLANK_LESSON_TEXT }],
+  Lesson: ({ userId }) => ({
+    erasedOnDeletion: [
+      { where: { studentId: userId }, values: BLANK_LESSON_TEXT },
+      { where: { tutorId: userId }, values: { privateNote: null, ratingComment: null } },
+      { where: { tutorId: userId }, redactedAttribute: 'goalNote' },
+      { where: { tutorId: userId }, redactedAttribute: 'tutorNote' },
+    ],
   }),
 
   Learner: ({ userId, deletedAt }) => ({

@@ -12,7 +12,8 @@ import { LESSON_POLICIES } from './lessonPolicies.js';
  * - `erasedOnPurge`: erasures that apply at the purge.
  *
  * An erasure is `{ where }`, which deletes rows, or `{ where, values }`, which overwrites columns.
- * With `getFileKey(row)` it also deletes the stored file of each row.
+ * With `getFileKey(row)` it also deletes the stored file of each row. `{ where, redactedAttribute }`
+ * keeps that column's text without the user's name and contact details.
  */
 export const PERSONAL_DATA_POLICIES = {
   ...CONTACT_POLICIES,
