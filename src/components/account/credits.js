@@ -16,7 +16,12 @@ export const CREDIT_GROUPS = {
       'Tanzil',
       '@ghoran/translation (MIT)',
     ],
-    wordMeanings: ['Quran.com', 'Quranic Universal Library', '@kmaslesa (ISC)'],
+    wordMeanings: [
+      'Quran.com',
+      'Quranic Universal Library',
+      '@kmaslesa (ISC)',
+      'IsmailHosenIsmailJames/quran_backend',
+    ],
     tafsir: [
       'Al-Muyassar',
       'Al-Jalalayn',
@@ -29,6 +34,7 @@ export const CREDIT_GROUPS = {
       'Bayan ul Quran',
       'Tanzil',
       'Quranic Universal Library',
+      'IsmailHosenIsmailJames/quran_backend',
     ],
   },
   audio: {
@@ -38,8 +44,10 @@ export const CREDIT_GROUPS = {
       'Mohammed Siddiq al-Minshawi',
       'Saad al-Ghamdi',
       'mp3quran.net',
+      'Fahadin/quran',
+      'MohammedBadreldeen23/qurqn',
     ],
-    wordAudio: ['Quran.com'],
+    wordAudio: ['Quran.com', 'bilalaisi-wq/memorization-app'],
     timings: ['Quranic Universal Audio (Apache-2.0)'],
   },
   other: {
