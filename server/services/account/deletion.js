@@ -48,7 +48,13 @@ async function reportUnpaidBalances(context, user, { balances, payoutAccountId }
     recipient,
     namespace: 'account',
     kind: 'unpaidBalance',
-    values: { name: user.displayName, email: user.email, amounts, payoutAccountId },
+    values: {
+      name: user.displayName,
+      email: user.email,
+      amounts,
+      payoutAccountId,
+      tutorId: user.id,
+    },
     data: { tutorId: user.id },
     channels: ['email'],
   }));
