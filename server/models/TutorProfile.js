@@ -43,12 +43,23 @@ export function defineModel(sequelize) {
   });
 }
 
+/** Families rely on the name and gender that an administrator checked against the certificate. */
+function revokeOutdatedVerification(profile) {
+  const hasIdentityChanged = profile.changed('searchName') || profile.changed('gender');
+  if (profile.isVerified && hasIdentityChanged) {
+    const certificateStatus = profile.certificateKey ? 'pending' : 'none';
+    profile.set({ isVerified: false, verifiedIjazah: null, certificateStatus });
+  }
+}
+
 export function defineAssociations({ TutorProfile, User }) {
   TutorProfile.belongsTo(User, { as: 'user', foreignKey: 'userId' });
 
   User.afterUpdate('updateTutorSearchName', async (user, { transaction }) => {
     if (!user.changed('displayName')) return;
     const searchName = normalizeSearchText(user.displayName ?? '');
-    await TutorProfile.update({ searchName }, { where: { userId: user.id }, transaction });
+    const profile = await TutorProfile.findByPk(user.id, { transaction });
+    await profile?.update({ searchName }, { transaction });
   });
+  TutorProfile.beforeUpdate(revokeOutdatedVerification);
 }

@@ -19,6 +19,7 @@ export function NameDialog({ user, onClose }) {
         form={form}
         name="displayName"
         label={t('name.label')}
+        hint={user.role.includes('tutor') && t('teaching:profile.identityHint')}
         autoCapitalize="words"
         onSubmitEditing={form.submitForm}
       />

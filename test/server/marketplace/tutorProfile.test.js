@@ -121,3 +121,22 @@ test('refuses a rule that is empty or malformed', async (t) => {
     );
   }
 });
+
+test('changing the gender removes the verification', async (t) => {
+  const { tutor } = await startMarketplace(t);
+  const { body } = await tutor.api
+    .put('/me/tutor-profile')
+    .send({ ...TUTOR_PROFILE, gender: 'male' });
+  assert.equal(body.tutor.isVerified, false);
+});
+
+for (const [displayName, isVerified] of [
+  ['Khalid Omar', false],
+  ['Fatima ZAHRA', true],
+]) {
+  test(`renaming Fatima Zahra to ${displayName} sets isVerified to ${isVerified}`, async (t) => {
+    const { tutor } = await startMarketplace(t);
+    await tutor.api.patch('/me').send({ displayName }).expect(200);
+    assert.equal((await tutor.api.get('/me/tutor-profile')).body.tutor.isVerified, isVerified);
+  });
+}

@@ -2,7 +2,15 @@ import { findInvalidSection } from '@rehal/domain/schemas/teachingForms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileForm } from '../../../hooks/teaching/useProfileForm';
-import { FormTextField, Header, ListCard, Screen, SegmentedControl, SwitchRow } from '../../kit';
+import {
+  FormTextField,
+  Header,
+  ListCard,
+  Notice,
+  Screen,
+  SegmentedControl,
+  SwitchRow,
+} from '../../kit';
 import { getControlProps } from '../getControlProps';
 import { SubmitFooter } from '../SubmitFooter';
 import { AboutFields } from './AboutFields';
@@ -25,6 +33,9 @@ function AboutSection({ form, tutor }) {
         <PhotoRow tutor={tutor} />
       </ListCard>
       <AboutFields form={form} />
+      {tutor.isVerified && form.values.gender !== tutor.gender && (
+        <Notice tone="warning" message={t('profile.identityHint')} />
+      )}
     </>
   );
 }
