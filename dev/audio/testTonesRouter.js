@@ -39,16 +39,20 @@ export function createTestTonesRouter(context) {
     response.json({ ...catalog, reciters: [...catalog.reciters, reciter] });
   });
 
-  router.get(`${RECITATIONS_URL}/:surah.wav`, (request, response) => {
-    const { surah } = parseKey(request);
-    const fileName = `${surah}.wav`;
-    if (!existsSync(path.join(root, fileName))) {
-      // Synchronous, so that a concurrent Range request never reads a partial file.
-      mkdirSync(root, { recursive: true });
-      writeFileSync(path.join(root, fileName), createToneFile(createToneTimings(surah)));
-    }
-    response.sendFile(fileName, { root });
-  });
+  // The app streams from the .mp3 route, and names a download after `audioUrl`.
+  router.get(
+    [`${RECITATIONS_URL}/:surah.mp3`, `${RECITATIONS_URL}/:surah.wav`],
+    (request, response) => {
+      const { surah } = parseKey(request);
+      const fileName = `${surah}.wav`;
+      if (!existsSync(path.join(root, fileName))) {
+        // Synchronous, so that a concurrent Range request never reads a partial file.
+        mkdirSync(root, { recursive: true });
+        writeFileSync(path.join(root, fileName), createToneFile(createToneTimings(surah)));
+      }
+      response.sendFile(fileName, { root });
+    },
+  );
 
   router.get(`${RECITATIONS_URL}/:surah`, (request, response) => {
     const key = parseKey(request);

@@ -28,6 +28,10 @@ export function getRecitationQueryOptions(api, { reciter, surah }) {
   };
 }
 
+export function getRecordingUrl(api, { reciter, surah }) {
+  return `${api.serverUrl}/api/audio/recitations/${reciter.id}/${surah}.mp3`;
+}
+
 export function getWordClipUrl(api, wordKey) {
   const { surah, verse, position } = parseWordKey(wordKey);
   return `${api.serverUrl}/api/audio/words/${surah}/${verse}/${position}.mp3`;

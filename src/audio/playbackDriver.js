@@ -11,7 +11,7 @@ import { useListenSettingsStore } from '../store/listen/listenSettings';
 import { getPlayback, setPlayback, usePlaybackStore } from '../store/listen/playback';
 import { AUDIO_OFFLINE_CODE, classifyPlayerError, createAudioError, isStream } from './audioErrors';
 import { getLockScreenMetadata } from './lockScreen';
-import { openRecitation, requireReciter } from './recitations';
+import { locateRecitation, requireReciter } from './recitations';
 
 /** `onEnd()` is called when the last play has finished. */
 export function createPlaybackDriver(context, { onEnd }) {
@@ -60,11 +60,14 @@ export function createPlaybackDriver(context, { onEnd }) {
     const reciter = await requireReciter(context, surah, (reciters) =>
       chooseReciter(reciters, reciterId),
     );
-    const recitation = await openRecitation(context, { reciter, surah });
+    const { uri, readTimings } = await locateRecitation(context, { reciter, surah });
     if (request !== currentRequest) return;
-    sourceUri = recitation.uri;
+    sourceUri = uri;
     metadata = getLockScreenMetadata({ reciter, surah });
-    const { durationMs } = await player.loadSource({ uri: sourceUri });
+    const timingsPromise = readTimings();
+    // When both fail, the error of the timings request is reported, because it names the cause.
+    const sourcePromise = player.loadSource({ uri }).finally(() => timingsPromise);
+    const [recitation, { durationMs }] = await Promise.all([timingsPromise, sourcePromise]);
     if (request !== currentRequest) return;
     applyState(attachTimeline(getPlayback(), createTimeline(recitation, durationMs)));
   }

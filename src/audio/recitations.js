@@ -1,13 +1,17 @@
 // `context` is the app's services with its `queryClient`.
 import { findDownloadedReciter, findReciterOfSurah } from '@rehal/domain/playback/reciters';
-import { getCatalogQueryOptions, getRecitationQueryOptions } from '../api/audio';
+import { getCatalogQueryOptions, getRecitationQueryOptions, getRecordingUrl } from '../api/audio';
 import { getReciters, unregisterDownload, useCatalogStore } from '../store/listen/library';
 import { usePreferencesStore } from '../store/preferences';
 import { AUDIO_OFFLINE_CODE, createAudioError, RECITATION_MISSING_CODE } from './audioErrors';
 import { readRecitationFiles } from './recitationFiles';
 
-async function fetchWhenOnline({ network, queryClient }, queryOptions) {
+async function assertOnline(network) {
   if (!(await network.isOnline())) throw createAudioError(AUDIO_OFFLINE_CODE, 'phone is offline');
+}
+
+async function fetchWhenOnline({ network, queryClient }, queryOptions) {
+  await assertOnline(network);
   // React Query holds a retry until the app is in the foreground, which would stall the player.
   return queryClient.fetchQuery({ ...queryOptions, retry: false });
 }
@@ -30,15 +34,29 @@ export async function requireReciter(context, surah, selectReciter) {
   throw createAudioError(RECITATION_MISSING_CODE, `no recitation of surah ${surah}`);
 }
 
-/** Returns `{ surah, timings, uri }`, from the phone when it is downloaded. */
-export async function openRecitation(context, item) {
+/**
+ * Returns `{ uri, readTimings }`, from the phone when `item` is downloaded. `readTimings()` resolves
+ * to `{ surah, timings }`, and can run while a player loads `uri`.
+ */
+export async function locateRecitation(context, item) {
   if (item.reciter.surahs[item.surah].isDownloaded) {
     const savedRecitation = await readRecitationFiles(context.files, item);
-    if (savedRecitation) return savedRecitation;
+    if (savedRecitation) {
+      return { uri: savedRecitation.uri, readTimings: async () => savedRecitation };
+    }
     unregisterDownload(item);
   }
-  const recitation = await fetchRecitation(context, item);
-  return { ...recitation, uri: context.serverUrl + recitation.audioUrl };
+  await assertOnline(context.network);
+  return {
+    uri: getRecordingUrl(context.api, item),
+    readTimings: () => fetchRecitation(context, item),
+  };
+}
+
+/** Returns `{ surah, timings, uri }`. */
+async function openRecitation(context, item) {
+  const { uri, readTimings } = await locateRecitation(context, item);
+  return { ...(await readTimings()), uri };
 }
 
 /** Opens `surah` by any reciter. A download by another reciter replaces a stream that fails. */

@@ -134,3 +134,10 @@ test('streams a download whose files are gone', async () => {
   await playFromVerse('112:2');
   expect(getNativePlayer().source.uri).toMatch(/^https:/);
 });
+
+test('loads a stream without waiting for its timings', async () => {
+  await playFromVerse('112:1');
+  fetch.mockReturnValueOnce(new Promise(() => {}));
+  await playFromVerse('113:1');
+  expect(getNativePlayer().source.uri).toMatch(/\/113\.mp3$/);
+});
