@@ -104,3 +104,14 @@ test('records a payout of part of the balance', async ({
   await confirmDialog(page, 'Payout recorded');
   await expect(getVisibleText(page, 'Owed $2.50')).toBeVisible();
 });
+
+test("marks a deleted tutor's balance as paid", async ({ openPhone, server, student, tutor }) => {
+  await attendLesson(server, await bookLesson(server, student, tutor, WEDNESDAY_LESSON));
+  await tutor.api.delete('/me').expect(204);
+  const { user } = await signInAdministrator(server);
+  const page = await openPhone('/learn', { email: user.email });
+  await getButton(page, /^Administration/).click();
+  await getButton(page, /^Owed \$8/).click();
+  await confirmDialog(page, 'Payout recorded');
+  await expect(getButton(page, /^Owed/)).toBeHidden();
+});

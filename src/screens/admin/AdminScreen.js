@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAdminSummaryQuery } from '../../api/admin';
+import { DeletedTutorBalances } from '../../components/account/DeletedTutorBalances';
 import { QueueRow } from '../../components/admin/QueueRow';
 import { Header, ListCard, ListRow, QueryView, Screen, Section } from '../../components/kit';
 
@@ -47,6 +48,7 @@ export function AdminScreen({ navigation: { navigate } }) {
                 />
               </ListCard>
             </Section>
+            <DeletedTutorBalances />
           </>
         )}
       </QueryView>
