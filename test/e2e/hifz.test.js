@@ -12,6 +12,15 @@ function expectSyncedKeys(server, { user }, collection, expectedKeys) {
   return expect.poll(listKeys).toEqual(expectedKeys);
 }
 
+async function expireSession(server, page, user) {
+  const { models, runTransaction } = server.context.database;
+  await runTransaction((transaction) =>
+    models.Session.destroy({ where: { userId: user.id }, transaction }),
+  );
+  await page.reload();
+  await page.waitForURL('**/sign-in');
+}
+
 test('marking all 6 verses of surah 114 records and shows a milestone', async ({
   server,
   openPhone,
@@ -76,15 +85,28 @@ test("a learner practises today's new verses", async ({ server, openPhone }) => 
       'self/114/2',
       'self/114/3',
     ]);
-    const { models, runTransaction } = server.context.database;
-    await runTransaction((transaction) =>
-      models.Session.destroy({ where: { userId: user.id }, transaction }),
-    );
-    await page.reload();
-    await page.waitForURL('**/sign-in');
+    await expireSession(server, page, user);
     await page.goto('/hifz');
     await expect(getVisibleText(page, '3 of 564 verses')).toBeVisible();
   });
+});
+
+test('a parent switches between children after the session expires', async ({
+  server,
+  openPhone,
+}) => {
+  const { api, user } = await createStudent(server);
+  for (const label of ['Maryam', 'Yusuf']) {
+    await api.post('/me/learners').send({ label, isChild: true });
+  }
+  const page = await openPhone('/learn', { email: user.email });
+  await page.getByRole('radio', { name: 'Maryam' }).click();
+  await expireSession(server, page, user);
+  await page.goto('/learn');
+  await page.getByRole('radio', { name: 'Yusuf' }).click();
+  await getButton(page, /^Hifz/).click();
+  await getButton(page, 'Make a plan').waitFor();
+  await expect(page.getByText('Yusuf').filter({ visible: true })).toBeVisible();
 });
 
 test("a tutor's confirmation and correction reach the learner's grid", async ({

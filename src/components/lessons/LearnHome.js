@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsSignedIn } from '../../hooks/useSession';
+import { useIsSignedIn, useUser } from '../../hooks/useSession';
 import { AdminCard } from '../admin/AdminCard';
 import { HifzTile } from '../hifz/HifzTile';
 import { Row, Section } from '../kit';
@@ -13,11 +13,12 @@ import { LessonOverview } from './LessonOverview';
 /** The sections of the Learn tab, for a student or a guest. */
 export function LearnHome() {
   const { t } = useTranslation('lessons');
+  const user = useUser();
   const isSignedIn = useIsSignedIn();
   return (
     <>
       <AdminCard />
-      {isSignedIn && <LearnerSwitcher />}
+      {user && <LearnerSwitcher />}
       {isSignedIn ? <LessonOverview /> : <GuestWelcome />}
       <Section title={t('home.keepGoing')}>
         <Row gap="md" style={styles.tiles}>
