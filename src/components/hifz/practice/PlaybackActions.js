@@ -24,7 +24,6 @@ export function PlaybackActions({ step, onPlay, onNext }) {
         <Column isFlexible>
           <Button
             variant="outline"
-            icon="play"
             label={t('practice.play')}
             onPress={() => onPlay({ [REPEAT_PARAMETERS[step]]: repeatCount })}
           />
