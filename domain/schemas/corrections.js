@@ -3,6 +3,7 @@ import { MAX_RECORDING_DURATION_MS } from '../homework/assignments.js';
 import { LETTER_IDS } from '../tajweed/alphabet.js';
 import { TAJWEED_RULE_IDS, TAJWEED_RULES } from '../tajweed/rules.js';
 import {
+  createClientIdField,
   createIdField,
   createIntegerField,
   createMultilineField,
@@ -17,7 +18,7 @@ function listRuleIds(category) {
   return TAJWEED_RULE_IDS.filter((ruleId) => TAJWEED_RULES[ruleId].category === category);
 }
 
-export const correctionIdSchema = object({ id: createIdField().lowercase().required() });
+export const correctionIdSchema = object({ id: createClientIdField().required() });
 
 export const correctionNoteSchema = object({
   note: createMultilineField(MAX_CORRECTION_NOTE_LENGTH).nullable(),

@@ -44,6 +44,11 @@ export function createIdField() {
   return string().uuid();
 }
 
+/** An id that the client chooses. yup's own `lowercase` throws for a value that is not a string. */
+export function createClientIdField() {
+  return createNormalizedStringField((text) => text.toLowerCase()).uuid();
+}
+
 function createTestedStringField(code, isValid) {
   return string().test({ name: code, message: { code }, skipAbsent: true, test: isValid });
 }

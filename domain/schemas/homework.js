@@ -9,6 +9,7 @@ import {
 import { TAJWEED_RULE_IDS } from '../tajweed/rules.js';
 import { listVerseKeys } from '../verseKeys.js';
 import {
+  createClientIdField,
   createDateField,
   createIdField,
   createIntegerField,
@@ -34,7 +35,7 @@ function clearField(field) {
 }
 
 const assignmentSchema = object({
-  id: createIdField().lowercase().required(),
+  id: createClientIdField().required(),
   kind: string().oneOf(ASSIGNMENT_KINDS).required(),
   range: verseRangeField
     .default(undefined)
@@ -62,7 +63,7 @@ export const homeworkField = array(assignmentSchema.required())
 export const completionSchema = object({ isCompleted: boolean().required() });
 
 export const recordingSchema = object({
-  id: createIdField().lowercase().required(),
+  id: createClientIdField().required(),
   assignmentId: createIdField().required(),
   durationMs: createIntegerField(1, MAX_RECORDING_DURATION_MS).required(),
 });

@@ -39,6 +39,12 @@ test('returns 413 for a body over the size limit', async (t) => {
   assert.equal(body.error.code, 'payload_too_large');
 });
 
+test('returns 400 for an array of 80,000 invalid elements', async (t) => {
+  const { api } = await signInUser(await startTestServer(t), 'amina@example.com');
+  const rules = Array(80_000).fill({});
+  await api.put('/me/availability').send({ tz: 'UTC', rules }).expect(400);
+});
+
 test('logs a request without its token, email or query string', async (t) => {
   const server = await startTestServer(t);
   const { api, token } = await signInUser(server, 'amina@example.com');

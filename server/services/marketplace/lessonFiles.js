@@ -51,6 +51,7 @@ export async function findLessonFile(context, userId, lessonId, fileId) {
 
 export async function deleteLessonFile(context, uploaderId, lessonId, fileId) {
   const { models, runTransaction } = context.database;
+  await findParticipantLesson(context, uploaderId, lessonId);
   const file = await findRecord(models.LessonFile, fileId, { where: { lessonId, uploaderId } });
   await runTransaction((transaction) => file.destroy({ transaction }));
   await deleteStoredFile(context, file.fileKey);
