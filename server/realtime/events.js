@@ -17,7 +17,7 @@ const storeView = ({ membership, eventName, payload }) =>
 const relayEvent = ({ membership, eventName, payload }) =>
   sendToPeer(membership, eventName, payload);
 
-const CLIENT_EVENTS = new Map([
+export const CLIENT_EVENTS = new Map([
   ['status', { schema: statusSchema, handleEvent: storeStatus }],
   ['signal', { schema: signalSchema, handleEvent: relayEvent }],
   ['pointer', { schema: pointerSchema, handleEvent: storeView, isTutorOnly: true }],

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 
-/** Returns each route of the routers as "METHOD /path". */
-function listRoutes(routers) {
-  const routes = routers.flatMap(({ stack }) => stack.map(({ route }) => route).filter(Boolean));
-  return routes.flatMap(({ methods, path }) =>
-    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
-  );
+/** Returns each route of the routers, and of the routers mounted on them, as "METHOD /path". */
+export function listRoutes(routers) {
+  return routers
+    .flatMap(({ stack = [] }) => stack)
+    .flatMap(({ route, handle }) =>
+      route
+        ? Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`)
+        : listRoutes([handle]),
+    );
 }
 
 function sendRequest(api, { route, params, body, file }) {
