@@ -29,6 +29,7 @@ export async function downloadServerFile({ api, files }, { apiPath, fileName, di
       signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
     });
   } catch (error) {
+    if (error.code === 'storage_full') throw error;
     throw new ApiError({ code: NETWORK_ERROR_CODE, message: error.message });
   }
   return path;

@@ -4,6 +4,9 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { assertChecksum } from '../utils/checksum';
 
+// The platforms have no common error for a full disk, so a failure below this limit counts as one.
+const MIN_FREE_BYTE_COUNT = 50_000_000;
+
 export function getFile(path) {
   return new File(Paths.document, path);
 }
@@ -17,6 +20,11 @@ async function writeAtomically(path, writeContents) {
     const destination = getFile(path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     await temporaryFile.move(destination, { overwrite: true });
+  } catch (error) {
+    if (Paths.availableDiskSpace >= MIN_FREE_BYTE_COUNT) throw error;
+    throw Object.assign(new Error(`no space for ${path}: ${error.message}`), {
+      code: 'storage_full',
+    });
   } finally {
     // `move` changes the URI of its File, so a new instance refers to the temporary location.
     const partialFile = new File(Paths.cache, temporaryName);

@@ -4,10 +4,12 @@
 // so the cost of a write does not grow with the collection.
 import { createDirtyRecord } from '@rehal/domain/sync/deviceMerge';
 import { create } from 'zustand';
+import { CURSOR_ITEM_NAME, RECORDS_PREFIX } from './repairItem';
 import { getServerNowMs } from './serverClock';
 import {
   getStorageKey,
   GUEST_SCOPE,
+  hasUnreadableItem,
   listStoredKeys,
   readStoredItem,
   removeStoredItems,
@@ -15,8 +17,6 @@ import {
 } from './storage';
 
 const FORMAT_VERSION = 1;
-const RECORDS_PREFIX = 'records/';
-const CURSOR_ITEM_NAME = 'syncCursor';
 
 /** `collections[collection][partition][key]` is a record. `cursor` is the server's last one. */
 export const useRecordStore = create(() => ({ scope: GUEST_SCOPE, collections: {}, cursor: 0 }));
@@ -37,36 +37,38 @@ export function listPartitionEntries(collection, records) {
   return Object.entries(records).map(([key, record]) => ({ collection, key, ...record }));
 }
 
-/** A damaged partition is null. */
-async function readPartitions(scope) {
+async function readPartitions(scope, onDamage) {
   const storageKeys = await listStoredKeys(getStorageKey(scope, RECORDS_PREFIX));
-  return Promise.all(storageKeys.map(readStoredItem));
+  const items = await Promise.all(storageKeys.map((key) => readStoredItem(key, onDamage)));
+  return items.filter(Boolean);
 }
 
 /** Returns the entries of `scope` that are not deleted. */
 export async function readStoredEntries(scope) {
   return (await readPartitions(scope))
-    .filter(Boolean)
     .flatMap(({ collection, records }) => listPartitionEntries(collection, records))
     .filter(({ value }) => value !== null);
 }
 
-export function removeStoredRecords(scope) {
-  return removeStoredItems(getStorageKey(scope, RECORDS_PREFIX));
+/** Keeps the records when `readStoredEntries` could not read all of them. */
+export async function removeStoredRecords(scope) {
+  const prefix = getStorageKey(scope, RECORDS_PREFIX);
+  if (!hasUnreadableItem(prefix)) await removeStoredItems(prefix);
 }
 
 export async function loadRecords(scope) {
-  const [items, storedCursor] = await Promise.all([
-    readPartitions(scope),
-    readStoredItem(getStorageKey(scope, CURSOR_ITEM_NAME)),
-  ]);
+  const cursorKey = getStorageKey(scope, CURSOR_ITEM_NAME);
+  let cursor = (await readStoredItem(cursorKey)) ?? 0;
+  const items = await readPartitions(scope, () => {
+    // Starting from 0 downloads the lost records again.
+    cursor = 0;
+    writeStoredItem(cursorKey, cursor);
+  });
   const collections = {};
-  for (const { collection, partition, records } of items.filter(Boolean)) {
+  for (const { collection, partition, records } of items) {
     collections[collection] ??= {};
     collections[collection][partition] = records;
   }
-  // Starting from 0 downloads a damaged partition again.
-  const cursor = items.includes(null) ? 0 : (storedCursor ?? 0);
   useRecordStore.setState({ scope, collections, cursor });
 }
 

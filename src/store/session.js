@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 import { createDeviceStore, loadAccountStores, loadDeviceStores } from './persistence';
 import { loadRecords } from './records';
-import { getStorageKey, GUEST_SCOPE, removeStoredItems } from './storage';
+import {
+  DEVICE_SCOPE,
+  getStorageKey,
+  GUEST_SCOPE,
+  hasUnreadableItem,
+  removeStoredItems,
+} from './storage';
 
 // `user` outlives an expired token, so the account's data and queued writes stay available.
 export const useUserStore = createDeviceStore('user', { user: null });
@@ -25,6 +31,9 @@ async function activateAccount(user, token) {
 }
 
 export async function restoreSession({ tokenStorage }) {
+  const userKey = getStorageKey(DEVICE_SCOPE, 'user');
+  // Continuing as a guest would remove the token. The error screen offers another attempt instead.
+  if (hasUnreadableItem(userKey)) throw new Error(`storage item ${userKey} could not be read`);
   const { user } = useUserStore.getState();
   // The iOS keychain survives an uninstall, so a token without a stored user is obsolete.
   if (!user) await tokenStorage.removeToken();

@@ -43,6 +43,16 @@ test('removes the partial file that a failed download leaves on Android', async 
   expect(Paths.cache.list()).toEqual([]);
 });
 
+test('reports a full disk and keeps the previous file', async () => {
+  await files.writeText(PACK_PATH, 'previous');
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0);
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('write failed: ENOSPC'));
+  await expect(files.downloadFile(PACK_URL, PACK_PATH)).rejects.toMatchObject({
+    code: 'storage_full',
+  });
+  expect(await files.readText(PACK_PATH)).toBe('previous');
+});
+
 test('opens an upload as a File, which expo/fetch accepts as a form part', async () => {
   await files.writeText(PACK_PATH, 'contents');
   expect(await files.openUploadFile({ path: PACK_PATH })).toBeInstanceOf(File);

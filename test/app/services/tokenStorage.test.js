@@ -27,6 +27,16 @@ test('restores the token while the phone is locked', async () => {
   expect(useTokenStore.getState().token).toBe('token-1');
 });
 
+test('starts with an expired session when the keystore cannot decrypt the token', async () => {
+  const nativeModule = jest.requireMock('expo-secure-store/build/ExpoSecureStore');
+  jest
+    .spyOn(nativeModule, 'getValueWithKeyAsync')
+    .mockRejectedValueOnce(new Error('Could not decrypt'));
+  useUserStore.setState({ user: { id: 'user-1' } });
+  await restoreSession({ tokenStorage });
+  expect(useTokenStore.getState().token).toBeNull();
+});
+
 test('removes a token that survived an uninstall', async () => {
   useUserStore.setState({ user: null });
   await restoreSession({ tokenStorage });
