@@ -6,10 +6,13 @@ import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
-function formatQueryString(query = {}) {
-  const entries = Object.entries(query).filter(
-    ([, value]) => value !== undefined && value !== null,
-  );
+/** A query string or a form would send an absent value as the text "null" or "undefined". */
+function listPresentEntries(fields = {}) {
+  return Object.entries(fields).filter(([, value]) => value !== undefined && value !== null);
+}
+
+function formatQueryString(query) {
+  const entries = listPresentEntries(query);
   return entries.length > 0 ? `?${new URLSearchParams(entries)}` : '';
 }
 
@@ -25,7 +28,7 @@ async function encodeBody(files, { body, file }) {
       : {};
   }
   const formData = new FormData();
-  for (const [name, value] of Object.entries(body ?? {})) formData.append(name, String(value));
+  for (const [name, value] of listPresentEntries(body)) formData.append(name, String(value));
   formData.append('file', await files.openUploadFile(file));
   return { body: formData };
 }
