@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, ScrollView, TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDirection } from '../hooks/useDirection';
 import { createStyleHook, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -9,6 +10,7 @@ import { DirectionView } from './Layout';
 export function Dialog({ title, message, isOpen, onClose, children }) {
   const styles = useStyles();
   const direction = useDirection();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -18,7 +20,7 @@ export function Dialog({ title, message, isOpen, onClose, children }) {
       visible={isOpen}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <DirectionView direction={direction} style={styles.dialog}>
             <AppText role="heading" variant="title">

@@ -28,8 +28,15 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
   const insets = useSafeAreaInsets();
   const isInsideTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInsideTab ? 0 : insets.bottom;
+  const footerPadding = Math.max(bottomInset, SPACING.md);
+  // The keyboard covers the home bar, so it may also cover the space kept for that.
+  const keyboardOverlap = footer ? footerPadding - SPACING.md : bottomInset;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header}
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         {isScrollable ? (
@@ -38,11 +45,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
           children
         )}
       </View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
-          {footer}
-        </View>
-      )}
+      {footer && <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 }

@@ -20,6 +20,8 @@ export function TextField({ label, hint, error, lengthLimit, onBlur, style, ...i
         aria-label={label}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
+        // iOS scrolls a multiline field above the keyboard only when it does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

@@ -23,6 +23,7 @@ export function ProgressRing({ label, count, total }) {
   const percent = Math.floor((count * 100) / total);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

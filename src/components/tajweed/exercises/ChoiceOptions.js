@@ -10,7 +10,7 @@ const TILE_FONT_SIZE = 60;
 function GradeIcon({ grade, style }) {
   const { t } = useTranslation('courses');
   return (
-    <View role="img" aria-label={t(grade.labelKey)} style={style}>
+    <View accessible role="img" aria-label={t(grade.labelKey)} style={style}>
       <Icon name={grade.icon} size="large" color={TONES[grade.tone].text} />
     </View>
   );
