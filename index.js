@@ -4,9 +4,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { App } from './App';
 import { registerPeriodicTask } from './src/services/backgroundTasks';
 import { NATIVE_SERVICES } from './src/services/nativeServices';
+import { parseServerUrl } from './src/services/serverUrl';
 import { rescheduleStoredReminders } from './src/utils/reminders/rescheduleReminders';
 
-const services = { ...NATIVE_SERVICES, serverUrl: process.env.EXPO_PUBLIC_SERVER_URL };
+const services = {
+  ...NATIVE_SERVICES,
+  serverUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
+};
 
 function Root() {
   return (
