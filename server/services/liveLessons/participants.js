@@ -70,7 +70,6 @@ export function addParticipant(context, { room, role }, participant) {
   countAttendance(context, room);
   const previous = room.participants[role];
   room.participants[role] = participant;
-  if (role === 'tutor') room.attendance.tutorFirstJoinedAt ??= context.clock.getNow();
   previous?.sendEvent('replaced');
   previous?.disconnect();
 

@@ -88,8 +88,10 @@ test("the tutor's wait before the start does not count against the student", asy
 });
 
 test('a lesson whose media never connected is refunded', async (t) => {
-  const { server, tutor, lesson, studentSocket } = await createLiveLesson(await startTestServer(t));
-  await studentSocket.emitWithAck('status', createStatus({ isMediaConnected: false }));
+  const { server, tutor, student, lesson } = await createStartingLesson(await startTestServer(t));
+  const status = createStatus({ isMediaConnected: false });
+  await joinRoom(server, tutor, lesson, { status });
+  await joinRoom(server, student, lesson, { status });
   await server.advanceClock(20);
   await postAction(tutor, lesson, 'end');
   assert.equal(findPayment(server, lesson.bookingId).refundedMinor, lesson.priceMinor);
