@@ -1,10 +1,4 @@
-// package.json excludes this library from the iOS build, where it would take over the notification
-// delegate of expo-notifications. The "audio" background mode keeps a call alive there.
 import { Platform } from 'react-native';
-import notifyKit, {
-  AndroidForegroundServiceType,
-  AndroidImportance,
-} from 'react-native-notify-kit';
 
 const CHANNEL_ID = 'live-lesson';
 // The drawable that the expo-notifications plugin generates.
@@ -13,12 +7,21 @@ const ICON_NAME = 'notification_icon';
 // Keeps a stop behind its start, and the next start behind that stop.
 let operationQueue = Promise.resolve();
 
+/**
+ * package.json excludes this library from the iOS build, where it would take over the notification
+ * delegate of expo-notifications. The "audio" background mode keeps a call alive there.
+ */
+function loadNotifyKit() {
+  return require('react-native-notify-kit');
+}
+
 function enqueueOperation(runOperation) {
   // Android can refuse the service. The call then continues while the app is in the foreground.
   operationQueue = operationQueue.then(runOperation).catch(() => {});
 }
 
 async function startService({ title, body }, stopped) {
+  const { default: notifyKit, AndroidForegroundServiceType, AndroidImportance } = loadNotifyKit();
   notifyKit.registerForegroundService(() => stopped);
   // A press only has to open the app, but the library requires a handler.
   notifyKit.onBackgroundEvent(async () => {});
@@ -51,6 +54,6 @@ export function keepAliveInBackground(notice) {
   return () =>
     enqueueOperation(() => {
       finishTask();
-      return notifyKit.stopForegroundService();
+      return loadNotifyKit().default.stopForegroundService();
     });
 }

@@ -46,10 +46,12 @@ test('an immediate stop waits for the start', async () => {
   expect(stopOrder).toBeGreaterThan(startOrder);
 });
 
-test('never loads the native module on iOS, where it is not linked', async () => {
-  const { keepAliveInBackground, nativeModule } = loadService('ios');
-  const stopService = keepAliveInBackground(NOTICE);
+test('never evaluates the library on iOS, where it is not linked', async () => {
+  const evaluateLibrary = jest.fn();
+  jest.doMock('react-native-notify-kit', evaluateLibrary);
+  const stopService = loadService('ios').keepAliveInBackground(NOTICE);
   stopService();
   await flushPromises();
-  expect(nativeModule.addListener).not.toHaveBeenCalled();
+  jest.dontMock('react-native-notify-kit');
+  expect(evaluateLibrary).not.toHaveBeenCalled();
 });
