@@ -6,9 +6,23 @@ import { sendQueuedWrites } from '../api/sendQueuedWrites';
 import { useServices } from '../services/ServicesContext';
 import { useTokenStore } from '../store/session';
 import { useSyncRequestStore } from '../store/sync';
-import { DEFAULT_LANE, useWriteQueueStore, WRITE_LANES } from '../store/writeQueue';
+import { useWriteQueueStore, WRITE_LANES } from '../store/writeQueue';
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Returns a function that calls `runTask`, unless its previous call is still pending. */
+function preventOverlap(runTask) {
+  let isRunning = false;
+  return async () => {
+    if (isRunning) return;
+    isRunning = true;
+    try {
+      await runTask();
+    } finally {
+      isRunning = false;
+    }
+  };
+}
 
 /** Mounted once. Sends the write queue whenever sending may have become possible. */
 export function useWriteQueueSender() {
@@ -16,15 +30,12 @@ export function useWriteQueueSender() {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const activeLanes = new Set();
-    async function startLane(lane) {
-      if (activeLanes.has(lane)) return;
-      activeLanes.add(lane);
-      await sendQueuedWrites({ api, files, queryClient }, lane);
-      if (lane === DEFAULT_LANE) await sendAccountRequests({ api });
-      activeLanes.delete(lane);
-    }
-    const startSending = () => WRITE_LANES.forEach(startLane);
+    // Independent senders: a long sync or upload must not delay a lesson's corrections.
+    const senders = [
+      ...WRITE_LANES.map((lane) => () => sendQueuedWrites({ api, files, queryClient }, lane)),
+      () => sendAccountRequests({ api }),
+    ].map(preventOverlap);
+    const startSending = () => senders.forEach((runSender) => runSender());
 
     const triggers = [
       useWriteQueueStore,
