@@ -2,6 +2,8 @@ import which from 'which';
 
 const DISABLED_FEATURES = [
   'WebRtcHideLocalIpsWithMdns',
+  // A document that a test route serves counts as public, and could never reach loopback again.
+  'LocalNetworkAccessChecks',
   // Chromium renders its own address bar as web pages, which costs a second of CPU per window.
   'InitialWebUI',
   'PreloadTopChromeWebUI',

@@ -58,7 +58,7 @@ export async function setPhoneOffline(page, isOffline) {
       route.fulfill({ response: await route.fetch() }),
     );
   } else {
-    await page.unroute(assetPattern);
+    await page.unrouteAll({ behavior: 'wait' });
   }
   await page.context().setOffline(isOffline);
 }
