@@ -1,5 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { saveHomeworkList, useHomeworkStore } from '../store/homework';
 import { getServerNowMs } from '../store/serverClock';
 import { enqueueWrite, useWriteQueueStore } from '../store/writeQueue';
 import { CORRECTIONS_QUERY_KEY } from './corrections';
@@ -25,7 +27,7 @@ function useQueuedCompletion() {
   };
 }
 
-function useHomeworkListQuery(path) {
+function useHomeworkListQuery(path, options) {
   const { api } = useServices();
   const applyQueuedCompletion = useQueuedCompletion();
   return useQuery({
@@ -33,11 +35,20 @@ function useHomeworkListQuery(path) {
     queryFn: () => api.get(path),
     select: ({ homework }) => homework.map(applyQueuedCompletion),
     refetchInterval: LESSON_POLL_INTERVAL_MS,
+    ...options,
   });
 }
 
+/** Starts from the list that is saved on the phone, so that it survives a restart while offline. */
 export function useLearnerHomeworkQuery(learnerId) {
-  return useHomeworkListQuery(`/learners/${learnerId}/homework`);
+  const query = useHomeworkListQuery(`/learners/${learnerId}/homework`, {
+    initialData: () => ({
+      homework: useHomeworkStore.getState().listsByLearnerId[learnerId] ?? [],
+    }),
+    initialDataUpdatedAt: 0,
+  });
+  useEffect(() => saveHomeworkList(learnerId, query.data), [learnerId, query.data]);
+  return query;
 }
 
 export function useHomeworkToReviewQuery() {

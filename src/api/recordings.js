@@ -1,12 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
-import { getAccountDirectory, useUserStore } from '../store/session';
 import { enqueueWrite, removeWrite, UPLOAD_LANE, useWriteQueueStore } from '../store/writeQueue';
-import { showErrorToast } from '../utils/errorMessages';
 import { CORRECTIONS_QUERY_KEY } from './corrections';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
 
-const UPLOAD_LANE_FIELDS = { lane: UPLOAD_LANE, staleQueryKeys: [['lessons']] };
+export const UPLOAD_LANE_FIELDS = { lane: UPLOAD_LANE, staleQueryKeys: [['lessons']] };
 
 export function useRecordingQuery(recordingId) {
   const { api } = useServices();
@@ -33,28 +31,6 @@ export function useUploadFileQuery({ file }) {
     queryKey: ['uploadFile', file.path],
     queryFn: () => files.findFile(file.path),
     staleTime: Infinity,
-  });
-}
-
-/** Takes the recorder's `{ uri, durationMs }`, and queues a copy that survives a restart. */
-export function useQueueRecordingMutation(assignment) {
-  const { files, identifiers } = useServices();
-  return useMutation({
-    async mutationFn({ uri, durationMs }) {
-      const id = identifiers.createId();
-      const path = `${getAccountDirectory(useUserStore.getState().user)}/recordings/${id}.m4a`;
-      await files.importFile(uri, path);
-      enqueueWrite({
-        ...UPLOAD_LANE_FIELDS,
-        id,
-        method: 'PUT',
-        path: `/recordings/${id}`,
-        body: { assignmentId: assignment.id, durationMs: Math.round(durationMs) },
-        file: { path },
-        assignment,
-      });
-    },
-    onError: () => showErrorToast({ code: 'storage_full' }),
   });
 }
 

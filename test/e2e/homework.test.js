@@ -127,16 +127,25 @@ test('a recording made offline is sent after a restart', async ({ server, openPh
   const row = getRow(page, 'Record Al-Falaq 1–5');
   await row.waitFor();
   await setPhoneOffline(page, true);
-  await row.click();
-  await sendRecording(page);
-  await page.getByText('Your recording is saved on this phone').waitFor();
 
-  // A browser needs its network to load the app, so the server is unreachable instead.
-  await server.stopServer();
-  await setPhoneOffline(page, false);
+  await test.step('the homework survives a restart', async () => {
+    await page.reload();
+    await row.click();
+    await recordAudio(page, 'Start recording');
+    await getButton(page, 'Send to my tutor').waitFor();
+  });
+
+  await test.step('the draft survives a restart', async () => {
+    await page.goto('/learn');
+    await expect(row).toContainText('Recorded, not sent yet');
+    await row.click();
+    await getButton(page, 'Send to my tutor').click();
+    await page.getByText('Your recording is saved on this phone').waitFor();
+  });
+
   await page.goto('/learn');
   await expect(row).toContainText('Waiting to upload');
-  await server.restartServer();
+  await setPhoneOffline(page, false);
   await expect(row).toContainText('Sent for review');
 
   await test.step('the student deletes it', async () => {

@@ -2,25 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { getAssignmentStatus } from '@rehal/domain/homework/assignments';
 import { useTranslation } from 'react-i18next';
 import { useAssignmentCache } from '../../api/homework';
+import { useRecordingDraft } from '../../api/recordingDrafts';
 import { useUnsentRecording } from '../../api/recordings';
 import { useHomeworkLabels } from '../../hooks/homework/useHomeworkLabels';
 import { Icon, ListRow } from '../kit';
 import { KIND_ICONS } from './kindIcons';
 
 const STATUS_ICONS = {
+  draft: { name: 'paper-plane-outline', color: 'warning' },
   queued: { name: 'cloud-upload-outline', color: 'audio' },
   rejected: { name: 'alert-circle', color: 'danger' },
   repeat: { name: 'refresh-circle', color: 'warning' },
   completed: { name: 'checkmark-circle', color: 'primary' },
 };
 
+/** Returns null when the phone holds no recording for the assignment. */
+function useUploadStatus(assignmentId) {
+  const draft = useRecordingDraft(assignmentId);
+  const upload = useUnsentRecording(assignmentId);
+  if (upload) return upload.errorCode ? 'rejected' : 'queued';
+  return draft ? 'draft' : null;
+}
+
 export function AssignmentRow({ assignment }) {
   const { t } = useTranslation('homework');
   const { navigate } = useNavigation();
   const { getAssignmentTitle, describeAssignment } = useHomeworkLabels();
   const cacheAssignment = useAssignmentCache();
-  const upload = useUnsentRecording(assignment.id);
-  const uploadStatus = upload && (upload.errorCode ? 'rejected' : 'queued');
+  const uploadStatus = useUploadStatus(assignment.id);
   const statusIcon = STATUS_ICONS[uploadStatus ?? getAssignmentStatus(assignment)];
   // An assignment in a report that is still queued has no `role` and no `recordings`.
   const recordingId = assignment.recordings?.[0]?.id;

@@ -5,6 +5,7 @@ import { useLearnerHomeworkQuery } from '../../api/homework';
 import { useUnsentRecordings } from '../../api/recordings';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useHomeworkStore } from '../../store/homework';
 import { ListCard, ListRow, Section } from '../kit';
 import { AssignmentRow } from './AssignmentRow';
 import { KIND_ICONS } from './kindIcons';
@@ -16,12 +17,14 @@ export function HomeworkSection() {
   const { learnerId } = useSelectedLearner();
   const homeworkQuery = useLearnerHomeworkQuery(learnerId);
   const correctionsQuery = useOpenCorrectionsQuery(learnerId);
+  const uploads = useUnsentRecordings();
+  const drafts = useHomeworkStore((state) => state.recordingDrafts);
   useRefetchOnFocus(homeworkQuery.refetch);
   useRefetchOnFocus(correctionsQuery.refetch);
 
-  const listedHomework = homeworkQuery.data ?? [];
+  const listedHomework = homeworkQuery.data;
   // An unsent recording stays reachable offline, and after its assignment or its learner is removed.
-  const unlistedHomework = useUnsentRecordings()
+  const unlistedHomework = [...uploads, ...drafts]
     .filter(({ assignment, errorCode }) => errorCode || assignment.learnerId === learnerId)
     .map(({ assignment }) => assignment)
     .filter((assignment) => !listedHomework.some(({ id }) => id === assignment.id));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../store/confirmation';
+import { useHomeworkStore } from '../../store/homework';
 import { useReportDraftCount } from '../../store/reportDrafts';
 import { useWriteQueueStore } from '../../store/writeQueue';
 import { showErrorToast } from '../../utils/errorMessages';
@@ -13,7 +14,9 @@ export function useSignOut() {
   const { waitingCount, rejectedCount } = useSyncStatus();
   const rejectedUploadCount = useWriteQueueStore((state) => state.rejectedUploads.length);
   const reportDraftCount = useReportDraftCount();
-  const count = waitingCount + rejectedCount + rejectedUploadCount + reportDraftCount;
+  const recordingDraftCount = useHomeworkStore((state) => state.recordingDrafts.length);
+  const count =
+    waitingCount + rejectedCount + rejectedUploadCount + reportDraftCount + recordingDraftCount;
   const question = {
     title: t('signOut.title'),
     message: t('signOut.message'),

@@ -3,13 +3,13 @@ import { requestConfirmation } from '../../../store/confirmation';
 import { showErrorToast } from '../../../utils/errorMessages';
 import { IconButton } from '../../kit';
 
-export function DeleteRecordingButton({ mutation, onDeleted }) {
+export function DeleteRecordingButton({ mutation, message, onDeleted }) {
   const { t } = useTranslation('homework');
 
   async function handlePress() {
     const isConfirmed = await requestConfirmation({
       title: t('deletion.title'),
-      message: t('deletion.message'),
+      message: message ?? t('deletion.message'),
       confirmLabel: t('common:delete'),
       cancelLabel: t('common:cancel'),
       isDestructive: true,

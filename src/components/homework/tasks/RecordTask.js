@@ -1,5 +1,6 @@
 import { getAssignmentStatus } from '@rehal/domain/homework/assignments';
 import { useTranslation } from 'react-i18next';
+import { useRecordingDraft } from '../../../api/recordingDrafts';
 import { ListCard } from '../../kit';
 import { Instructions } from '../Instructions';
 import { PassageList } from '../PassageList';
@@ -24,7 +25,9 @@ function SentRecordingRow({ recording }) {
 export function RecordTask({ assignment }) {
   const { t } = useTranslation('homework');
   const { range, focusRuleId, recordings } = assignment;
-  const canRecord = ['open', 'repeat'].includes(getAssignmentStatus(assignment));
+  // A draft stays reachable after a recording from another phone has closed the assignment.
+  const hasDraft = useRecordingDraft(assignment.id) !== undefined;
+  const canRecord = hasDraft || ['open', 'repeat'].includes(getAssignmentStatus(assignment));
   const listHeader = (
     <>
       {recordings.length > 0 && (

@@ -1,32 +1,40 @@
 import { MAX_RECORDING_DURATION_MS } from '@rehal/domain/homework/assignments';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQueueRecordingMutation } from '../../../api/recordings';
+import { sendDraft, useRecordingDraft, useSaveDraftMutation } from '../../../api/recordingDrafts';
 import { useRecorder } from '../../../hooks/tajweed/useRecorder';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { Button } from '../../kit';
 import { RecorderControls } from '../../tajweed/recording/RecorderControls';
-import { AudioBar } from '../recordings/AudioBar';
+import { DraftPlayer } from '../recordings/DraftPlayer';
 
-/** Record, listen back, and send. */
+/** Record, listen back, and send. A finished recording is kept as a draft until it is sent. */
 export function RecorderFooter({ assignment }) {
   const { t } = useTranslation('homework');
-  const recorder = useRecorder({ maxDurationMs: MAX_RECORDING_DURATION_MS });
-  const { mutate: queueRecording, isPending } = useQueueRecordingMutation(assignment);
-  const { recording, status } = recorder;
-  const canSend = recording !== null && status === 'idle';
-  useDiscardGuard(recording !== null || status === 'recording');
+  const { recording, ...recorder } = useRecorder({ maxDurationMs: MAX_RECORDING_DURATION_MS });
+  const draft = useRecordingDraft(assignment.id);
+  const { mutate: saveDraft, isPending, isError } = useSaveDraftMutation(assignment);
+  const status = isPending ? 'busy' : recorder.status;
+  const hasUnsavedAudio = status !== 'idle' || isError;
+  const canSend = draft !== undefined && !hasUnsavedAudio;
+  useDiscardGuard(hasUnsavedAudio);
+
+  useEffect(() => {
+    if (recording) saveDraft(recording);
+  }, [recording, saveDraft]);
 
   return (
     <>
-      {canSend && <AudioBar source={recording} playLabel={t('player.play')} />}
-      <RecorderControls recorder={recorder} recordLabel={t('task.record')} />
+      {canSend && <DraftPlayer draft={draft} />}
+      <RecorderControls
+        recorder={{ ...recorder, status, recording: draft }}
+        recordLabel={t('task.record')}
+      />
       {canSend && (
-        <Button
-          icon="paper-plane"
-          label={t('task.send')}
-          isLoading={isPending}
-          onPress={() => queueRecording(recording)}
-        />
+        <Button icon="paper-plane" label={t('task.send')} onPress={() => sendDraft(draft)} />
+      )}
+      {isError && status === 'idle' && (
+        <Button variant="outline" label={t('common:save')} onPress={() => saveDraft(recording)} />
       )}
     </>
   );
