@@ -21,9 +21,9 @@ function Passage({ verses, view, corrections, isTutor, goalNote, onNavigate, ...
   const { t } = useTranslation('call');
   const styles = useStyles();
   const typography = useQuranTypography();
-  const { scrollProps, contentRef, pointedRef } = usePointerScroll();
   const marks = useMemo(() => mapWordHighlights(corrections), [corrections]);
   const pointerWordKey = getPointerWordKey(view.pointer);
+  const { scrollProps, contentRef, pointedRef } = usePointerScroll(pointerWordKey);
 
   function getWordStyle({ mark, pointerHighlight, isConcealed }) {
     // A correction's colour replaces the pointer's, so an outline shows the pointer.

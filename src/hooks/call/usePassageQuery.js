@@ -1,4 +1,9 @@
-import { compareVerseKeys, getSurahRange, parseVerseKey } from '@rehal/domain/verseKeys';
+import {
+  compareVerseKeys,
+  getNextVerseKey,
+  getSurahRange,
+  parseVerseKey,
+} from '@rehal/domain/verseKeys';
 import { keepPreviousData } from '@tanstack/react-query';
 import { getDivisionNumber, getDivisionRange } from '../../data/divisions';
 import { useVersesQuery } from '../../data/verses';
@@ -13,7 +18,11 @@ function getPassageRange(verseKey) {
   return { firstVerseKey, lastVerseKey };
 }
 
-/** `data` has the verses of the passage that contains `verseKey`. */
+/** `data` has the verses of the passage that contains `verseKey`. The next passage is preloaded. */
 export function usePassageQuery(verseKey) {
-  return useVersesQuery(getPassageRange(verseKey), { placeholderData: keepPreviousData });
+  const range = getPassageRange(verseKey);
+  const query = useVersesQuery(range, { placeholderData: keepPreviousData });
+  const nextRange = getPassageRange(getNextVerseKey(range.lastVerseKey) ?? verseKey);
+  useVersesQuery(nextRange, { notifyOnChangeProps: [] });
+  return query;
 }

@@ -1,37 +1,44 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 // A word that was out of view stops this far down the free height of the viewport.
 const RESTING_FRACTION = 0.25;
 
-/** Keeps the view that gets `pointedRef` visible in the ScrollView that gets `scrollProps`. */
-export function usePointerScroll() {
+/**
+ * Keeps the word `wordKey`, whose view gets `pointedRef`, visible in the ScrollView that gets
+ * `scrollProps`. Measurements are refs, because state would render every word again.
+ */
+export function usePointerScroll(wordKey) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
+  const pointedRef = useRef(null);
   const offsetRef = useRef(0);
-  const [pointedView, setPointedView] = useState(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const viewportHeightRef = useRef(0);
 
-  useEffect(() => {
-    if (viewportHeight === 0 || contentHeight === 0) return;
-    pointedView?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const freeHeight = viewportHeight - height;
+  const revealWord = useCallback(() => {
+    if (viewportHeightRef.current === 0) return;
+    pointedRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
+      const freeHeight = viewportHeightRef.current - height;
       if (top >= offsetRef.current && top <= offsetRef.current + freeHeight) return;
       scrollRef.current?.scrollTo({ y: Math.max(0, top - freeHeight * RESTING_FRACTION) });
     });
-  }, [pointedView, viewportHeight, contentHeight]);
+  }, []);
+
+  useEffect(revealWord, [revealWord, wordKey]);
 
   return {
     contentRef,
-    pointedRef: setPointedView,
+    pointedRef,
     scrollProps: {
       ref: scrollRef,
       scrollEventThrottle: 50,
       onScroll({ nativeEvent }) {
         offsetRef.current = nativeEvent.contentOffset.y;
       },
-      onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
-      onContentSizeChange: (width, height) => setContentHeight(height),
+      onLayout({ nativeEvent }) {
+        viewportHeightRef.current = nativeEvent.layout.height;
+        revealWord();
+      },
+      onContentSizeChange: revealWord,
     },
   };
 }
