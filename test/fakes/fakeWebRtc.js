@@ -78,6 +78,7 @@ export class FakePeerConnection {
 export function createFakeSocket() {
   const events = new EventEmitter();
   const socket = {
+    io: Object.assign(new EventEmitter(), { open() {} }),
     connected: false,
     sentEvents: [],
     on: (eventName, listener) => events.on(eventName, listener),

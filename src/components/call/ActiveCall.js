@@ -17,10 +17,14 @@ function Workspace({ call, lesson }) {
   const view = useStore(call.store, (state) => state.view);
   const corrections = useCallCorrections(lesson);
   const RoleWorkspace = WORKSPACES[lesson.role];
-  // A deferred first render yields to the signalling events that set up the media.
-  const canRender = useDeferredValue(view !== null);
-  if (!view || !canRender) return <LoadingState />;
   return <RoleWorkspace call={call} lesson={lesson} view={view} corrections={corrections} />;
+}
+
+function WorkspaceLoader({ call, lesson }) {
+  const hasJoined = useStore(call.store, ({ view }) => view !== null);
+  // A deferred first render yields to the signalling events that set up the media.
+  const canRender = useDeferredValue(hasJoined, false);
+  return hasJoined && canRender ? <Workspace call={call} lesson={lesson} /> : <LoadingState />;
 }
 
 export function ActiveCall({ call, lesson }) {
@@ -35,7 +39,7 @@ export function ActiveCall({ call, lesson }) {
         <CallControls call={call} lesson={lesson} />
       </Column>
       <Column isFlexible>
-        <Workspace call={call} lesson={lesson} />
+        <WorkspaceLoader call={call} lesson={lesson} />
       </Column>
     </Column>
   );

@@ -38,13 +38,18 @@ function getCountdown({ startAt, endAt }, nowMs) {
   return { key: untilEndMs > 0 ? 'left' : 'over', durationMs: Math.abs(untilEndMs) };
 }
 
-/** The connection quality and the time left. */
+/** The connection quality, and the time left or the loss of signalling while media still flows. */
 export function CallStatusPill({ call, lesson, style }) {
   const { t } = useTranslation('call');
   const quality = useStore(call.store, (state) => state.isMediaConnected && state.quality);
+  const isMediaOnly = useStore(
+    call.store,
+    (state) => state.isMediaConnected && !state.isSignallingConnected,
+  );
   const { key, durationMs } = getCountdown(lesson, useServerNow(SECOND_MS));
+  const countdownText = t(`time.${key}`, { time: formatTimer(durationMs) });
   return (
-    <StagePill text={t(`time.${key}`, { time: formatTimer(durationMs) })} style={style}>
+    <StagePill text={isMediaOnly ? t('remote.reconnecting') : countdownText} style={style}>
       {quality && <QualityBars quality={quality} />}
     </StagePill>
   );

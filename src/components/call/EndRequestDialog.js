@@ -7,7 +7,11 @@ import { Button, Dialog } from '../kit';
 /** Asks the student whether the tutor may end the lesson early. */
 export function EndRequestDialog({ call, lesson }) {
   const { t } = useTranslation('call');
-  const isEndRequested = useStore(call.store, (state) => state.isEndRequested);
+  // Without the server it could be neither answered nor dismissed.
+  const isOpen = useStore(
+    call.store,
+    (state) => state.isEndRequested && state.isSignallingConnected,
+  );
   const { mutate, isPending } = useInvalidatingMutation(['lessons'], (api, isAgreed) =>
     api.post(`/lessons/${lesson.id}/end-response`, { isAgreed }),
   );
@@ -16,7 +20,7 @@ export function EndRequestDialog({ call, lesson }) {
     <Dialog
       title={t('end.earlyTitle')}
       message={t('end.requestMessage', { name: lesson.tutor.displayName })}
-      isOpen={isEndRequested}
+      isOpen={isOpen}
       onClose={() => sendAnswer(false)}
     >
       <Button label={t('end.agree')} isDisabled={isPending} onPress={() => sendAnswer(true)} />

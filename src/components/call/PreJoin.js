@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { usePassagePreload } from '../../hooks/call/usePassagePreload';
+import { useMushafPreload } from '../../hooks/call/useMushafPreload';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { RADIUS } from '../../theme';
 import { Button, Header, Notice, Screen, SegmentedControl } from '../kit';
@@ -22,7 +22,7 @@ export function PreJoin({ call, lesson, onJoin }) {
   const { chosenKinds, capturedKinds, isMediaReady, localStream } = useStore(call.store);
   const missingKinds = chosenKinds.filter((kind) => !capturedKinds.includes(kind));
   const joinMode = getMode(isMediaReady ? capturedKinds : chosenKinds);
-  usePassagePreload(lesson.learnerId);
+  useMushafPreload(lesson);
 
   return (
     <Screen

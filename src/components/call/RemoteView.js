@@ -7,8 +7,8 @@ import { STAGE_MAX_FONT_SCALE } from './StagePill';
 
 /** Returns "on" while the other person's video is showing, and otherwise why it is not. */
 function getRemoteState({ view, isSignallingConnected, isPeerPresent, isMediaConnected, peer }) {
-  if (!isSignallingConnected) return view ? 'reconnecting' : 'connecting';
   if (peer && isMediaConnected) return peer.video;
+  if (!isSignallingConnected) return view ? 'reconnecting' : 'connecting';
   if (isPeerPresent) return 'connecting';
   return peer ? 'dropped' : 'waiting';
 }

@@ -1,8 +1,16 @@
 import { applyCorrectionChange } from '@rehal/domain/corrections';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { getCallCorrectionsKey } from '../../api/corrections';
 import { useServices } from '../../services/ServicesContext';
 import { useClipPlayer } from '../listen/useClipPlayer';
+
+function getConnectionOptions(api, lessonId) {
+  return {
+    serverUrl: api.serverUrl,
+    getCredentials: () => api.post(`/lessons/${lessonId}/call-token`),
+  };
+}
 
 /** Returns the function that joins or rejoins `lesson` with `call`. */
 export function useJoinLesson(call, lesson) {
@@ -11,6 +19,10 @@ export function useJoinLesson(call, lesson) {
   const clipPlayer = useClipPlayer();
   const queryKey = getCallCorrectionsKey(lesson.id);
 
+  useEffect(() => {
+    call.prepareJoin(getConnectionOptions(api, lesson.id));
+  }, [api, call, lesson.id]);
+
   async function refetchCorrections() {
     await queryClient.cancelQueries({ queryKey });
     await queryClient.invalidateQueries({ queryKey });
@@ -18,12 +30,12 @@ export function useJoinLesson(call, lesson) {
 
   function applyChange(change) {
     const { status, fetchStatus } = queryClient.getQueryState(queryKey) ?? {};
+    queryClient.setQueryData(
+      queryKey,
+      (corrections) => corrections && applyCorrectionChange(corrections, change),
+    );
     // A reply that is on its way may predate the change.
     if (status !== 'success' || fetchStatus !== 'idle') refetchCorrections();
-    else
-      queryClient.setQueryData(queryKey, (corrections) =>
-        applyCorrectionChange(corrections, change),
-      );
   }
 
   function playClip({ target }) {
@@ -35,9 +47,8 @@ export function useJoinLesson(call, lesson) {
   const handlers = { joined: refetchCorrections, correction: applyChange, clip: playClip };
   return () =>
     call.joinCall({
-      serverUrl: api.serverUrl,
+      ...getConnectionOptions(api, lesson.id),
       role: lesson.role,
-      getCredentials: () => api.post(`/lessons/${lesson.id}/call-token`),
       onEvent: (eventName, payload) => handlers[eventName](payload),
     });
 }

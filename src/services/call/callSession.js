@@ -24,21 +24,13 @@ function getVideoStatus(state) {
   return state.quality === 'poor' ? 'suspended' : 'on';
 }
 
-/** Waiting for a person who is not in the room is not an interruption. */
+/** A call whose media flows continues without the server, and so does a wait for the other person. */
 function isInterrupted({ isSignallingConnected, isPeerPresent, isMediaConnected }) {
-  return !isSignallingConnected || (isPeerPresent && !isMediaConnected);
+  return !isMediaConnected && (!isSignallingConnected || isPeerPresent);
 }
 
 /** One stay in a room. `onEvent(eventName, payload)` receives "joined", "correction" and "clip". */
-export function startSession({
-  platform,
-  store,
-  serverUrl,
-  role,
-  getCredentials,
-  onEvent,
-  onClose,
-}) {
+export function startSession({ platform, store, role, onEvent, onClose, ...connectionOptions }) {
   const { getState, setState } = store;
   const clientId = platform.createId();
   const sharedView = {};
@@ -58,8 +50,7 @@ export function startSession({
     };
   }
 
-  async function getHandshake() {
-    const credentials = await getCredentials();
+  function createHandshake(credentials) {
     iceServers = credentials.iceServers;
     const isReconnection = getState().view !== null;
     return { token: credentials.token, clientId, isReconnection, status: getStatus() };
@@ -114,8 +105,8 @@ export function startSession({
   }
 
   const { sendEvent, closeSignalling } = openSignalling({
-    serverUrl,
-    getHandshake,
+    ...connectionOptions,
+    createHandshake,
     onRefusal: (error) => onClose(PHASES_BY_ERROR_CODE[error.code] ?? 'refused', error),
     handlers: {
       joined: handleJoined,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { INITIAL_SESSION_STATE, startSession } from './callSession';
 import { createLocalMedia, INITIAL_MEDIA_STATE } from './localMedia';
 import { startMicrophoneMeter } from './microphoneMeter';
+import { startStandby } from './standby';
 
 const INITIAL_STATE = {
   // "preview", then "active", then why the call closed: "lost", "replaced", "ended" or "refused".
@@ -21,9 +22,22 @@ const INITIAL_STATE = {
 export function createLiveCall(platform) {
   const store = createStore(() => INITIAL_STATE);
   const { closeMedia, ...mediaControls } = createLocalMedia(platform, store);
+  let standby = null;
   let session = null;
 
+  function closeStandby() {
+    standby?.closeStandby();
+    standby = null;
+  }
+
+  /** Shortens the next `joinCall`. `options` is `{ serverUrl, getCredentials }`. */
+  function prepareJoin(options) {
+    closeStandby();
+    standby = startStandby(options);
+  }
+
   function closeCall(phase, error = null) {
+    closeStandby();
     session?.stopSession();
     session = null;
     store.setState({ ...INITIAL_SESSION_STATE, phase, error });
@@ -35,7 +49,9 @@ export function createLiveCall(platform) {
     if (session) return;
     if (store.getState().phase !== 'preview') mediaControls.openMedia(store.getState().chosenKinds);
     store.setState({ phase: 'active', error: null });
-    session = startSession({ platform, store, ...options, onClose: closeCall });
+    const standbyConnection = standby?.takeConnection();
+    standby = null;
+    session = startSession({ platform, store, standbyConnection, ...options, onClose: closeCall });
   }
 
   function setSpeakerEnabled(isSpeakerOn) {
@@ -49,6 +65,7 @@ export function createLiveCall(platform) {
     openSettings: platform.openSettings,
     keepAliveInBackground: platform.keepAliveInBackground,
     ...mediaControls,
+    prepareJoin,
     joinCall,
     leaveCall: () => closeCall('preview'),
     setSpeakerEnabled,

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@rehal/domain/time';
 import { io } from 'socket.io-client';
 import { isTransientError } from '../../api/ApiError';
 
-const RETRY_DELAY_MS = SECOND_MS;
+export const RETRY_DELAY_MS = SECOND_MS;
 const SOCKET_OPTIONS = {
   path: SIGNALLING_PATH,
   transports: ['websocket'],
@@ -14,31 +14,42 @@ const SOCKET_OPTIONS = {
   reconnection: false,
 };
 
+export function createSocket(serverUrl) {
+  return io(serverUrl, SOCKET_OPTIONS);
+}
+
+/** `error` is undefined when the transport failed. A token can expire while the app is suspended. */
+function canRetry(error) {
+  return !error || isTransientError(error) || error.code === 'invalid_call_token';
+}
+
 /**
- * Connects, and reconnects until it is closed or refused. `getHandshake` resolves to the socket's
- * `auth`. `handlers` maps server events, and "disconnect", to functions.
+ * Connects, and reconnects until it is closed or refused. `createHandshake(credentials)` returns the
+ * socket's `auth`. `handlers` maps server events, and "disconnect", to functions. The first attempt
+ * uses the optional `standbyConnection`.
  */
-export function openSignalling({ serverUrl, getHandshake, handlers, onRefusal }) {
-  const socket = io(serverUrl, SOCKET_OPTIONS);
+export function openSignalling(options) {
+  const { serverUrl, standbyConnection, getCredentials, createHandshake, handlers, onRefusal } =
+    options;
+  const socket = standbyConnection?.socket ?? createSocket(serverUrl);
   let retryTimer = null;
   let isClosed = false;
 
   function scheduleRetry() {
     clearTimeout(retryTimer);
-    if (!isClosed) retryTimer = setTimeout(connectSocket, RETRY_DELAY_MS);
+    if (!isClosed) retryTimer = setTimeout(() => connectSocket(), RETRY_DELAY_MS);
   }
 
-  /** `error` is undefined when the transport failed. */
   function handleFailure(error) {
     if (isClosed) return;
     socket.disconnect();
-    if (!error || isTransientError(error)) scheduleRetry();
+    if (canRetry(error)) scheduleRetry();
     else onRefusal(error);
   }
 
-  async function connectSocket() {
+  async function connectSocket(credentials) {
     try {
-      socket.auth = await getHandshake();
+      socket.auth = createHandshake(credentials ?? (await getCredentials()));
       if (!isClosed) socket.connect();
     } catch (error) {
       handleFailure(error);
@@ -49,7 +60,7 @@ export function openSignalling({ serverUrl, getHandshake, handlers, onRefusal })
     socket.on(eventName, handleEvent);
   socket.on('connect_error', (error) => handleFailure(error.data));
   socket.on('disconnect', scheduleRetry);
-  connectSocket();
+  connectSocket(standbyConnection?.credentials);
 
   return {
     /** Drops the event while disconnected: the session resends its state when it reconnects. */

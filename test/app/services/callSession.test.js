@@ -11,6 +11,11 @@ function dropSocket({ socket, getCredentials }, error = { code: NETWORK_ERROR_CO
   socket.disconnect();
 }
 
+function dropNetwork(session) {
+  dropSocket(session);
+  session.connection.setConnectionState('disconnected');
+}
+
 function receiveSignal({ socket, getLastSent }, signal) {
   const targetId = getLastSent('status').connectionId;
   socket.receiveEvent('signal', { senderId: PEER.connectionId, targetId, ...signal });
@@ -20,7 +25,7 @@ test.each([
   ['preview', ({ call }) => call.leaveCall()],
   ['ended', ({ socket }) => socket.receiveEvent('ended')],
   ['replaced', ({ socket }) => socket.receiveEvent('replaced')],
-  ['lost', dropSocket],
+  ['lost', dropNetwork],
   ['refused', (session) => dropSocket(session, { status: 403, code: 'blocked' })],
 ])('releases every device when the phase becomes %s', async (expectedPhase, closeCall) => {
   const session = await startConnectedCall();
@@ -33,13 +38,21 @@ test.each([
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('reconnects after 28 s without the server', async () => {
+test('continues without the server while media flows', async () => {
   const session = await startConnectedCall();
   dropSocket(session);
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(session.getState().phase).toBe('active');
+});
+
+test('reconnects after 28 s without a network', async () => {
+  const session = await startConnectedCall();
+  dropNetwork(session);
   await jest.advanceTimersByTimeAsync(28_000);
   session.getCredentials.mockResolvedValue({ token: 'new-token', iceServers: [] });
   await jest.advanceTimersByTimeAsync(1000);
   session.socket.receiveEvent('joined', { peer: PEER, view: {} });
+  session.connection.setConnectionState('connected');
   await jest.advanceTimersByTimeAsync(60_000);
   expect(session.socket.auth).toMatchObject({ token: 'new-token', isReconnection: true });
   expect(session.getState().phase).toBe('active');
