@@ -77,8 +77,11 @@ export async function endSession({ tokenStorage, files }) {
 export async function signOut(services) {
   const { token } = useTokenStore.getState();
   const newHashes = token ? [await services.identifiers.hashText(token)] : [];
-  await endSession(services);
-  useRevocationStore.setState(({ tokenHashes }) => ({
-    tokenHashes: [...tokenHashes, ...newHashes],
-  }));
+  try {
+    await endSession(services);
+  } finally {
+    useRevocationStore.setState(({ tokenHashes }) => ({
+      tokenHashes: [...tokenHashes, ...newHashes],
+    }));
+  }
 }

@@ -5,7 +5,7 @@ import { moveGuestEntries } from '../../src/store/guestData';
 import { getPersistedStates, loadDeviceStores } from '../../src/store/persistence';
 import { updatePreferences } from '../../src/store/preferences';
 import { findRecord, readStoredEntries, saveValues, useRecordStore } from '../../src/store/records';
-import { restoreSession, useTokenStore } from '../../src/store/session';
+import { restoreSession, signOut, useTokenStore } from '../../src/store/session';
 import { FIELD_SCHEMAS_BY_STORE } from '../../src/store/storeSchemas';
 import { hideToast, useToastStore } from '../../src/store/toast';
 import { createFakeServices } from './support/fakeServices';
@@ -174,4 +174,11 @@ test('a write to a full disk is reported and leaves the saved state', async () =
   expect(getMessage()).toMatch('Free some space');
   await restartApp();
   expect(getBookmark('2')).toEqual({ verseKey: '2:255' });
+});
+
+test('a sign-out that cannot remove its files still queues the revocation', async () => {
+  services.files.removeDirectory.mockRejectedValueOnce(new Error('disk I/O error'));
+  await expect(signOut(services)).rejects.toThrow('disk I/O error');
+  const tokenHash = await services.identifiers.hashText('token');
+  expect(getPersistedStates().revocations.tokenHashes).toContain(tokenHash);
 });
