@@ -17,6 +17,7 @@ function createMapField(valueField) {
 
 const verseKeyField = createVerseKeyField().nullable();
 const learnerField = object({ id: requiredText, label: string().nullable() });
+const assignmentField = object({ id: requiredText }).required();
 const reciterField = object({ id: requiredText, name: requiredText });
 const downloadsField = array(object({ reciter: reciterField.required(), surah: requiredNumber }));
 const writesField = array(object({ id: requiredText, method: requiredText, path: requiredText }));
@@ -41,6 +42,10 @@ export const FIELD_SCHEMAS_BY_STORE = {
   audioDownloads: { downloads: downloadsField },
   guestMerge: { hasAsked: boolean() },
   hifzFeedback: { feedbackByLearnerId: createMapField(hifzFeedbackField) },
+  homework: {
+    listsByLearnerId: createMapField(array(assignmentField)),
+    recordingDrafts: array(object({ assignment: assignmentField })),
+  },
   lastPlayed: { verseKey: verseKeyField },
   lastSync: { syncedAtMs: number().nullable(), databaseId: number().nullable() },
   learnTab: { prefersTeaching: boolean(), learners: array(learnerField) },
