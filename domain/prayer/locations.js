@@ -13,7 +13,7 @@ export function convertToRadians(degrees) {
 }
 
 /** The haversine distance between two `{ lat, lng }` points. */
-export function calculateDistanceKm(first, second) {
+function calculateDistanceKm(first, second) {
   const calculateHaversine = (degrees) => Math.sin(convertToRadians(degrees) / 2) ** 2;
   const latitudeScale =
     Math.cos(convertToRadians(first.lat)) * Math.cos(convertToRadians(second.lat));

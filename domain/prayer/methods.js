@@ -12,7 +12,7 @@ export const METHOD_IDS = Object.keys(METHODS);
 export const ASR_SCHOOLS = ['standard', 'hanafi'];
 export const HIGH_LATITUDE_RULES = ['oneSeventh', 'angleBased'];
 export const DEFAULT_HIGH_LATITUDE_RULE = 'oneSeventh';
-export const HIGH_LATITUDE_DEGREES = 48;
+const HIGH_LATITUDE_DEGREES = 48;
 
 const DEFAULT_METHOD = 'MWL';
 // ISO 3166-1 codes. A country with a method of its own is listed under the closest of the six.

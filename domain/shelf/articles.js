@@ -1,6 +1,6 @@
 /** In the order of the Shelf tab. Each is a directory of content/shelf. */
 export const COLLECTION_IDS = ['prophets', 'companions', 'prayer', 'hajj'];
-export const COVER_FILE_NAME = 'cover.svg';
+const COVER_FILE_NAME = 'cover.svg';
 export const MAX_BLOCK_INDEX = 999;
 
 const CONTENT_ID_PATTERN = /^[a-z][a-z0-9-]{0,59}$/;

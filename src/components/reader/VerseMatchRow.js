@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { findMatchingWordIndexes, normalizeVerseText } from '@rehal/domain/search/verseSearch';
+import { StyleSheet } from 'react-native';
 import { useTranslatedVersesQuery } from '../../data/translatedVerses';
 import { useVersesQuery } from '../../data/verses';
 import { useQuranTypography } from '../../hooks/useQuranTypography';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
-import { createStyleHook, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { AppText, DirectionView, Touchable } from '../kit';
 import { ContentText } from '../quran/ContentText';
 import { QuranText } from '../quran/QuranText';
@@ -43,7 +44,6 @@ function MatchText({ verse, match: { edition, verseIndex }, query }) {
 
 /** A verse that `searchVerses` found, with the matching words marked. */
 export function VerseMatchRow({ verseKey, match, query }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { formatVerseRange } = useVerseLabels();
   const range = { firstVerseKey: verseKey };
@@ -61,7 +61,6 @@ export function VerseMatchRow({ verseKey, match, query }) {
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   row: { minHeight: 112, gap: SPACING.xs, paddingVertical: SPACING.md },
-  match: { backgroundColor: colors.highlightFill },
-}));
+});
