@@ -8,6 +8,7 @@
 //   "ended"    the last play has finished
 //   "failed"   the recording could not be loaded or played
 // `requestId` increases whenever the player must load or seek.
+import { clampNumber } from '../numbers.js';
 import { getNextVerseKey, getSurahRange, listVerseKeys, parseVerseKey } from '../verseKeys.js';
 import {
   endsAfterVerse,
@@ -80,7 +81,7 @@ function hasStopped({ phase }) {
 }
 
 export function moveToIndex(state, index) {
-  const clampedIndex = Math.max(0, Math.min(index, state.verseKeys.length - 1));
+  const clampedIndex = clampNumber(index, 0, state.verseKeys.length - 1);
   const restart = hasStopped(state) && { isPlaying: true, queuePlayNumber: 1 };
   return seekToVerse({ ...state, ...FIRST_VERSE_PLAY, ...restart, index: clampedIndex });
 }

@@ -1,4 +1,5 @@
 // Values derived from a state of the playback machine.
+import { clampNumber } from '../numbers.js';
 import { getNextVerseKey, parseVerseKey } from '../verseKeys.js';
 import { getQueuePlayCount, getVersePlayCount } from './repeat.js';
 import { findWordKeyAt } from './timeline.js';
@@ -54,7 +55,7 @@ function getVerseFraction(state) {
   if (!state.timeline) return 0;
   if (state.phase === 'ended' || state.isRecitingBack) return 1;
   const { startMs, endMs } = getVerseTiming(state);
-  return Math.max(0, Math.min(1, (state.positionMs - startMs) / (endMs - startMs)));
+  return clampNumber((state.positionMs - startMs) / (endMs - startMs), 0, 1);
 }
 
 /** The played part of the queue, from 0 to 1. Every verse has the same weight. */

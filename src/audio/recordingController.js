@@ -1,3 +1,4 @@
+import { clampNumber } from '@rehal/domain/numbers';
 import { createStore } from 'zustand';
 import { acquireAudioFocus } from '../store/listen/audioFocus';
 import { showErrorToast } from '../utils/errorMessages';
@@ -35,7 +36,7 @@ export function createRecordingController({ audio, keepAwake, recorder }, maxDur
 
   function pollCapture() {
     const { durationMs, levelDb } = capture.getStatus();
-    const level = Math.min(1, Math.max(0, 1 - levelDb / SILENCE_DB));
+    const level = clampNumber(1 - levelDb / SILENCE_DB, 0, 1);
     store.setState(({ levels }) => ({ durationMs, levels: [...levels.slice(1), level] }));
     if (durationMs + POLL_INTERVAL_MS > maxDurationMs) stopRecording();
   }

@@ -1,3 +1,4 @@
+import { clampNumber } from '@rehal/domain/numbers';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDirection } from '../../hooks/useDirection';
@@ -21,7 +22,7 @@ export function Tooltip({ frame: { x, y, width, height, viewport }, preferredHei
   const isAbove = y >= Math.min(preferredHeight, spaceBelow);
   const centerX = x + width / 2;
   const maxLeft = viewport.width - EDGE_MARGIN - bubbleWidth;
-  const left = Math.max(EDGE_MARGIN, Math.min(centerX - bubbleWidth / 2, maxLeft));
+  const left = clampNumber(centerX - bubbleWidth / 2, EDGE_MARGIN, maxLeft);
   const anchor = isAbove ? { bottom: viewport.height - y } : { top: y + height };
   // A translation, unlike `left`, does not change the width that the bubble is measured with.
   const placement = {

@@ -1,5 +1,6 @@
 import { getHeardVerses } from '@rehal/domain/hifz/confirmations';
 import { isKnown } from '@rehal/domain/hifz/scheduling';
+import { clampNumber } from '@rehal/domain/numbers';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
@@ -14,7 +15,7 @@ const MAX_ROW_COUNT = 4;
 function sliceVisibleStates(states, verse) {
   const lastStartRow = Math.ceil(states.length / COLUMN_COUNT) - MAX_ROW_COUNT;
   const previousRow = Math.floor((verse - 1) / COLUMN_COUNT) - 1;
-  const startRow = Math.max(0, Math.min(previousRow, lastStartRow));
+  const startRow = clampNumber(previousRow, 0, lastStartRow);
   return states.slice(startRow * COLUMN_COUNT, (startRow + MAX_ROW_COUNT) * COLUMN_COUNT);
 }
 

@@ -1,0 +1,4 @@
+/** Limits `value` to the range `min` to `max`. Returns `min` when `max` is below it. */
+export function clampNumber(value, min, max) {
+  return Math.max(min, Math.min(value, max));
+}
