@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDivisionNumber, getDivisionRange } from '../../data/divisions';
 import { getLocationVerseKey, useLocationSearch } from '../../data/search';
-import { useLocationLabels } from '../../hooks/reader/useLocationLabels';
+import { useLocationLabels } from '../../hooks/useLocationLabels';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import {
   AppText,

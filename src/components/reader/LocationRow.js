@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useLocationLabels } from '../../hooks/reader/useLocationLabels';
 import { useDirection } from '../../hooks/useDirection';
+import { useLocationLabels } from '../../hooks/useLocationLabels';
 import { ListRow } from '../kit';
 import { NumberStar } from '../quran/NumberStar';
 import { SurahName } from '../quran/SurahName';

@@ -2,9 +2,9 @@ import { formatAmountInput } from '@rehal/domain/schemas/amountField';
 import { tutorProfileFormSchema } from '@rehal/domain/schemas/teachingForms';
 import { useTranslation } from 'react-i18next';
 import { useSaveProfileMutation } from '../../api/tutorProfile';
+import { useCloseWhenSaved } from '../useCloseWhenSaved';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useForm } from '../useForm';
-import { useCloseWhenSaved } from './useCloseWhenSaved';
 
 export function useProfileForm(tutor) {
   const { t } = useTranslation('teaching');

@@ -8,7 +8,7 @@ import { PlanFields } from '../../components/hifz/plan/PlanFields';
 import { Button, Header, Screen } from '../../components/kit';
 import { useHifzPlan, useHifzSource } from '../../hooks/hifz/useHifzRecords';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
-import { useCloseWhenSaved } from '../../hooks/teaching/useCloseWhenSaved';
+import { useCloseWhenSaved } from '../../hooks/useCloseWhenSaved';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { savePlan } from '../../store/hifz';

@@ -7,7 +7,7 @@ import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
 import { useHifzSource } from '../../hooks/hifz/useHifzRecords';
 import { useVerseMarking } from '../../hooks/hifz/useVerseMarking';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
-import { useCloseWhenSaved } from '../../hooks/teaching/useCloseWhenSaved';
+import { useCloseWhenSaved } from '../../hooks/useCloseWhenSaved';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { joinDetails } from '../../utils/joinDetails';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocationSearch } from '../../../data/search';
 import { useHifzLabels } from '../../../hooks/hifz/useHifzLabels';
-import { useLocationLabels } from '../../../hooks/reader/useLocationLabels';
+import { useLocationLabels } from '../../../hooks/useLocationLabels';
 import { Button, Column, EmptyState, ListRow, OptionRow, Row, SearchField, Sheet } from '../../kit';
 
 // Most learners begin at the end of the Quran, so the lists do too.

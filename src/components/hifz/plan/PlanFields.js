@@ -1,8 +1,8 @@
 import { DAILY_TARGET_RANGE, PLAN_DIRECTIONS, PLAN_SCOPES } from '@rehal/domain/hifz/plan';
 import { useTranslation } from 'react-i18next';
 import { getFormFieldError } from '../../../hooks/useForm';
+import { getControlProps } from '../../../utils/getControlProps';
 import { Chip, ChipGroup, Field, ListCard, SegmentedControl, Stepper } from '../../kit';
-import { getControlProps } from '../../teaching/getControlProps';
 import { DivisionPickerRow } from './DivisionPickerRow';
 
 const SCOPE_PICKERS = {

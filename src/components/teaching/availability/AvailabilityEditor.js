@@ -2,7 +2,7 @@ import { availabilitySchema } from '@rehal/domain/schemas/tutors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveAvailabilityMutation } from '../../../api/tutorProfile';
-import { useCloseWhenSaved } from '../../../hooks/teaching/useCloseWhenSaved';
+import { useCloseWhenSaved } from '../../../hooks/useCloseWhenSaved';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useForm } from '../../../hooks/useForm';
 import { Header, Screen, SegmentedControl } from '../../kit';

@@ -1,8 +1,8 @@
 import { MINUTES_PER_HOUR } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { getControlProps } from '../../../utils/getControlProps';
 import { Card, Field } from '../../kit';
-import { getControlProps } from '../getControlProps';
 import { SingleChoiceChips } from '../SingleChoiceChips';
 
 const OPTIONS_BY_FIELD = {

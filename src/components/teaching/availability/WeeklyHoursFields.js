@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DISPLAYED_WEEKDAYS } from '../../../hooks/teaching/useScheduleLabels';
 import { getFormFieldError } from '../../../hooks/useForm';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { getControlProps } from '../../../utils/getControlProps';
 import { Field, ListCard } from '../../kit';
-import { getControlProps } from '../getControlProps';
 import { DayHours } from './DayHours';
 import { ScheduleZoneCard } from './ScheduleZoneCard';
 

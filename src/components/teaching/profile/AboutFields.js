@@ -3,8 +3,8 @@ import { MAX_BIO_LENGTH } from '@rehal/domain/schemas/tutors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFormFieldError } from '../../../hooks/useForm';
+import { getControlProps } from '../../../utils/getControlProps';
 import { Field, FormTextField } from '../../kit';
-import { getControlProps } from '../getControlProps';
 import { SingleChoiceChips } from '../SingleChoiceChips';
 
 export function AboutFields({ form }) {

@@ -1,8 +1,8 @@
 import { LESSON_DURATIONS, TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
 import { CURRENCIES } from '@rehal/domain/money';
 import { useTranslation } from 'react-i18next';
+import { getControlProps } from '../../../utils/getControlProps';
 import { AppText, Field, FormTextField, ListCard, SwitchRow } from '../../kit';
-import { getControlProps } from '../getControlProps';
 import { SingleChoiceChips } from '../SingleChoiceChips';
 
 export function PriceFields({ form }) {

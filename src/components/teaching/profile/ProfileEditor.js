@@ -2,6 +2,7 @@ import { findInvalidSection } from '@rehal/domain/schemas/teachingForms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileForm } from '../../../hooks/teaching/useProfileForm';
+import { getControlProps } from '../../../utils/getControlProps';
 import {
   FormTextField,
   Header,
@@ -11,7 +12,6 @@ import {
   SegmentedControl,
   SwitchRow,
 } from '../../kit';
-import { getControlProps } from '../getControlProps';
 import { SubmitFooter } from '../SubmitFooter';
 import { AboutFields } from './AboutFields';
 import { CertificateRow } from './CertificateRow';

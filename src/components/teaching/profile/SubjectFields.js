@@ -3,9 +3,9 @@ import { MAX_LANGUAGE_COUNT } from '@rehal/domain/schemas/tutors';
 import { useTranslation } from 'react-i18next';
 import { TUTOR_LANGUAGES, useTutorLabels } from '../../../hooks/tutors/useTutorLabels';
 import { getFormFieldError } from '../../../hooks/useForm';
+import { getControlProps } from '../../../utils/getControlProps';
 import { Field, FormTextField } from '../../kit';
 import { MultipleChoiceChips } from '../../tutors/ChoiceChips';
-import { getControlProps } from '../getControlProps';
 
 export function SubjectFields({ form }) {
   const { t } = useTranslation('teaching');

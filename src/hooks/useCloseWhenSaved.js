@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { showToast } from '../../store/toast';
+import { showToast } from '../store/toast';
 
 /** Closes the screen after the render in which `isSaved` has turned its discard guard off. */
 export function useCloseWhenSaved(isSaved, toastMessage) {

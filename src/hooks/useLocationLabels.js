@@ -1,9 +1,9 @@
 import { parseVerseKey } from '@rehal/domain/verseKeys';
 import { useTranslation } from 'react-i18next';
-import { getDivisionNumber } from '../../data/divisions';
-import { getLocationVerseKey } from '../../data/search';
-import { getSurah } from '../../data/surahs';
-import { useVerseLabels } from '../useVerseLabels';
+import { getDivisionNumber } from '../data/divisions';
+import { getLocationVerseKey } from '../data/search';
+import { getSurah } from '../data/surahs';
+import { useVerseLabels } from './useVerseLabels';
 
 export function useLocationLabels() {
   const { t } = useTranslation('reader');
