@@ -19,7 +19,7 @@ export async function listMessagePage(context, userId, threadId, cursor) {
   };
 }
 
-async function announceMessage(context, thread, message, transaction) {
+async function deliverMessage(context, thread, message, transaction) {
   const { own, other } = getThreadSides(thread, message.senderId);
   const unreadCount = thread[other.unreadAttribute] + 1;
   const changes = { lastMessageId: message.id, [other.unreadAttribute]: unreadCount };
@@ -46,7 +46,7 @@ export function sendMessage(context, { senderId, threadId, text, idempotencyKey 
 
     await assertContactOpen(context, thread, transaction);
     const message = await Message.create({ ...where, createdAt: clock.getNow() }, { transaction });
-    await announceMessage(context, thread, message, transaction);
+    await deliverMessage(context, thread, message, transaction);
     return message;
   });
 }

@@ -16,7 +16,7 @@ async function openReviewPage(server, email) {
   return submitForm(server, 'review', { email, code: readSignInCode(server.mailbox, email) });
 }
 
-async function obtainToken(server, email) {
+async function requestDeletionToken(server, email) {
   return TOKEN_PATTERN.exec((await openReviewPage(server, email)).text)[1];
 }
 
@@ -41,14 +41,14 @@ test('a name is shown as text', async (t) => {
 
 test('confirming deletes the account', async (t) => {
   const { server, student } = await startWithLesson(t);
-  const token = await obtainToken(server, student.user.email);
+  const token = await requestDeletionToken(server, student.user.email);
   await submitForm(server, 'done', { token }).expect(200, /has been deleted/);
   await student.api.get('/me').expect(401);
 });
 
 test('an expired, missing or invalid token deletes nothing', async (t) => {
   const { server, student } = await startWithLesson(t);
-  const expiredToken = await obtainToken(server, student.user.email);
+  const expiredToken = await requestDeletionToken(server, student.user.email);
   await server.advanceClock(11);
   for (const fields of [{ token: expiredToken }, {}, { token: student.user.id }]) {
     await submitForm(server, 'done', fields).expect(400, /no longer works/);

@@ -14,7 +14,7 @@ const GHUNNAH_LABEL = 'غنة';
 const LABEL_FONT_SIZE = 18;
 // In points. A label with three letters is wider than a touch target.
 const WIDE_LABEL_WIDTH = 68;
-const SPOT_TARGET_SIZE = 22;
+const POINT_TARGET_SIZE = 22;
 
 /** Centres a view of the given size, in points, on `[x, y]` of the drawing. */
 function getCenteredFrame([x, y], width, height) {
@@ -32,7 +32,7 @@ function getCenteredFrame([x, y], width, height) {
 function PointMarker({ pointNumber, isSelected }) {
   const { colors } = useTheme();
   const {
-    spot: [x, y],
+    position: [x, y],
     label: [labelX, labelY],
   } = POINT_LAYOUT[pointNumber];
   const color = isSelected ? colors.primary : colors.mutedText;
@@ -94,7 +94,7 @@ export function MouthDiagram({ selectedNumber, selectedRef, onSelect }) {
           <PointMarker key={number} pointNumber={number} isSelected={number === selectedNumber} />
         ))}
       </Svg>
-      {/* The spots lie too close together for full touch targets, which their labels provide. */}
+      {/* The points lie too close together for full touch targets, which their labels provide. */}
       {POINT_NUMBERS.map((number) => (
         <Pressable
           key={number}
@@ -102,7 +102,11 @@ export function MouthDiagram({ selectedNumber, selectedRef, onSelect }) {
           aria-hidden
           tabIndex={-1}
           onPress={() => onSelect(number)}
-          style={getCenteredFrame(POINT_LAYOUT[number].spot, SPOT_TARGET_SIZE, SPOT_TARGET_SIZE)}
+          style={getCenteredFrame(
+            POINT_LAYOUT[number].position,
+            POINT_TARGET_SIZE,
+            POINT_TARGET_SIZE,
+          )}
         />
       ))}
       {POINT_NUMBERS.map((number) => (
