@@ -103,7 +103,7 @@ test('a playlist keeps its new order after a drag and a swipe', async ({ openPho
   await expect(page.getByTestId('mini-player')).toHaveCount(0);
 });
 
-test('renames a playlist, then deletes it', async ({ openPhone, t }) => {
+test('renames a playlist', async ({ openPhone, t }) => {
   const page = await openPhone('/listen');
   await createPlaylist(page, t, 'Evening');
   await clickButton(page, 'Playlist options');
@@ -111,7 +111,11 @@ test('renames a playlist, then deletes it', async ({ openPhone, t }) => {
   await page.getByLabel('Playlist name').fill('Night');
   await clickButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Night' })).toHaveCount(1);
+});
 
+test('deletes a playlist', async ({ openPhone, t }) => {
+  const page = await openPhone('/listen');
+  await createPlaylist(page, t, 'Evening');
   await clickButton(page, 'Playlist options');
   await clickButton(page, 'Delete playlist');
   await clickButton(page, 'Delete');
