@@ -15,7 +15,6 @@ const MAX_WORD_POSITION = 128;
 
 export const SURAH_COUNT = VERSE_COUNTS.length;
 export const SURAH_NUMBERS = VERSE_COUNTS.map((_, index) => index + 1);
-export const TOTAL_VERSE_COUNT = VERSE_COUNTS.reduce((total, count) => total + count);
 export const QURAN_RANGE = { firstVerseKey: '1:1', lastVerseKey: '114:6' };
 export const BASMALA_VERSE_KEY = '1:1';
 

@@ -5,8 +5,12 @@ import { object } from './yup.js';
 /** A yup test of a whole range. It skips an invalid key, which its own field reports. */
 export function createRangeTest(message, isValid) {
   const hasValidKeys = (range) => isVerseKey(range.firstVerseKey) && isVerseKey(range.lastVerseKey);
-  const test = (range) => !hasValidKeys(range) || isValid(range);
-  return { name: message.code, message, skipAbsent: true, test };
+  return {
+    name: message.code,
+    message,
+    skipAbsent: true,
+    test: (range) => !hasValidKeys(range) || isValid(range),
+  };
 }
 
 export const verseRangeField = object({

@@ -32,4 +32,4 @@ setLocale({
   },
 });
 
-export { array, boolean, lazy, mixed, number, object, ref, string, ValidationError } from 'yup';
+export { array, boolean, mixed, number, object, string, ValidationError } from 'yup';

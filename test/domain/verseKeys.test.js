@@ -5,6 +5,7 @@ import {
   compareWordKeys,
   getNextVerseKey,
   getPreviousVerseKey,
+  getVerseCount,
   isVerseInRange,
   isVerseKey,
   listVerseKeys,
@@ -12,11 +13,12 @@ import {
   setRangeEnd,
   setRangeStart,
   SURAH_COUNT,
-  TOTAL_VERSE_COUNT,
+  SURAH_NUMBERS,
 } from '@rehal/domain/verseKeys';
 
 test('counts 114 surahs and 6,236 verses', () => {
-  assert.deepEqual([SURAH_COUNT, TOTAL_VERSE_COUNT], [114, 6236]);
+  const verseCount = SURAH_NUMBERS.reduce((total, surah) => total + getVerseCount(surah), 0);
+  assert.deepEqual([SURAH_COUNT, verseCount], [114, 6236]);
 });
 
 for (const value of ['0:1', '1:8', '115:1', '01:1', '2:255:1', '2', '', null, ['1:1']]) {
