@@ -17,6 +17,7 @@ const SERVER_OPTIONS = {
   // Both sides notice a silent network loss within the sum of these two.
   pingInterval: 4 * SECOND_MS,
   pingTimeout: 6 * SECOND_MS,
+  // A pre-join screen renews its token when this closes its transport. Keep it below the token lifetime.
   connectTimeout: 20 * SECOND_MS,
 };
 
