@@ -45,7 +45,8 @@ export default defineConfig([
   expoConfig,
   {
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's graph precomputation is repeated for every file, and is slower than searching.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
