@@ -44,9 +44,10 @@ export default defineConfig([
   globalIgnores(['**/.cache', '**/.expo', '**/generated', 'android', 'ios', '**/dist', 'data']),
   expoConfig,
   {
+    // Libraries are not parsed, and each import is resolved once.
+    settings: { 'import/ignore': ['node_modules'], 'import/cache': { lifetime: Infinity } },
     rules: {
-      // The rule's graph precomputation is repeated for every file, and is slower than searching.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
