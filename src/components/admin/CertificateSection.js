@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { getCertificateFile, useCertificateUriQuery } from '../../api/admin';
 import { useShareServerFile } from '../../api/serverFiles';
-import { AppText, Button, Card, Column, QueryView, Section } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Button, Card, Column, QueryView, Section, UserText } from '../kit';
 
 const IMAGE_HEIGHT = 240;
 

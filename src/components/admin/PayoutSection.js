@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Field, ListCard, Section } from '../kit';
-import { AmountRow } from '../lessons/AmountRow';
-import { UserText } from '../messages/UserText';
+import { AmountRow, Card, Column, Field, ListCard, Section, UserText } from '../kit';
 import { PayoutRow } from '../teaching/earnings/PayoutRow';
 import { PayoutButton } from './PayoutButton';
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useReportLabels } from '../../hooks/admin/useReportLabels';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
-import { AppText, Card, Column, Icon, IconTile, Row } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Card, Column, Icon, IconTile, Row, UserText } from '../kit';
 
 const SUMMARY_LINE_COUNT = 2;
 

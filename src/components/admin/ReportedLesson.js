@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
-import { AppText, Card, Column, Divider, ProgressBar, Row, Section } from '../kit';
-import { AmountRow } from '../lessons/AmountRow';
+import { AmountRow, AppText, Card, Column, Divider, ProgressBar, Row, Section } from '../kit';
 import { LessonStatusBadge } from '../lessons/LessonStatusBadge';
 
 const ATTENDANCE_FIELDS = ['tutorPresentMs', 'studentPresentMs', 'mediaConnectedMs'];

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useReportLabels } from '../../hooks/admin/useReportLabels';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { joinDetails } from '../../utils/joinDetails';
-import { AppText, Card, Column, Section } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Card, Column, Section, UserText } from '../kit';
 
 /** `messages` are newest first, and are shown in the order in which they were sent. */
 export function ReportedMessages({ report: { reporter, reportedUser }, messages }) {

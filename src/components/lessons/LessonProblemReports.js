@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLessonProblemReportsQuery } from '../../api/problemReports';
-import { Notice } from '../kit';
-import { UserText } from '../messages/UserText';
+import { Notice, UserText } from '../kit';
 
 /** The status of each problem that the user has reported about the lesson. */
 export function LessonProblemReports({ lessonId }) {

@@ -5,8 +5,7 @@ import { useLessonReview } from '../../api/ratings';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../services/ServicesContext';
-import { AppText, Button, Card, Column, FormTextField, Row } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Button, Card, Column, FormTextField, Row, UserText } from '../kit';
 import { RatingInput, RatingStars } from '../tutors/RatingStars';
 
 function RatingForm({ onSubmit }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Card, Section } from '../kit';
-import { AmountRow } from './AmountRow';
+import { AmountRow, AppText, Card, Section } from '../kit';
 import { CancellationPolicy } from './CancellationPolicy';
 
 function StudentReceipt({ lesson }) {

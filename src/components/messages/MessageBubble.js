@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook, RADIUS, SPACING } from '../../theme';
-import { AppText, Column } from '../kit';
-import { UserText } from './UserText';
+import { AppText, Column, UserText } from '../kit';
 
 export function MessageBubble({ message, isOwn }) {
   const { t } = useTranslation('messages');

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getServerNowMs } from '../../store/serverClock';
 import { SPACING } from '../../theme';
-import { AppText, Avatar, Card, Column, CountBadge, Row } from '../kit';
-import { UserText } from './UserText';
+import { AppText, Avatar, Card, Column, CountBadge, Row, UserText } from '../kit';
 
 const PREVIEW_LINE_COUNT = 2;
 

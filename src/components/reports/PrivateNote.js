@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../kit';
-import { UserText } from '../messages/UserText';
+import { Notice, UserText } from '../kit';
 
 export function PrivateNote({ report: { privateNote } }) {
   const { t } = useTranslation('reports');

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLessonQuery } from '../../api/lessons';
 import { useReportQuery } from '../../api/reports';
 import { useFormatters } from '../../hooks/useFormatters';
-import { QueryScreen } from '../lessons/QueryScreen';
+import { QueryScreen } from '../kit';
 
 /** Renders `children({ lesson, report, subtitle })` as a whole screen, once both have loaded. */
 export function ReportLoader({ lessonId, children }) {

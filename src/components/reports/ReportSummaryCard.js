@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
-import { AppText, Avatar, Card, Column, Row } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Avatar, Card, Column, Row, UserText } from '../kit';
 import { GradeBadge } from './GradeBadge';
 
 export function ReportSummaryCard({ lesson: { tutor, durationMin }, report }) {

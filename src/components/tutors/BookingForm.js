@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useBookingForm } from '../../hooks/tutors/useBookingForm';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { Field, FormTextField, Header, Screen } from '../kit';
+import { Field, FormTextField, Header, OptionalChoiceChips, Screen } from '../kit';
 import { BookingFooter } from './BookingFooter';
 import { BookingLearnerFields } from './BookingLearnerFields';
 import { BookingSchedule } from './BookingSchedule';
 import { ChangeTimeSheet } from './ChangeTimeSheet';
-import { OptionalChoiceChips } from './ChoiceChips';
 import { PaymentsUnavailableDialog } from './PaymentsUnavailableDialog';
 
 export function BookingForm({ tutor, learners, draft }) {

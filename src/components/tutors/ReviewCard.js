@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Avatar, Card, Column, Row } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Avatar, Card, Column, Row, UserText } from '../kit';
 import { RatingStars } from './RatingStars';
 
 export function ReviewCard({ review }) {

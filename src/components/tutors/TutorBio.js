@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Touchable } from '../kit';
-import { UserText } from '../messages/UserText';
+import { AppText, Touchable, UserText } from '../kit';
 
 const COLLAPSED_LINE_COUNT = 2;
 // A longer text needs more than the collapsed lines on a phone.

@@ -10,8 +10,16 @@ import { useFilterLabels } from '../../hooks/tutors/useFilterLabels';
 import { TUTOR_LANGUAGES } from '../../hooks/tutors/useTutorLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getFieldErrorMessage } from '../../utils/errorMessages';
-import { AppText, Column, Field, Row, SwitchRow, TextField } from '../kit';
-import { MultipleChoiceChips, OptionalChoiceChips } from './ChoiceChips';
+import {
+  AppText,
+  Column,
+  Field,
+  MultipleChoiceChips,
+  OptionalChoiceChips,
+  Row,
+  SwitchRow,
+  TextField,
+} from '../kit';
 
 function PriceFields({ filters, onChange }) {
   const { t } = useTranslation('tutors');

@@ -4,8 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdminTutorsQuery } from '../../api/admin';
 import { AdminTutorCard } from '../../components/admin/AdminTutorCard';
-import { Column, EmptyState, Header, PagedList, Screen, SearchField } from '../../components/kit';
-import { SingleChoiceChips } from '../../components/teaching/SingleChoiceChips';
+import {
+  Column,
+  EmptyState,
+  Header,
+  PagedList,
+  Screen,
+  SearchField,
+  SingleChoiceChips,
+} from '../../components/kit';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 const STATUS_FILTERS = ['all', ...ADMIN_TUTOR_STATUSES];

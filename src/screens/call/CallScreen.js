@@ -4,7 +4,7 @@ import { useLessonQuery } from '../../api/lessons';
 import { ActiveCall } from '../../components/call/ActiveCall';
 import { ClosedCall } from '../../components/call/ClosedCall';
 import { PreJoin } from '../../components/call/PreJoin';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { useCallNavigation } from '../../hooks/call/useCallNavigation';
 import { useJoinLesson } from '../../hooks/call/useJoinLesson';
 import { useLiveCall } from '../../hooks/call/useLiveCall';

@@ -7,7 +7,7 @@ import { MemorizeTask } from '../../components/homework/tasks/MemorizeTask';
 import { PractiseTask } from '../../components/homework/tasks/PractiseTask';
 import { RecordTask } from '../../components/homework/tasks/RecordTask';
 import { UnitTask } from '../../components/homework/tasks/UnitTask';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 const TASK_COMPONENTS = {

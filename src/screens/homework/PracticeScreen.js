@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenCorrectionsQuery } from '../../api/corrections';
 import { useReportQuery } from '../../api/reports';
 import { PracticeSession } from '../../components/homework/practice/PracticeSession';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 
 function LessonPractice({ lessonId, title }) {
   return (

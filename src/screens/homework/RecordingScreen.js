@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecordingQuery } from '../../api/recordings';
 import { StudentRecording } from '../../components/homework/recordings/StudentRecording';
 import { TutorReview } from '../../components/homework/review/TutorReview';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 
 function renderRecording(recording) {
   const Content = recording.assignment.role === 'tutor' ? TutorReview : StudentRecording;

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useBookingQuery } from '../../api/bookings';
-import { EmptyState, Header, Screen } from '../../components/kit';
+import { EmptyState, Header, QueryScreen, Screen } from '../../components/kit';
 import { BookingConfirmation } from '../../components/lessons/BookingConfirmation';
 import { BookingPayment } from '../../components/lessons/BookingPayment';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
 
 export function CheckoutScreen({ navigation, route }) {
   const { t } = useTranslation('lessons');

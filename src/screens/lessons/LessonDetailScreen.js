@@ -1,7 +1,16 @@
 import { canJoinLesson, canReportLesson, UNPAID_STATES } from '@rehal/domain/marketplace/lessons';
 import { useTranslation } from 'react-i18next';
 import { LESSON_POLL_INTERVAL_MS, useLessonQuery } from '../../api/lessons';
-import { AppText, Card, Header, Notice, Screen, Section } from '../../components/kit';
+import {
+  AppText,
+  Card,
+  Header,
+  Notice,
+  QueryScreen,
+  Screen,
+  Section,
+  UserText,
+} from '../../components/kit';
 import { LessonActions } from '../../components/lessons/LessonActions';
 import { LessonFiles } from '../../components/lessons/LessonFiles';
 import { hasMainButton, LessonMainButton } from '../../components/lessons/LessonMainButton';
@@ -9,10 +18,8 @@ import { LessonProblemReports } from '../../components/lessons/LessonProblemRepo
 import { LessonRating } from '../../components/lessons/LessonRating';
 import { LessonReceipt } from '../../components/lessons/LessonReceipt';
 import { LessonHeading, LessonSummary } from '../../components/lessons/LessonSummary';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
 import { ReminderPrompt } from '../../components/lessons/ReminderPrompt';
 import { SafetyMenu } from '../../components/messages/SafetyMenu';
-import { UserText } from '../../components/messages/UserText';
 import { LessonReportSection } from '../../components/reports/LessonReportSection';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useLessonNow } from '../../hooks/lessons/useLessonNow';

@@ -7,9 +7,8 @@ import {
   useLessonSlotsQuery,
   useRescheduleLessonMutation,
 } from '../../api/lessons';
-import { Header, Notice, QueryView, Screen } from '../../components/kit';
+import { Header, Notice, QueryScreen, QueryView, Screen } from '../../components/kit';
 import { CancellationPolicy } from '../../components/lessons/CancellationPolicy';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
 import { SlotFooter } from '../../components/tutors/SlotFooter';
 import { SlotPicker } from '../../components/tutors/SlotPicker';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';

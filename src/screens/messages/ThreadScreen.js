@@ -1,5 +1,5 @@
 import { useMessagesQuery, useThreadIdQuery } from '../../api/threads';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { Conversation } from '../../components/messages/Conversation';
 
 function ThreadMessages({ threadId }) {

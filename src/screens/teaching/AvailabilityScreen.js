@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAvailabilityQuery } from '../../api/tutorProfile';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { AvailabilityEditor } from '../../components/teaching/availability/AvailabilityEditor';
 
 export function AvailabilityScreen() {

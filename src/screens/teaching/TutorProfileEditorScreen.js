@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDashboardQuery } from '../../api/teaching';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { ProfileEditor } from '../../components/teaching/profile/ProfileEditor';
 
 /** Takes an optional `section`: "about", "subjects" or "prices". */

@@ -2,7 +2,7 @@ import { suggestRepeatSlot } from '@rehal/domain/marketplace/slotCalendar';
 import { useTranslation } from 'react-i18next';
 import { useLearnersQuery } from '../../api/learners';
 import { useTutorQuery, useTutorSlotsQuery } from '../../api/tutors';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { BookingForm } from '../../components/tutors/BookingForm';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,5 +1,5 @@
 import { useTutorQuery } from '../../api/tutors';
-import { QueryScreen } from '../../components/lessons/QueryScreen';
+import { QueryScreen } from '../../components/kit';
 import { TutorDetail } from '../../components/tutors/TutorDetail';
 
 /** Takes `tutorId`. The selected `startAt` and `durationMin` are parameters too, to survive sign-in. */

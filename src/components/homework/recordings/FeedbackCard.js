@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getServerNowMs } from '../../../store/serverClock';
-import { AppText, Avatar, Badge, Card, Column, Row } from '../../kit';
-import { UserText } from '../../messages/UserText';
+import { AppText, Avatar, Badge, Card, Column, Row, UserText } from '../../kit';
 import { ServerAudioBar } from './AudioBar';
 import { VERDICT_ICONS } from './verdictIcons';
 

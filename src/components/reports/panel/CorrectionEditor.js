@@ -15,8 +15,8 @@ import {
   Icon,
   Row,
   SegmentedControl,
+  UserText,
 } from '../../kit';
-import { UserText } from '../../messages/UserText';
 import { CorrectionNoteDialog } from './CorrectionNoteDialog';
 
 function LetterChips({ word, letterId, onChange }) {

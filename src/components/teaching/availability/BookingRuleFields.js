@@ -2,8 +2,7 @@ import { MINUTES_PER_HOUR } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getControlProps } from '../../../utils/getControlProps';
-import { Card, Field } from '../../kit';
-import { SingleChoiceChips } from '../SingleChoiceChips';
+import { Card, Field, SingleChoiceChips } from '../../kit';
 
 const OPTIONS_BY_FIELD = {
   bufferMinutes: [0, 5, 10, 15, 30, 60],

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DISPLAYED_WEEKDAYS, useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
-import { AppText, Button } from '../../kit';
-import { MultipleChoiceChips } from '../../tutors/ChoiceChips';
+import { AppText, Button, MultipleChoiceChips } from '../../kit';
 
 export function CopyDayEditor({ sourceWeekday, onCopy }) {
   const { t } = useTranslation('teaching');

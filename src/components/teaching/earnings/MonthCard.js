@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { AppText, Card, Column } from '../../kit';
-import { AmountRow } from '../../lessons/AmountRow';
+import { AmountRow, AppText, Card, Column } from '../../kit';
 
 const AMOUNT_NAMES = ['earned', 'upcoming', 'refunded', 'paidOut'];
 

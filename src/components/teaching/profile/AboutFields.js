@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFormFieldError } from '../../../hooks/useForm';
 import { getControlProps } from '../../../utils/getControlProps';
-import { Field, FormTextField } from '../../kit';
-import { SingleChoiceChips } from '../SingleChoiceChips';
+import { Field, FormTextField, SingleChoiceChips } from '../../kit';
 
 export function AboutFields({ form }) {
   const { t } = useTranslation('teaching');

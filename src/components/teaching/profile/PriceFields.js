@@ -2,8 +2,7 @@ import { LESSON_DURATIONS, TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/
 import { CURRENCIES } from '@rehal/domain/money';
 import { useTranslation } from 'react-i18next';
 import { getControlProps } from '../../../utils/getControlProps';
-import { AppText, Field, FormTextField, ListCard, SwitchRow } from '../../kit';
-import { SingleChoiceChips } from '../SingleChoiceChips';
+import { AppText, Field, FormTextField, ListCard, SingleChoiceChips, SwitchRow } from '../../kit';
 
 export function PriceFields({ form }) {
   const { t } = useTranslation('teaching');

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TUTOR_LANGUAGES, useTutorLabels } from '../../../hooks/tutors/useTutorLabels';
 import { getFormFieldError } from '../../../hooks/useForm';
 import { getControlProps } from '../../../utils/getControlProps';
-import { Field, FormTextField } from '../../kit';
-import { MultipleChoiceChips } from '../../tutors/ChoiceChips';
+import { Field, FormTextField, MultipleChoiceChips } from '../../kit';
 
 export function SubjectFields({ form }) {
   const { t } = useTranslation('teaching');

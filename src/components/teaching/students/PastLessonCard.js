@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLessonLabels } from '../../../hooks/lessons/useLessonLabels';
-import { AppText, Card, Icon, Row } from '../../kit';
+import { AppText, Card, Icon, Row, UserText } from '../../kit';
 import { LessonStatusBadge } from '../../lessons/LessonStatusBadge';
-import { UserText } from '../../messages/UserText';
 import { PrivateNote } from '../../reports/PrivateNote';
 
 export function PastLessonCard({ lesson }) {

@@ -1,4 +1,22 @@
-import { Chip, ChipGroup } from '../kit';
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
+
+/** Exactly one of `options`. */
+export function SingleChoiceChips({ options, getLabel = String, value, onChange }) {
+  return (
+    <ChipGroup>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={getLabel(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
 
 /** At most one of `options`. Pressing the selected chip gives `onChange(null)`. */
 export function OptionalChoiceChips({ options, getLabel, value, onChange }) {

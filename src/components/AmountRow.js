@@ -1,5 +1,6 @@
-import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Column, Row } from '../kit';
+import { useFormatters } from '../hooks/useFormatters';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
 
 export function AmountRow({ label, amountMinor, currency }) {
   const { formatMoney } = useFormatters();

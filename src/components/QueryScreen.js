@@ -1,4 +1,6 @@
-import { Header, QueryView, Screen } from '../kit';
+import { Header } from './Header';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
 
 /** Like QueryView, for `children(data)` that render a whole screen with its header and footer. */
 export function QueryScreen({ query, title, children }) {

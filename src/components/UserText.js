@@ -1,4 +1,5 @@
-import { AppText, DirectionView } from '../kit';
+import { AppText } from './AppText';
+import { DirectionView } from './Layout';
 
 // The first letter of the text is in the Arabic script.
 const RIGHT_TO_LEFT_PATTERN = /^[^a-z\u00c0-\u052f]*[\u0621-\u06d3]/i;
