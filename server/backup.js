@@ -3,11 +3,10 @@ import { cp, mkdir, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
-import { DATABASE_FILE_NAME } from './database.js';
+import { DATABASE_FILE_NAME, OWNER_ONLY_MODE } from './database.js';
 import { clearDatabaseId } from './databaseId.js';
 
 const UPLOAD_DIRECTORY_NAME = 'uploads';
-const OWNER_ONLY_MODE = 0o700;
 
 function createConnection(storage, mode) {
   return new Sequelize({ dialect: 'sqlite', storage, dialectOptions: { mode }, logging: false });

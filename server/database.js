@@ -7,7 +7,7 @@ import { findOrCreateDatabaseId } from './databaseId.js';
 import { createWriteQueue } from './writeQueue.js';
 
 export const DATABASE_FILE_NAME = 'rehal.sqlite';
-const OWNER_ONLY_MODE = 0o700;
+export const OWNER_ONLY_MODE = 0o700;
 // Browsing reads every tutor's profile and open slots, which do not fit in SQLite's default 2 MiB.
 const READ_CACHE_KIB = 64 * 1024;
 

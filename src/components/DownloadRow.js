@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useFileSizeFormatter } from '../hooks/useFileSizeFormatter';
 import { requestConfirmation } from '../store/confirmation';
 import { MIN_TARGET_SIZE, SPACING } from '../theme';
+import { joinLabels } from '../utils/joinDetails';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -86,7 +87,7 @@ export function DownloadRow({
     <Column>
       <ListRow
         title={title}
-        subtitle={[subtitle, statusTexts[status] ?? size].filter(Boolean).join(' · ')}
+        subtitle={joinLabels([subtitle, statusTexts[status] ?? size])}
         icon={icon}
         leading={leading}
         trailing={actions}

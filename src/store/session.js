@@ -64,7 +64,7 @@ export async function expireSession({ tokenStorage }) {
 }
 
 /** Removes everything that the phone holds for the account and returns to the guest's data. */
-export async function endSession({ tokenStorage, files }) {
+async function endSession({ tokenStorage, files }) {
   const { user } = useUserStore.getState();
   useUserStore.setState({ user: null });
   await activateAccount(null, null);

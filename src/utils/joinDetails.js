@@ -2,10 +2,12 @@
 const ISOLATE_START = '\u2068';
 const ISOLATE_END = '\u2069';
 
-/** Joins the truthy `details` into one line, such as "Maryam · Tajweed · 30 min". */
+/** Joins the truthy `labels` into one line, such as "Tajweed · 30 min". */
+export function joinLabels(labels) {
+  return labels.filter(Boolean).join(' · ');
+}
+
+/** Like `joinLabels`, for `details` that may differ in direction, such as a name and a date. */
 export function joinDetails(details) {
-  return details
-    .filter(Boolean)
-    .map((detail) => ISOLATE_START + detail + ISOLATE_END)
-    .join(' · ');
+  return joinLabels(details.filter(Boolean).map((detail) => ISOLATE_START + detail + ISOLATE_END));
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCitiesQuery } from '../../data/cities';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
+import { joinLabels } from '../../utils/joinDetails';
 import { EmptyState, ListCard, ListRow, QueryView } from '../kit';
 
 // The province is shown only where it tells two results apart, because it is not translated.
@@ -9,7 +10,7 @@ function describeRegion(city, cities, language) {
     ({ id, name, countryCode }) =>
       id !== city.id && name === city.name && countryCode === city.countryCode,
   );
-  return [isAmbiguous && city.province, city.countryNames[language]].filter(Boolean).join(' · ');
+  return joinLabels([isAmbiguous && city.province, city.countryNames[language]]);
 }
 
 /** The cities that match `searchText`, or suggestions while it is empty. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLessonQuery } from '../../api/lessons';
 import { useReportQuery } from '../../api/reports';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinLabels } from '../../utils/joinDetails';
 import { QueryScreen } from '../kit';
 
 /** Renders `children({ lesson, report, subtitle })` as a whole screen, once both have loaded. */
@@ -14,7 +15,7 @@ export function ReportLoader({ lessonId, children }) {
 
   function renderScreen(report) {
     const parts = [lesson.learnerName, formatDate(lesson.startAt, 'short')];
-    return children({ lesson, report, subtitle: parts.filter(Boolean).join(' · ') });
+    return children({ lesson, report, subtitle: joinLabels(parts) });
   }
 
   return (

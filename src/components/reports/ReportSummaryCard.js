@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
+import { joinLabels } from '../../utils/joinDetails';
 import { AppText, Avatar, Card, Column, Row, UserText } from '../kit';
 import { GradeBadge } from './GradeBadge';
 
@@ -18,7 +19,7 @@ export function ReportSummaryCard({ lesson: { tutor, durationMin }, report }) {
           <Column isFlexible>
             <AppText variant="bodyStrong">{tutorName}</AppText>
             <AppText variant="caption" color="mutedText">
-              {details.filter(Boolean).join(' · ')}
+              {joinLabels(details)}
             </AppText>
           </Column>
           <GradeBadge grade={report.grade} />

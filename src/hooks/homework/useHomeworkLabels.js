@@ -4,6 +4,7 @@ import { DAY_MS, DAYS_PER_WEEK } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useUnitsQuery } from '../../data/courses';
 import { getServerNowMs } from '../../store/serverClock';
+import { joinLabels } from '../../utils/joinDetails';
 import { useRuleLabels } from '../tajweed/useRuleLabels';
 import { useFormatters } from '../useFormatters';
 import { useVerseLabels } from '../useVerseLabels';
@@ -41,7 +42,7 @@ export function useHomeworkLabels() {
     if (status === 'completed' && kind === 'record') return t('statuses.accepted');
     if (status !== 'open') return t(`statuses.${status}`);
     const focus = focusRuleId && t('focus', { rule: getRuleName(focusRuleId) });
-    return [formatDueDate(dueDate), focus].filter(Boolean).join(' · ');
+    return joinLabels([formatDueDate(dueDate), focus]);
   }
 
   return { getUnitTitle, getAssignmentTitle, formatDueDate, describeAssignment };

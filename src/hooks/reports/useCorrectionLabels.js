@@ -1,5 +1,6 @@
 import { getVerseKeyOfWord } from '@rehal/domain/verseKeys';
 import { useTranslation } from 'react-i18next';
+import { joinLabels } from '../../utils/joinDetails';
 import { useRuleLabels } from '../tajweed/useRuleLabels';
 
 export function useCorrectionLabels() {
@@ -16,7 +17,7 @@ export function useCorrectionLabels() {
   /** "Small slip · 113:1". */
   function describeCorrection({ severity, resolvedAt, wordKey }) {
     const status = resolvedAt ? t('fixed') : severity && t(`severities.${severity}`);
-    return [status, getVerseKeyOfWord(wordKey)].filter(Boolean).join(' · ');
+    return joinLabels([status, getVerseKeyOfWord(wordKey)]);
   }
 
   return { getCorrectionTitle, describeCorrection };

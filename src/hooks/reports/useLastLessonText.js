@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLearnerSummaryQuery } from '../../api/reports';
+import { joinLabels } from '../../utils/joinDetails';
 import { useVerseLabels } from '../useVerseLabels';
 
 /** "Last time: Al-Falaq 1–5 · 3 open corrections". null while loading and for a new learner. */
@@ -11,5 +12,5 @@ export function useLastLessonText(learnerId) {
     lastRange && t('lastTime', { range: formatVerseRange(lastRange) }),
     openCorrectionCount > 0 && t('openCount', { count: openCorrectionCount }),
   ];
-  return parts.filter(Boolean).join(' · ') || null;
+  return joinLabels(parts) || null;
 }
