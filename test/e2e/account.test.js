@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
+import { pullPlaylists, pushPlaylist } from '../support/accountSteps.js';
+import { readSignInCode } from '../support/apiClient.js';
+import { createPlaylist, playSurah } from '../support/listenSteps.js';
+import { bookLesson, createStudent, createTutor } from '../support/marketplace.js';
 import {
+  getButton,
+  getVisibleText,
   pressBack,
   pressButton,
   pressDialogButton,
-  pullPlaylists,
-  pushPlaylist,
-} from '../support/accountSteps.js';
-import { readSignInCode } from '../support/apiClient.js';
-import { getButton, getVisibleText } from '../support/bookingSteps.js';
-import { createPlaylist, playSurah } from '../support/listenSteps.js';
-import { bookLesson, createStudent, createTutor } from '../support/marketplace.js';
+} from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 import { completeSignIn } from '../support/signInSteps.js';

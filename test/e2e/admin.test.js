@@ -1,4 +1,4 @@
-import { test as bookingTest, getButton, getVisibleText } from '../support/bookingSteps.js';
+import { test as bookingTest } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
 import {
   attendLesson,
@@ -8,6 +8,7 @@ import {
   reportProblem,
   signInAdministrator,
 } from '../support/marketplace.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { getOwnProfile, uploadCertificate, WEDNESDAY_LESSON } from '../support/teachingSteps.js';
 
 const test = bookingTest.extend({

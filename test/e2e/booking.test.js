@@ -1,7 +1,8 @@
 import { SCHEDULED_NOTIFICATIONS_KEY } from '../../dev/browser/storedNotifications.js';
-import { getButton, getVisibleText, submitCheckoutPage, test } from '../support/bookingSteps.js';
+import { submitCheckoutPage, test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
 import { createStudent, createTutor } from '../support/marketplace.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { completeSignIn } from '../support/signInSteps.js';
 
 function getTutorPath(tutor) {

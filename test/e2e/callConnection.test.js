@@ -1,4 +1,3 @@
-import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import {
   countAudioPackets,
@@ -13,6 +12,7 @@ import {
 } from '../support/callSteps.js';
 import { COTURN_PATH, startCoturn } from '../support/coturn.js';
 import { getLesson } from '../support/marketplace.js';
+import { getButton } from '../support/pageControls.js';
 
 const OUTAGE_MS = 5000;
 

@@ -1,6 +1,6 @@
-import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import { expectIncomingVideo, prepareLesson } from '../support/callSteps.js';
+import { getButton } from '../support/pageControls.js';
 
 test.use({ serverOptions: { shouldSeed: false }, viewport: { width: 1280, height: 900 } });
 

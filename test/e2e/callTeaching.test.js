@@ -1,4 +1,3 @@
-import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import {
   expectIncomingAudio,
@@ -7,6 +6,7 @@ import {
   goToVerse,
   startCall,
 } from '../support/callSteps.js';
+import { getButton } from '../support/pageControls.js';
 
 function waitForAudioFile(page) {
   return page.waitForResponse((response) => /^audio\//.test(response.headers()['content-type']));

@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from '../support/browserFixtures.js';
+import { getButton } from '../support/pageControls.js';
 import { listWordSpans } from '../support/tajweedText.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function tapWordsWithRule(page, expectedRuleId) {
   const words = page.getByRole('checkbox');

@@ -1,9 +1,9 @@
 import { listUserRecords } from '../../server/services/account/records.js';
-import { getVisibleText, getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import { getMushafWord, joinCall, prepareLesson } from '../support/callSteps.js';
 import { createSurahPlan, getVerseCell, openCurrentSurah } from '../support/hifzSteps.js';
 import { createStudent } from '../support/marketplace.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 
 function expectSyncedKeys(server, { user }, collection, expectedKeys) {

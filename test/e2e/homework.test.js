@@ -1,5 +1,4 @@
 import { TEST_TONES_RECITER } from '../../dev/audio/testTones.js';
-import { getButton } from '../support/bookingSteps.js';
 import { expect, test } from '../support/browserFixtures.js';
 import { addCorrection } from '../support/calls.js';
 import { getMushafWord, goToVerse, joinCall, prepareLesson } from '../support/callSteps.js';
@@ -12,11 +11,8 @@ import {
   listAudioStarts,
   setAudioPosition,
 } from '../support/mediaProbe.js';
+import { getButton, getButtonContaining } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
-
-function getRow(page, name) {
-  return page.getByRole('button', { name });
-}
 
 async function sendRecording(page) {
   await recordAudio(page, 'Start recording');
@@ -49,7 +45,7 @@ test('a correction leads through homework and a review to the progress chart', a
 
   await test.step('one tap in the report sets homework', async () => {
     await tutorPage.goto('/learn');
-    await getRow(tutorPage, '1 report to finish').click();
+    await getButtonContaining(tutorPage, '1 report to finish').click();
     await tutorPage.getByRole('radio', { name: 'Good' }).click();
     await getButton(tutorPage, 'Add homework: Record').click();
     await Promise.all([
@@ -57,13 +53,15 @@ test('a correction leads through homework and a review to the progress chart', a
       getButton(tutorPage, 'Send report').click(),
     ]);
     await studentPage.goto('/learn');
-    await expect(getRow(studentPage, 'Record Al-Falaq 1')).toContainText('Focus on Qalqalah');
+    await expect(getButtonContaining(studentPage, 'Record Al-Falaq 1')).toContainText(
+      'Focus on Qalqalah',
+    );
   });
 
   await test.step('the student practises the word and opens its unit', async () => {
-    await getRow(studentPage, 'Practise 1 corrected word').click();
+    await getButtonContaining(studentPage, 'Practise 1 corrected word').click();
     await recordAudio(studentPage, 'Record mine');
-    await getRow(studentPage, 'Study the rule').click();
+    await getButtonContaining(studentPage, 'Study the rule').click();
     await expect(studentPage).toHaveURL(/courses\/qalqalah/);
     await getButton(studentPage, 'Back').click();
     await getButton(studentPage, 'Finish').click();
@@ -71,14 +69,14 @@ test('a correction leads through homework and a review to the progress chart', a
   });
 
   await test.step('the student sends a recording', async () => {
-    await getRow(studentPage, 'Record Al-Falaq 1').click();
+    await getButtonContaining(studentPage, 'Record Al-Falaq 1').click();
     await sendRecording(studentPage);
-    await expect(getRow(studentPage, 'Sent for review')).toBeVisible();
+    await expect(getButtonContaining(studentPage, 'Sent for review')).toBeVisible();
   });
 
   await test.step('the tutor corrects a word at its time in the recording', async () => {
     await tutorPage.goto('/learn');
-    await getRow(tutorPage, '1 recording to review').click();
+    await getButtonContaining(tutorPage, '1 recording to review').click();
     await expectPlayback(tutorPage, 'Play the recording');
     await setAudioPosition(tutorPage, 500);
     await tutorPage.getByText('0:01 / ').waitFor();
@@ -96,11 +94,11 @@ test('a correction leads through homework and a review to the progress chart', a
     await recordAudio(tutorPage, 'Record a reply');
     await getButton(tutorPage, 'Send feedback').click();
     await expect(tutorPage).toHaveURL(/learn$/);
-    await expect(getRow(tutorPage, 'recording to review')).toBeHidden();
+    await expect(getButtonContaining(tutorPage, 'recording to review')).toBeHidden();
   });
 
   await test.step('the student reads and hears the feedback', async () => {
-    await getRow(studentPage, /Sent for review|Accepted/).click();
+    await getButtonContaining(studentPage, /Sent for review|Accepted/).click();
     await expect(studentPage.getByText('The qaf is clear now.')).toBeVisible();
     await expect(getButton(studentPage, 'Play at 0:01')).toBeVisible();
     await expectPlayback(studentPage, 'Play the voice reply');
@@ -113,7 +111,7 @@ test('a correction leads through homework and a review to the progress chart', a
     await putHomework(tutor, nextLesson, []).expect(200);
     await studentPage.goto(`/progress/${lesson.learnerId}`);
     await expect(studentPage.getByText('1 of 1 fixed')).toBeVisible();
-    await expect(getRow(studentPage, 'Study next')).toContainText(/vowels/i);
+    await expect(getButtonContaining(studentPage, 'Study next')).toContainText(/vowels/i);
     // One correction in the 4 words of 113:1, then one in the 23 words of the surah.
     const bars = studentPage.getByRole('img', { name: 'per 100 words' });
     await expect(bars.first()).toHaveAccessibleName(/: 25 per/);
@@ -124,7 +122,7 @@ test('a correction leads through homework and a review to the progress chart', a
 test('a recording made offline is sent after a restart', async ({ server, openPhone }) => {
   const { student } = await createHomework(server);
   const page = await openPhone('/learn', { email: student.user.email });
-  const row = getRow(page, 'Record Al-Falaq 1–5');
+  const row = getButtonContaining(page, 'Record Al-Falaq 1–5');
   await row.waitFor();
   await setPhoneOffline(page, true);
 
@@ -150,7 +148,7 @@ test('a recording made offline is sent after a restart', async ({ server, openPh
 
   await test.step('the student deletes it', async () => {
     await row.click();
-    await getRow(page, 'Sent for review').click();
+    await getButtonContaining(page, 'Sent for review').click();
     await getButton(page, 'Delete the recording').click();
     await getButton(page, 'Delete').click();
     await expect(getButton(page, 'Start recording')).toBeVisible();
@@ -166,7 +164,7 @@ test('a refused recording stays playable after a restart', async ({ server, open
   await getButton(page, 'Save a copy').waitFor();
 
   await page.goto('/learn');
-  await getRow(page, 'Not sent').click();
+  await getButtonContaining(page, 'Not sent').click();
   await expectPlayback(page, 'Play the recording');
 });
 
@@ -182,23 +180,23 @@ test('each other kind of homework opens ready to do and can be completed', async
   ]);
   const page = await openPhone('/learn', { email: student.user.email });
 
-  await getRow(page, 'Listen to Al-Falaq').click();
+  await getButtonContaining(page, 'Listen to Al-Falaq').click();
   await expectPlayback(page, 'Listen three times');
   expect((await listAudioStarts(page))[0].url).toContain('113');
   await getButton(page, 'Mark as done').click();
 
-  await getRow(page, 'Memorize Al-Falaq').click();
+  await getButtonContaining(page, 'Memorize Al-Falaq').click();
   await getButton(page, 'Start memorizing').click();
   await expect(page.getByRole('radio', { name: 'Read along' })).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Mark as done').click();
 
-  await getRow(page, 'Practise Al-Falaq').click();
+  await getButtonContaining(page, 'Practise Al-Falaq').click();
   await getButton(page, 'Next').click();
   await expect(getPassageWord(page, '113:2:1')).toBeVisible();
   await getButton(page, 'Mark as done').click();
 
-  await getRow(page, 'Study: Qalqalah').click();
+  await getButtonContaining(page, 'Study: Qalqalah').click();
   await getButton(page, 'Open the unit').click();
   await expect(page).toHaveURL(/courses\/qalqalah/);
   await getButton(page, 'Back').click();

@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, submitCheckoutPage, test } from '../support/bookingSteps.js';
+import { submitCheckoutPage, test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
 import {
   expectIncomingVideo,
@@ -6,6 +6,7 @@ import {
   getMushafWord,
   joinCall,
 } from '../support/callSteps.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { completeSignIn } from '../support/signInSteps.js';
 
 const LESSON_START = '2028-03-15T17:00:00Z';

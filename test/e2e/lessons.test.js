@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { getButton, getVisibleText, test } from '../support/bookingSteps.js';
+import { test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
 import { attendLesson, bookLesson, findPayment, getLesson } from '../support/marketplace.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 
 // 30 hours after the server's time.
 const START_AT = '2028-03-14T15:00:00.000Z';

@@ -1,8 +1,9 @@
 import { addMinutes } from '@rehal/domain/time';
 import { insertLessons } from '../../dev/seed/marketplace/insertLessons.js';
 import { findOwnLearner } from '../../server/services/marketplace/learners.js';
-import { getButton, test } from '../support/bookingSteps.js';
+import { test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
+import { getButton } from '../support/pageControls.js';
 
 const LESSON_COUNT = 25;
 const LESSON_INTERVAL_MINUTES = 360;

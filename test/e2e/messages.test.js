@@ -1,5 +1,6 @@
-import { getButton, getVisibleText, test } from '../support/bookingSteps.js';
+import { test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 
 const TEXT = 'Do you teach six-year-olds? <b>Thank you</b>';

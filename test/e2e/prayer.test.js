@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browserFixtures.js';
+import { getButtonContaining } from '../support/pageControls.js';
 import { CAIRO, LONDON, MAKKAH } from '../support/prayerLocations.js';
 import { listScheduledNotifications, openPrayerPhone } from '../support/prayerSteps.js';
 
@@ -6,12 +7,8 @@ const NOW = '2027-01-08T12:41:00Z';
 
 test.use({ serverOptions: { shouldSeed: false } });
 
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
 function getTimeRow(page, prayerName) {
-  return getButton(page, new RegExp(`^${prayerName} .*\\d\\d:\\d\\d$`));
+  return getButtonContaining(page, new RegExp(`^${prayerName} .*\\d\\d:\\d\\d$`));
 }
 
 function openPrayerTab(openPhone, settings, options) {
@@ -22,16 +19,16 @@ test('typed coordinates in Makkah select its method, and Hanafi delays Asr', asy
   openPhone,
 }) => {
   const page = await openPrayerTab(openPhone, {});
-  await getButton(page, 'Choose your location').click();
-  await getButton(page, 'Enter coordinates').click();
+  await getButtonContaining(page, 'Choose your location').click();
+  await getButtonContaining(page, 'Enter coordinates').click();
   await page.getByLabel('Latitude').fill('21,42');
   await page.getByLabel('Longitude').fill('٣٩٫٨٣');
-  await getButton(page, 'Use these coordinates').click();
+  await getButtonContaining(page, 'Use these coordinates').click();
   await expect(getTimeRow(page, 'Asr')).toContainText(/15:\d\d/);
 
-  await getButton(page, 'Umm al-Qura, Makkah · Standard Asr').click();
+  await getButtonContaining(page, 'Umm al-Qura, Makkah · Standard Asr').click();
   await page.getByRole('radio', { name: 'Hanafi Asr' }).click();
-  await getButton(page, 'Back').click();
+  await getButtonContaining(page, 'Back').click();
   await expect(getTimeRow(page, 'Asr')).toContainText(/16:\d\d/);
 });
 
@@ -55,7 +52,7 @@ test('tapping a delivered reminder opens the Prayer tab', async ({ openPhone }) 
   });
   await expect.poll(() => listScheduledNotifications(page)).toHaveLength(7);
   await page.clock.setSystemTime('2027-01-08T14:00Z');
-  await getButton(page, 'It is time for Asr').click();
+  await getButtonContaining(page, 'It is time for Asr').click();
   await expect(page.getByRole('tab', { name: 'Prayer', selected: true })).toBeVisible();
 });
 
@@ -65,14 +62,16 @@ test('disables the bells until notifications are allowed in the settings', async
   const page = await openPrayerTab(openPhone, { location: LONDON }, { permission: 'denied' });
   const bell = page.getByRole('switch', { name: 'Fajr reminder' });
   await expect(bell).toBeDisabled();
-  await getButton(page, 'Open settings').click();
+  await getButtonContaining(page, 'Open settings').click();
   await expect(bell).toBeEnabled();
 });
 
 test("shows Cairo's date, clock and zone on a phone in London", async ({ openPhone }) => {
   const page = await openPrayerTab(openPhone, { location: CAIRO }, { now: '2027-01-08T22:30Z' });
   await expect(page.getByText('Saturday 9 January')).toBeVisible();
-  await expect(getButton(page, 'Cairo time (UTC+2)')).toContainText(/Fajr 05:20.*in 4 h 50 min/);
+  await expect(getButtonContaining(page, 'Cairo time (UTC+2)')).toContainText(
+    /Fajr 05:20.*in 4 h 50 min/,
+  );
 });
 
 test("moving to the phone's location removes the mosque corrections", async ({ openPhone }) => {
@@ -81,18 +80,18 @@ test("moving to the phone's location removes the mosque corrections", async ({ o
     { location: MAKKAH, corrections: { maghrib: -5 } },
     { geolocation: { latitude: 53.8, longitude: -1.76 }, permissions: ['geolocation'] },
   );
-  await getButton(page, /^Makkah/).click();
-  await getButton(page, 'Use my current location').click();
-  await expect(getButton(page, /^Bradford Asr/)).toBeVisible();
+  await getButtonContaining(page, /^Makkah/).click();
+  await getButtonContaining(page, 'Use my current location').click();
+  await expect(getButtonContaining(page, /^Bradford Asr/)).toBeVisible();
   await expect(page.getByText('Adjusted to your mosque')).toBeHidden();
 });
 
 test('the calendar opens a day of Ramadan, and Today returns', async ({ openPhone }) => {
   const page = await openPrayerTab(openPhone, { location: MAKKAH });
-  await getButton(page, '30 Rajab 1448 AH').click();
-  await getButton(page, 'Next month').click();
+  await getButtonContaining(page, '30 Rajab 1448 AH').click();
+  await getButtonContaining(page, 'Next month').click();
   await page.getByRole('radio', { name: '20 February 2027' }).click();
   await expect(page.getByText('13 Ramadan 1448 AH')).toBeVisible();
-  await getButton(page, 'Today').click();
+  await getButtonContaining(page, 'Today').click();
   await expect(page.getByText('Friday 8 January')).toBeVisible();
 });

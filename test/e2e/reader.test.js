@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browserFixtures.js';
 import { SMALL_PHONE_VIEWPORT } from '../support/chromium.js';
+import { getButton, longPressWord } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 import {
   INDOPAK_SKIP_REASON,
@@ -7,13 +8,7 @@ import {
   listWordRows,
 } from '../support/quranContent.js';
 
-const LONG_PRESS_MS = 800;
-
 test.use({ serverOptions: { shouldSeed: false } });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function chooseSetting(page, name) {
   await getButton(page, 'Reader settings').click();
@@ -108,7 +103,7 @@ test('the next page lies to the left', async ({ openPhone }) => {
 
 test('a long press bookmarks a verse, and a swipe deletes it', async ({ openPhone }) => {
   const page = await openPhone('/reader/67:12');
-  await page.getByTestId('word-67:12:1').click({ delay: LONG_PRESS_MS });
+  await longPressWord(page, '67:12:1');
   await getButton(page, 'Bookmark here').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Bookmarks').click();

@@ -1,7 +1,6 @@
 import { expect, test } from '../support/browserFixtures.js';
 import { SMALL_PHONE_VIEWPORT } from '../support/chromium.js';
-
-const LONG_PRESS_MS = 800;
+import { longPressWord } from '../support/pageControls.js';
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
@@ -12,7 +11,7 @@ test.beforeEach(async ({ server }) => {
 
 async function playFromVerse(openPhone, verseKey, preferences) {
   const page = await openPhone(`/reader/${verseKey}`, { preferences });
-  await page.getByTestId(`word-${verseKey}:1`).click({ delay: LONG_PRESS_MS });
+  await longPressWord(page, `${verseKey}:1`);
   await page.getByRole('button', { name: 'Play from here' }).click();
   await expect(getRecitedWord(page, verseKey)).toBeVisible();
   return page;
@@ -57,7 +56,7 @@ test('the player returns to the opening verse after the user has scrolled', asyn
   openPhone,
 }) => {
   const page = await openPhone('/reader/78:1');
-  await page.getByTestId('word-78:1:1').click({ delay: LONG_PRESS_MS });
+  await longPressWord(page, '78:1:1');
   await page.getByRole('button', { name: 'Repeat verse' }).click();
   await page.getByTestId('verse-list').hover();
   await page.mouse.wheel(0, 3000);

@@ -1,6 +1,7 @@
-import { getButton, getVisibleText, submitCheckoutPage, test } from '../support/bookingSteps.js';
+import { submitCheckoutPage, test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
 import { attendLesson, bookLesson, createStudent, getLesson } from '../support/marketplace.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { createSamplePhoto } from '../support/sampleFiles.js';
 import {
   chooseRadio,

@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { pressBack, pressButton, pressDialogButton } from '../support/accountSteps.js';
 import { readSignInCode } from '../support/apiClient.js';
 import { createPlaylist } from '../support/listenSteps.js';
+import { pressBack, pressButton, pressDialogButton } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { test } from '../support/screenshotFixtures.js';
 

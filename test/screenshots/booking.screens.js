@@ -1,14 +1,11 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { signInUser } from '../support/apiClient.js';
-import { getButton, getVisibleText, submitCheckoutPage } from '../support/bookingSteps.js';
+import { submitCheckoutPage } from '../support/bookingSteps.js';
+import { getButton, getVisibleText, pressFirstButton } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
 
 const AS_PARENT = { email: TEST_LOGINS.parent.email };
 const AMINA = TEST_LOGINS.tutor.displayName;
-
-function pressButton(page, text) {
-  return page.getByRole('button', { name: text }).first().click();
-}
 
 function scrollToHeading(page, name) {
   return page
@@ -25,27 +22,27 @@ test('finding a tutor as a guest', async ({ openPhone, server, captureScreen, t 
   const page = await openPhone('/learn');
   await getButton(page, t('tutors:findTutor')).waitFor();
   await captureScreen(page, 'learn-guest');
-  await pressButton(page, t('tutors:findTutor'));
+  await pressFirstButton(page, t('tutors:findTutor'));
   await getVisibleText(page, AMINA).waitFor();
   await captureScreen(page, 'tutors-browse');
 
-  await pressButton(page, t('tutors:filters.title'));
+  await pressFirstButton(page, t('tutors:filters.title'));
   await page.getByRole('checkbox', { name: t('tutors:specialities.tajweed') }).click();
   await captureScreen(page, 'tutors-filters');
   await closeSheet(page, t);
-  await pressButton(page, t('tutors:filters.groups.price'));
+  await pressFirstButton(page, t('tutors:filters.groups.price'));
   await page.getByRole('checkbox', { name: 'USD' }).click();
   await page.getByLabel(t('tutors:filters.maxPrice', { currency: 'USD' })).fill('8,50');
   await captureScreen(page, 'tutors-filter-price');
   await closeSheet(page, t);
-  await pressButton(page, t('tutors:sorts.soonest'));
+  await pressFirstButton(page, t('tutors:sorts.soonest'));
   await captureScreen(page, 'tutors-sort');
   await closeSheet(page, t);
 
-  await pressButton(page, 'Hamza El Idrissi');
+  await pressFirstButton(page, 'Hamza El Idrissi');
   await getButton(page, t('tutors:bookLesson')).waitFor();
   await captureScreen(page, 'tutor-unverified');
-  await pressButton(page, t('back'));
+  await pressFirstButton(page, t('back'));
   await page.getByRole('searchbox').fill('zz');
   await page.getByText(t('tutors:browse.noMatchTitle')).waitFor();
   await captureScreen(page, 'tutors-no-match');
@@ -57,22 +54,22 @@ test('finding a tutor as a guest', async ({ openPhone, server, captureScreen, t 
 
 test('booking and paying', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/tutors', AS_PARENT);
-  await pressButton(page, AMINA);
-  await pressButton(page, t('tutors:slots.nextWeek'));
+  await pressFirstButton(page, AMINA);
+  await pressFirstButton(page, t('tutors:slots.nextWeek'));
   await captureScreen(page, 'tutor-detail');
   await scrollToHeading(page, t('tutors:reviews.title'));
   await captureScreen(page, 'tutor-reviews');
 
-  await pressButton(page, t('tutors:bookLesson'));
+  await pressFirstButton(page, t('tutors:bookLesson'));
   await page.getByRole('radio', { name: t('tutors:booking.newLearner') }).click();
   await captureScreen(page, 'booking-new-learner');
   await page.getByRole('radio', { name: 'Maryam' }).click();
   await page.getByRole('switch').click();
   await captureScreen(page, 'booking-weekly');
-  await pressButton(page, t('tutors:booking.changeTime'));
+  await pressFirstButton(page, t('tutors:booking.changeTime'));
   await page.getByRole('dialog').getByRole('radio').last().click();
   await captureScreen(page, 'booking-change-time');
-  await pressButton(page, t('tutors:booking.useTime'));
+  await pressFirstButton(page, t('tutors:booking.useTime'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await page.getByRole('button').last().click();
@@ -85,7 +82,7 @@ test('booking and paying', async ({ openPhone, captureScreen, t }) => {
   await page.goto('/learn');
   await getButton(page, payLabel).waitFor();
   await captureScreen(page, 'learn-unpaid');
-  await pressButton(page, payLabel);
+  await pressFirstButton(page, payLabel);
   await submitCheckoutPage(page, 'Approve');
   await getButton(page, t('done')).waitFor();
   await captureScreen(page, 'checkout-confirmed');
@@ -96,9 +93,9 @@ test('a trial, and no payment processor', async ({ openPhone, server, captureScr
   const page = await openPhone('/learn', { email: TEST_LOGINS.student.email });
   await page.getByText(t('lessons:welcome.title')).waitFor();
   await captureScreen(page, 'learn-new-student');
-  await pressButton(page, t('tutors:findTutor'));
-  await pressButton(page, 'Sadia Karim');
-  await pressButton(page, t('tutors:bookLesson'));
+  await pressFirstButton(page, t('tutors:findTutor'));
+  await pressFirstButton(page, 'Sadia Karim');
+  await pressFirstButton(page, t('tutors:bookLesson'));
   await getButton(page, t('tutors:booking.bookFree')).waitFor();
   await captureScreen(page, 'booking-trial');
   await page.getByRole('switch').click();
@@ -117,27 +114,27 @@ test('the Learn tab and lessons', async ({ openPhone, server, captureScreen, t }
   const page = await openPhone('/learn', AS_PARENT);
   await page.getByText(t('lessons:rating.prompt')).waitFor();
   await captureScreen(page, 'learn');
-  await pressButton(page, t('lessons:learners.addTitle'));
+  await pressFirstButton(page, t('lessons:learners.addTitle'));
   await captureScreen(page, 'learner-add');
   await closeSheet(page, t);
   await page.getByRole('radio', { name: 'Yusuf' }).click();
-  await pressButton(page, t('lessons:learners.edit', { name: 'Yusuf' }));
+  await pressFirstButton(page, t('lessons:learners.edit', { name: 'Yusuf' }));
   await captureScreen(page, 'learner-edit');
   await closeSheet(page, t);
 
-  await pressButton(page, t('lessons:list.titles.student'));
+  await pressFirstButton(page, t('lessons:list.titles.student'));
   await getButton(page, t('cancel')).first().waitFor();
   await captureScreen(page, 'lessons-upcoming');
-  await pressButton(page, 'Yusuf');
+  await pressFirstButton(page, 'Yusuf');
   await page.getByText('Letter chart.pdf').waitFor();
   await captureScreen(page, 'lesson-booked');
   await scrollToHeading(page, t('lessons:receipt.title'));
   await captureScreen(page, 'lesson-receipt');
-  await pressButton(page, t('lessons:reschedule.title'));
-  await pressButton(page, t('tutors:slots.nextWeek'));
+  await pressFirstButton(page, t('lessons:reschedule.title'));
+  await pressFirstButton(page, t('tutors:slots.nextWeek'));
   await captureScreen(page, 'lesson-reschedule');
-  await pressButton(page, t('back'));
-  await pressButton(page, t('lessons:cancel.action'));
+  await pressFirstButton(page, t('back'));
+  await pressFirstButton(page, t('lessons:cancel.action'));
   await captureScreen(page, 'lesson-cancel');
   await getButton(page.getByRole('dialog'), t('lessons:cancel.action')).click();
   await page.getByRole('status').waitFor();
@@ -149,10 +146,10 @@ test('the Learn tab and lessons', async ({ openPhone, server, captureScreen, t }
   await getButton(page, t('lessons:rating.action')).click();
   await page.getByRole('radio', { name: t('tutors:reviews.stars', { count: 4 }) }).click();
   await captureScreen(page, 'lesson-rate');
-  await pressButton(page, t('messages:report.title'));
+  await pressFirstButton(page, t('messages:report.title'));
   await page.getByRole('radio', { name: t('messages:report.reasons.technical') }).click();
   await captureScreen(page, 'problem-report');
-  await pressButton(page, t('messages:report.submit'));
+  await pressFirstButton(page, t('messages:report.submit'));
   await getButton(page, t('done')).waitFor();
   await captureScreen(page, 'problem-report-sent');
 });
@@ -161,7 +158,7 @@ test("a tutor's bookings", async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/lessons?role=tutor', { email: TEST_LOGINS.tutor.email });
   await getButton(page, /Yusuf/).waitFor();
   await captureScreen(page, 'lessons-tutor');
-  await pressButton(page, 'Yusuf');
+  await pressFirstButton(page, 'Yusuf');
   await page.getByText(t('lessons:files.add')).waitFor();
   await captureScreen(page, 'lesson-tutor');
 });
@@ -170,12 +167,12 @@ test('messages and blocking', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/messages', AS_PARENT);
   await getVisibleText(page, AMINA).waitFor();
   await captureScreen(page, 'messages');
-  await pressButton(page, AMINA);
+  await pressFirstButton(page, AMINA);
   await page.getByLabel(t('messages:thread.placeholder')).waitFor();
   await captureScreen(page, 'messages-thread');
-  await pressButton(page, t('messages:safetyMenu'));
+  await pressFirstButton(page, t('messages:safetyMenu'));
   await captureScreen(page, 'messages-safety-menu');
-  await pressButton(page, t('messages:block.action', { name: AMINA }));
+  await pressFirstButton(page, t('messages:block.action', { name: AMINA }));
   await getButton(page, t('messages:block.confirm')).click();
   await page.getByText(t('messages:thread.closed')).waitFor();
   await page.goto('/blocked');

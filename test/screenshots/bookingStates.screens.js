@@ -1,7 +1,8 @@
 import { addMinutes } from '@rehal/domain/time';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { signInUser } from '../support/apiClient.js';
-import { getButton, getVisibleText, submitCheckoutPage } from '../support/bookingSteps.js';
+import { submitCheckoutPage } from '../support/bookingSteps.js';
+import { getButton, getVisibleText } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
 
 const AS_PARENT = { email: TEST_LOGINS.parent.email };

@@ -1,7 +1,7 @@
 import { addMinutes } from '@rehal/domain/time';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { getButton } from '../support/bookingSteps.js';
 import { getMushafWord, joinCall } from '../support/callSteps.js';
+import { getButton } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
 
 const { parent, student, tutor } = TEST_LOGINS;

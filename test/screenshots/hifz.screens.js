@@ -1,21 +1,17 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { getButton } from '../support/bookingSteps.js';
 import { joinCall } from '../support/callSteps.js';
+import { getButton, pressLastButton } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
 
 const { parent, student, tutor } = TEST_LOGINS;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 test('a first Hifz plan', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/hifz', { email: student.email });
   await page.getByText(t('hifz:welcome.title')).waitFor();
   await captureScreen(page, 'hifz-welcome');
-  await pressButton(page, t('hifz:welcome.action'));
+  await pressLastButton(page, t('hifz:welcome.action'));
   await captureScreen(page, 'hifz-plan');
-  await pressButton(page, t('hifz:plan.known.surah'));
+  await pressLastButton(page, t('hifz:plan.known.surah'));
   await page.getByRole('checkbox', { name: '114.' }).click();
   await captureScreen(page, 'hifz-plan-known');
 });
@@ -33,29 +29,29 @@ test("Maryam's Hifz", async ({ openPhone, server, captureScreen, t }) => {
   await page.getByRole('img').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'hifz-days');
 
-  await pressButton(page, t('hifz:milestones.title'));
+  await pressLastButton(page, t('hifz:milestones.title'));
   await captureScreen(page, 'hifz-milestones');
   await getButton(page, t('back')).click();
 
-  await pressButton(page, '13–15');
-  await pressButton(page, t('hifz:practice.play'));
+  await pressLastButton(page, '13–15');
+  await pressLastButton(page, t('hifz:practice.play'));
   await captureScreen(page, 'hifz-listen');
-  await pressButton(page, t('continue'));
-  await pressButton(page, t('continue'));
+  await pressLastButton(page, t('continue'));
+  await pressLastButton(page, t('continue'));
   await page.getByTestId('word-92:14:1').click();
   await captureScreen(page, 'hifz-recite');
-  await pressButton(page, t('hifz:practice.reveal'));
+  await pressLastButton(page, t('hifz:practice.reveal'));
   await captureScreen(page, 'hifz-grade');
   await getButton(page, t('back')).click();
 
-  await pressButton(page, t('hifz:overview.title'));
+  await pressLastButton(page, t('hifz:overview.title'));
   await captureScreen(page, 'hifz-overview');
-  await pressButton(page, t('hifz:countOfTotal', { number: 12, total: 21 }));
+  await pressLastButton(page, t('hifz:countOfTotal', { number: 12, total: 21 }));
   await page.getByRole('checkbox', { name: '13' }).click();
   await page.getByRole('checkbox', { name: '17' }).click();
   await captureScreen(page, 'hifz-grid');
   await getButton(page, t('clear')).click();
-  await pressButton(page, t('hifz:grid.selectAll'));
+  await pressLastButton(page, t('hifz:grid.selectAll'));
   await getButton(page, t('hifz:statuses.memorized')).click();
   await captureScreen(page, 'hifz-milestone');
 });

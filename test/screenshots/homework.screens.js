@@ -1,8 +1,8 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { getButton } from '../support/bookingSteps.js';
 import { addCorrection } from '../support/calls.js';
 import { createHomework, putHomework } from '../support/homework.js';
 import { getPassageWord, recordAudio } from '../support/homeworkSteps.js';
+import { getButton } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { test } from '../support/screenshotFixtures.js';
 

@@ -1,41 +1,38 @@
 import { createToneFile, createToneTimings } from '../../dev/audio/testTones.js';
 import { addRecitation } from '../support/audioLibrary.js';
 import { addPlaylistVerse, createPlaylist, playSurah } from '../support/listenSteps.js';
+import { pressLastButton } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { test } from '../support/screenshotFixtures.js';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 test('the Listen tab and the player', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/listen');
   await page.getByRole('searchbox').waitFor();
   await captureScreen(page, 'listen');
-  await clickButton(page, t('listen:reciters.change'));
+  await pressLastButton(page, t('listen:reciters.change'));
   await captureScreen(page, 'listen-reciters');
   await page.getByRole('dialog').getByRole('radio').first().click();
 
   await playSurah(page, 113);
   await page.getByRole('searchbox').clear();
-  await clickButton(page, t('listen:player.next'));
-  await clickButton(page, t('listen:player.open'));
-  await clickButton(page, t('listen:repeat.title'));
+  await pressLastButton(page, t('listen:player.next'));
+  await pressLastButton(page, t('listen:player.open'));
+  await pressLastButton(page, t('listen:repeat.title'));
   await page.getByRole('radio', { name: t('listen:repeat.modes.range') }).click();
   await page.getByRole('radio', { name: '20' }).first().click();
   await captureScreen(page, 'player-repeat');
-  await clickButton(page, t('close'));
+  await pressLastButton(page, t('close'));
   await captureScreen(page, 'player');
-  await clickButton(page, t('listen:options.speed'));
+  await pressLastButton(page, t('listen:options.speed'));
   await captureScreen(page, 'player-options');
-  await clickButton(page, t('close'));
-  await clickButton(page, t('listen:playlists.addTo'));
+  await pressLastButton(page, t('close'));
+  await pressLastButton(page, t('listen:playlists.addTo'));
   await captureScreen(page, 'player-add-to-playlist');
-  await clickButton(page, t('close'));
-  await clickButton(page, t('listen:player.collapse'));
+  await pressLastButton(page, t('close'));
+  await pressLastButton(page, t('listen:player.collapse'));
   await captureScreen(page, 'listen-playing');
-  await clickButton(page, t('listen:player.open'));
-  await clickButton(page, t('listen:player.openInReader'));
+  await pressLastButton(page, t('listen:player.open'));
+  await pressLastButton(page, t('listen:player.openInReader'));
   await captureScreen(page, 'reader-playing');
 });
 
@@ -46,9 +43,9 @@ test('playlists', async ({ openPhone, server, captureScreen, t }) => {
   const page = await openPhone('/listen', { preferences: { reciterId: 'husary' } });
   await page.getByRole('radio', { name: t('listen:home.sections.playlists') }).click();
   await captureScreen(page, 'playlists-empty');
-  await clickButton(page, t('listen:playlists.new'));
+  await pressLastButton(page, t('listen:playlists.new'));
   await captureScreen(page, 'playlist-name');
-  await clickButton(page, t('cancel'));
+  await pressLastButton(page, t('cancel'));
 
   await createPlaylist(page, t, 'Evening');
   await captureScreen(page, 'playlist-empty');
@@ -57,25 +54,25 @@ test('playlists', async ({ openPhone, server, captureScreen, t }) => {
   }
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(page, 'playlist');
-  await clickButton(page, t('listen:playlists.playAll'));
+  await pressLastButton(page, t('listen:playlists.playAll'));
   await page.getByRole('alert').last().waitFor();
   await captureScreen(page, 'playlist-missing-surah');
   await page.getByRole('alert').last().getByRole('button').click();
-  await clickButton(page, t('listen:player.open'));
+  await pressLastButton(page, t('listen:player.open'));
   await captureScreen(page, 'player-long-verse');
-  await clickButton(page, t('listen:player.pause'));
-  await clickButton(page, t('listen:player.collapse'));
-  await clickButton(page, t('listen:player.stop'));
-  await clickButton(page, t('listen:playlists.options'));
+  await pressLastButton(page, t('listen:player.pause'));
+  await pressLastButton(page, t('listen:player.collapse'));
+  await pressLastButton(page, t('listen:player.stop'));
+  await pressLastButton(page, t('listen:playlists.options'));
   await captureScreen(page, 'playlist-menu');
-  await clickButton(page, t('close'));
+  await pressLastButton(page, t('close'));
   await page.getByRole('button', { name: t('back'), exact: true }).click();
   await captureScreen(page, 'playlists');
 });
 
 test('downloads and offline', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/listen');
-  await clickButton(page, t('listen:downloads.title'));
+  await pressLastButton(page, t('listen:downloads.title'));
   await captureScreen(page, 'audio-downloads-empty');
   await page.getByRole('button', { name: t('back'), exact: true }).click();
 
@@ -95,7 +92,7 @@ test('downloads and offline', async ({ openPhone, captureScreen, t }) => {
       .click();
   }
   await captureScreen(page, 'listen-downloading');
-  await clickButton(page, t('listen:downloads.title'));
+  await pressLastButton(page, t('listen:downloads.title'));
   await captureScreen(page, 'audio-downloads');
   await page.getByRole('button', { name: t('back'), exact: true }).click();
 

@@ -1,3 +1,4 @@
+import { pressLastButton } from '../support/pageControls.js';
 import { LONDON, TROMSO, ZURICH } from '../support/prayerLocations.js';
 import { openPrayerPhone } from '../support/prayerSteps.js';
 import { test } from '../support/screenshotFixtures.js';
@@ -17,12 +18,8 @@ const LONDON_PHONE = {
   },
 };
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function closeSheet(page, t) {
-  await pressButton(page, t('close'));
+  await pressLastButton(page, t('close'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
@@ -31,11 +28,11 @@ test('prayer times', async ({ openPhone, captureScreen, t }) => {
   await page.getByText(t('prayer:names.lastThird')).waitFor();
   await captureScreen(page, 'prayer');
 
-  await pressButton(page, t('prayer:names.fajr'));
+  await pressLastButton(page, t('prayer:names.fajr'));
   await captureScreen(page, 'prayer-reminder');
   await closeSheet(page, t);
 
-  await pressButton(page, t('prayer:hijri.months.7'));
+  await pressLastButton(page, t('prayer:hijri.months.7'));
   await captureScreen(page, 'prayer-calendar');
   await closeSheet(page, t);
 
@@ -53,12 +50,12 @@ test('prayer settings', async ({ openPhone, captureScreen, t }) => {
     ['corrections', 'prayer-corrections'],
     ['timeZone', 'prayer-time-zone'],
   ]) {
-    await pressButton(page, t(`prayer:${textKey}.title`));
+    await pressLastButton(page, t(`prayer:${textKey}.title`));
     await captureScreen(page, name);
     await closeSheet(page, t);
   }
 
-  await pressButton(page, t('prayer:notifications.title'));
+  await pressLastButton(page, t('prayer:notifications.title'));
   await captureScreen(page, 'prayer-notifications');
 });
 
@@ -67,17 +64,17 @@ test('choosing a location', async ({ openPhone, captureScreen, t }) => {
   await page.getByText(t('prayer:empty.message')).waitFor();
   await captureScreen(page, 'prayer-empty');
 
-  await pressButton(page, t('prayer:empty.action'));
-  await pressButton(page, t('prayer:location.useDevice'));
+  await pressLastButton(page, t('prayer:empty.action'));
+  await pressLastButton(page, t('prayer:location.useDevice'));
   await captureScreen(page, 'prayer-location');
 
   await page.getByRole('searchbox').fill('zzqxvw');
   await captureScreen(page, 'prayer-location-no-results');
 
-  await pressButton(page, t('prayer:coordinates.title'));
+  await pressLastButton(page, t('prayer:coordinates.title'));
   await page.getByLabel(t('prayer:coordinates.lat.label')).fill('121.42');
   await page.getByLabel(t('prayer:coordinates.lng.label')).fill('39.83');
-  await pressButton(page, t('prayer:coordinates.submit'));
+  await pressLastButton(page, t('prayer:coordinates.submit'));
   await captureScreen(page, 'prayer-coordinates');
 });
 
@@ -87,7 +84,7 @@ test('a polar day with notifications denied', async ({ openPhone, captureScreen,
     now: '2027-06-21T18:00:00Z',
     permission: 'denied',
   });
-  await pressButton(page, t('prayer:calendar.nextDay'));
+  await pressLastButton(page, t('prayer:calendar.nextDay'));
   await captureScreen(page, 'prayer-denied');
 
   await page.getByText(t('prayer:methods.MWL')).scrollIntoViewIfNeeded();

@@ -1,6 +1,5 @@
+import { longPressWord } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
-
-const LONG_PRESS_MS = 800;
 
 function getButton(page, name) {
   return page.getByRole('button', { name }).first();
@@ -88,7 +87,7 @@ for (const layout of ['word', 'page']) {
   test(`recitation in the ${layout} layout`, async ({ openPhone, captureScreen, t }) => {
     const page = await openPhone('/reader/113:3', { preferences: { layout } });
     await page.waitForLoadState('networkidle');
-    await page.getByTestId('word-113:3:1').click({ delay: LONG_PRESS_MS });
+    await longPressWord(page, '113:3:1');
     await getButton(page, t('reader:actions.repeat')).click();
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await captureScreen(page, `reader-recitation-${layout}`);

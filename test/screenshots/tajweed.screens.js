@@ -1,6 +1,5 @@
+import { getButton } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function turnPages(page, t, pageCount) {
   for (let index = 0; index < pageCount; index += 1) await getButton(page, t('continue')).click();

@@ -1,14 +1,10 @@
 import { findOrCreateTestUser } from '../../dev/seed/testUsers.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
+import { pressFirstButton } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
 import { chooseRadio, toggleCheckbox } from '../support/teachingSteps.js';
 
 const TYPED_RATES = { 30: '8', 45: '11,50', 60: '14' };
-
-/** Presses the first button whose name contains `name`. */
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 test('dashboard', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/learn', { email: TEST_LOGINS.tutor.email });
@@ -20,7 +16,7 @@ test('dashboard', async ({ openPhone, captureScreen, t }) => {
   await chooseRadio(page, t('teaching:students.title'));
   await page.getByText('Maryam').waitFor();
   await captureScreen(page, 'teaching-students');
-  await pressButton(page, 'Maryam');
+  await pressFirstButton(page, 'Maryam');
   await page.getByText('Tires after').waitFor();
   await captureScreen(page, 'teaching-student');
 
@@ -31,12 +27,12 @@ test('dashboard', async ({ openPhone, captureScreen, t }) => {
 
 test('profile editor', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/learn', { email: TEST_LOGINS.tutor.email });
-  await pressButton(page, t('teaching:profile.hint'));
+  await pressFirstButton(page, t('teaching:profile.hint'));
   for (const section of ['about', 'prices', 'subjects']) {
     await chooseRadio(page, t(`teaching:profile.sections.${section}`));
     await captureScreen(page, `teaching-profile-${section}`);
   }
-  await pressButton(page, t('teaching:certificate.approved.title'));
+  await pressFirstButton(page, t('teaching:certificate.approved.title'));
   await captureScreen(page, 'teaching-certificate');
 });
 
@@ -50,7 +46,7 @@ test('availability', async ({ openPhone, captureScreen, t }) => {
   const days = await page.getByRole('checkbox', { disabled: false }).all();
   for (const day of days.slice(0, 4)) await day.click();
   await captureScreen(page, 'teaching-blocked-dates');
-  await pressButton(page, t('save'));
+  await pressFirstButton(page, t('save'));
   await page.getByText(t('teaching:affected.message')).waitFor();
   await captureScreen(page, 'teaching-affected-lessons');
 });
@@ -64,7 +60,7 @@ test('becoming a tutor', async ({ openPhone, server, captureScreen, phonePrefere
 
   async function finishStep(name) {
     await captureScreen(page, `teaching-start-${name}`);
-    await pressButton(page, t('continue'));
+    await pressFirstButton(page, t('continue'));
   }
 
   await chooseRadio(page, t('tutors:genders.male'));
@@ -83,20 +79,20 @@ test('becoming a tutor', async ({ openPhone, server, captureScreen, phonePrefere
   }
   await finishStep('prices');
 
-  await pressButton(page, t('teaching:hours.add', { day }));
+  await pressFirstButton(page, t('teaching:hours.add', { day }));
   await captureScreen(page, 'teaching-range');
-  await pressButton(page.getByRole('dialog'), t('done'));
-  await pressButton(page, t('teaching:hours.copy', { day }));
+  await pressFirstButton(page.getByRole('dialog'), t('done'));
+  await pressFirstButton(page, t('teaching:hours.copy', { day }));
   for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
   await captureScreen(page, 'teaching-copy-day');
-  await pressButton(page, t('teaching:hours.copyAction'));
+  await pressFirstButton(page, t('teaching:hours.copyAction'));
   await finishStep('hours');
 
   await captureScreen(page, 'teaching-start-preview');
-  await pressButton(page, t('teaching:steps.publish'));
+  await pressFirstButton(page, t('teaching:steps.publish'));
   await page.getByText(t('teaching:photo.add')).waitFor();
   await captureScreen(page, 'teaching-published');
-  await pressButton(page, t('teaching:published.action'));
+  await pressFirstButton(page, t('teaching:published.action'));
   await captureScreen(page, 'teaching-today-empty');
 });
 
@@ -104,7 +100,7 @@ test('administration', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/admin', { email: TEST_LOGINS.administrator.email });
 
   async function openAndCapture(buttonName, screenName) {
-    await pressButton(page, buttonName);
+    await pressFirstButton(page, buttonName);
     await page.getByRole('progressbar', { name: t('loading') }).waitFor({ state: 'hidden' });
     await captureScreen(page, screenName);
   }
@@ -117,7 +113,7 @@ test('administration', async ({ openPhone, captureScreen, t }) => {
   await openAndCapture(t('admin:decisions.approve.action'), 'admin-decision');
 
   await page.goto('/admin');
-  await pressButton(page, t('admin:home.payoutsHint'));
+  await pressFirstButton(page, t('admin:home.payoutsHint'));
   await openAndCapture('Amina', 'admin-tutor-payouts');
   await openAndCapture(t('admin:payouts.record'), 'admin-payout');
 

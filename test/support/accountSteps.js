@@ -14,16 +14,3 @@ export async function pullPlaylists(account) {
   const { changes } = await postSync(account, {});
   return changes.filter(({ collection }) => collection === 'playlists').map(({ value }) => value);
 }
-
-/** Also matches a settings row, whose name continues with its subtitle. */
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name }).click();
-}
-
-export function pressDialogButton(page, name) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
-
-export function pressBack(page, t) {
-  return page.getByRole('button', { name: t('back'), exact: true }).click();
-}

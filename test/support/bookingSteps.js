@@ -2,6 +2,7 @@ import { WEEKDAYS } from '@rehal/domain/marketplace/timesOfDay';
 import { MINUTES_PER_HOUR } from '@rehal/domain/time';
 import { test as browserTest } from './browserFixtures.js';
 import { createStudent, createTutor } from './marketplace.js';
+import { getButton } from './pageControls.js';
 
 // A Monday. London moves to summer time on 26 March 2028, and Cairo only on 28 April.
 const NOW = new Date('2028-03-13T09:00:00Z');
@@ -30,15 +31,6 @@ export const test = browserTest.extend({
     await provideFixture(await createStudent(server, { tz: 'Europe/London' }));
   },
 });
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-/** Screens under the current one stay in the page, so a text can also match a hidden element. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
 
 /** `buttonName` is "Approve" or "Decline". */
 export function submitCheckoutPage(page, buttonName) {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton } from './bookingSteps.js';
 import { createStartingLesson } from './calls.js';
+import { getButton } from './pageControls.js';
 
 export function getMushafWord(page, wordKey) {
   return page.getByTestId('shared-mushaf').getByTestId(`word-${wordKey}`);

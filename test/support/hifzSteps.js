@@ -1,4 +1,4 @@
-import { getButton } from './bookingSteps.js';
+import { getButton } from './pageControls.js';
 
 export function getVerseCell(page, verse) {
   return page.getByRole('checkbox', { name: `Verse ${verse},` });

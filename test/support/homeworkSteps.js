@@ -1,4 +1,4 @@
-import { getButton } from './bookingSteps.js';
+import { getButton } from './pageControls.js';
 
 const ENGLISH_STOP_LABEL = 'Stop recording';
 
