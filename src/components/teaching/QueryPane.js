@@ -1,7 +1,7 @@
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 import { SPACING } from '../../theme';
 import { QueryView } from '../kit';
 

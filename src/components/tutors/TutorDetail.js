@@ -7,10 +7,10 @@ import {
 } from '@rehal/domain/marketplace/tutors';
 import { useTranslation } from 'react-i18next';
 import { useTutorSlotsQuery } from '../../api/tutors';
-import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useBookingRefusal } from '../../hooks/tutors/useBookingRefusal';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
+import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 import { useUser } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/joinDetails';
 import { Header, IconButton, Notice, QueryView, Screen, SegmentedControl } from '../kit';

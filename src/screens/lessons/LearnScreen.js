@@ -4,7 +4,7 @@ import { LearnHome } from '../../components/lessons/LearnHome';
 import { MessagesButton } from '../../components/messages/MessagesButton';
 import { TeachingHome } from '../../components/teaching/TeachingHome';
 import { useIsTutor } from '../../hooks/lessons/useIsTutor';
-import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
+import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 import { useIsSignedIn } from '../../hooks/useSession';
 import { setPrefersTeaching, useLearnTabStore } from '../../store/learnTab';
 

@@ -23,8 +23,8 @@ import { SafetyMenu } from '../../components/messages/SafetyMenu';
 import { LessonReportSection } from '../../components/reports/LessonReportSection';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useLessonNow } from '../../hooks/lessons/useLessonNow';
-import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 
 const ABSENCE_OUTCOMES = ['student_absent', 'missed'];
 

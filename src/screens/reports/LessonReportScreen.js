@@ -8,8 +8,8 @@ import { PrivateNote } from '../../components/reports/PrivateNote';
 import { ReportLoader } from '../../components/reports/ReportLoader';
 import { ReportSummaryCard } from '../../components/reports/ReportSummaryCard';
 import { ReportTrend } from '../../components/reports/ReportTrend';
-import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
 import { useShareReport } from '../../hooks/reports/useShareReport';
+import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 
 function LessonReport({ lesson, report, subtitle }) {
   const { t } = useTranslation('reports');

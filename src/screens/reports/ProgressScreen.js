@@ -6,7 +6,7 @@ import { EmptyState, Header, QueryScreen, Screen } from '../../components/kit';
 import { OpenCorrections } from '../../components/reports/OpenCorrections';
 import { ProgressFigures } from '../../components/reports/ProgressFigures';
 import { ProgressHistory } from '../../components/reports/ProgressHistory';
-import { useRefreshActiveQueries } from '../../hooks/lessons/useRefreshActiveQueries';
+import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 
 function NoProgress() {
   const { t } = useTranslation('reports');

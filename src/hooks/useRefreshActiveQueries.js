@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { CONTENT_QUERY_ROOT } from '../../data/useContentQuery';
+import { CONTENT_QUERY_ROOT } from '../data/useContentQuery';
 
 /** The pull-to-refresh handler of a screen whose sections each have their own query. */
 export function useRefreshActiveQueries() {
