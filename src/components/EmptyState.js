@@ -19,11 +19,14 @@ export function EmptyState({ icon, tone, title, message, actionLabel, onAction }
           </AppText>
         )}
       </Column>
-      {actionLabel && <Button label={actionLabel} onPress={() => onAction()} />}
+      {actionLabel && (
+        <Button label={actionLabel} onPress={() => onAction()} style={styles.action} />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  action: { minWidth: 160 },
 });

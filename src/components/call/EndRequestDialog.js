@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useInvalidatingMutation } from '../../api/useInvalidatingMutation';
+import { useConfirmationStore } from '../../store/confirmation';
 import { showErrorToast } from '../../utils/errorMessages';
 import { Button, Dialog } from '../kit';
 
@@ -8,10 +9,12 @@ import { Button, Dialog } from '../kit';
 export function EndRequestDialog({ call, lesson }) {
   const { t } = useTranslation('call');
   // Without the server it could be neither answered nor dismissed.
-  const isOpen = useStore(
+  const isRequested = useStore(
     call.store,
     (state) => state.isEndRequested && state.isSignallingConnected,
   );
+  // iOS presents one modal at a time, and never shows a second one that was requested meanwhile.
+  const isConfirming = useConfirmationStore((state) => state.isOpen);
   const { mutate, isPending } = useInvalidatingMutation(['lessons'], (api, isAgreed) =>
     api.post(`/lessons/${lesson.id}/end-response`, { isAgreed }),
   );
@@ -20,7 +23,7 @@ export function EndRequestDialog({ call, lesson }) {
     <Dialog
       title={t('end.earlyTitle')}
       message={t('end.requestMessage', { name: lesson.tutor.displayName })}
-      isOpen={isOpen}
+      isOpen={isRequested && !isConfirming}
       onClose={() => sendAnswer(false)}
     >
       <Button label={t('end.agree')} isDisabled={isPending} onPress={() => sendAnswer(true)} />
