@@ -14,7 +14,6 @@ const RECORDING_OPTIONS = {
 
 /** Resolves to `{ getStatus(), finishCapture() }` once the microphone is live. */
 async function startCapture() {
-  // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
   const nativeRecorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   try {
     await nativeRecorder.prepareToRecordAsync();
