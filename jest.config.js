@@ -22,6 +22,7 @@ const COMMON_CONFIG = {
 export default {
   // The first render of a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     { ...COMMON_CONFIG, preset: 'jest-expo/ios' },
     { ...COMMON_CONFIG, preset: 'jest-expo/android', testMatch: ['**/entry.test.js'] },

@@ -9,6 +9,7 @@ export default defineConfig({
   outputDir: '.cache/playwright',
   globalSetup: './dev/exportPreview.js',
   reporter: 'list',
+  workers: 3,
   timeout: TEST_TIMEOUT_MS,
   expect: { timeout: STEP_TIMEOUT_MS },
   use: {

@@ -10,9 +10,10 @@ const LESSON = {
   id: 'lesson',
   learnerId: 'learner',
   learnerName: 'Maryam',
+  student: { tz: 'Europe/London' },
   startAt: '2027-03-01T17:00:00Z',
 };
-const DRAFT_REPORT = { range: getSurahRange(113), grade: null, corrections: [] };
+const DRAFT_REPORT = { range: getSurahRange(113), grade: null, corrections: [], homework: [] };
 
 // The editor is the test's only route, so there is no report screen to go to.
 jest.mock('@react-navigation/native', () => ({
@@ -32,7 +33,7 @@ beforeEach(() => {
   globalThis.fetch = async () => ({
     ok: true,
     headers: new Map(),
-    json: async () => ({ lesson: LESSON, report: DRAFT_REPORT }),
+    json: async () => ({ lesson: LESSON, report: DRAFT_REPORT, lessons: [] }),
   });
 });
 
