@@ -6,7 +6,7 @@ import { HomeTabs } from './HomeTabs';
 import { STACK_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
-const APP_ROUTES = [{ name: 'Home', component: HomeTabs }, ...STACK_ROUTES];
+const APP_ROUTES = [{ name: 'Home', getComponent: () => HomeTabs }, ...STACK_ROUTES];
 
 function renderAccountGate({ children }) {
   return <AccountGate>{children}</AccountGate>;
@@ -17,11 +17,11 @@ export function RootStack() {
   const routes = hasCompletedOnboarding ? APP_ROUTES : ONBOARDING_ROUTES;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {routes.map(({ name, component, options, requiresAccount }) => (
+      {routes.map(({ name, getComponent, options, requiresAccount }) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={options}
           layout={requiresAccount ? renderAccountGate : undefined}
         />

@@ -16,8 +16,9 @@ import { TEACHING_ROUTES } from '../screens/teaching/routes';
 import { TUTOR_ROUTES } from '../screens/tutors/routes';
 
 /**
- * A route is `{ name, component, requiresAccount, link, options }`. `link` is its React Navigation
- * linking configuration under the rehal:// scheme.
+ * A route is `{ name, getComponent, requiresAccount, link, options }`. `link` is its React
+ * Navigation linking configuration under the rehal:// scheme. With Metro's inline requires,
+ * `getComponent` evaluates a screen's module when that screen first opens.
  */
 export const STACK_ROUTES = [
   ...READER_ROUTES,

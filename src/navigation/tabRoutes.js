@@ -5,9 +5,9 @@ import { ReadScreen } from '../screens/reader/ReadScreen';
 import { ShelfScreen } from '../screens/shelf/ShelfScreen';
 
 export const TAB_ROUTES = [
-  { name: 'Read', component: ReadScreen, icon: 'book', link: 'read' },
-  { name: 'Listen', component: ListenScreen, icon: 'headset', link: 'listen' },
-  { name: 'Prayer', component: PrayerScreen, icon: 'time', link: 'prayer' },
-  { name: 'Shelf', component: ShelfScreen, icon: 'library', link: 'shelf' },
-  { name: 'Learn', component: LearnScreen, icon: 'school', link: 'learn' },
+  { name: 'Read', getComponent: () => ReadScreen, icon: 'book', link: 'read' },
+  { name: 'Listen', getComponent: () => ListenScreen, icon: 'headset', link: 'listen' },
+  { name: 'Prayer', getComponent: () => PrayerScreen, icon: 'time', link: 'prayer' },
+  { name: 'Shelf', getComponent: () => ShelfScreen, icon: 'library', link: 'shelf' },
+  { name: 'Learn', getComponent: () => LearnScreen, icon: 'school', link: 'learn' },
 ];

@@ -4,8 +4,8 @@ import { PrivacyScreen } from './PrivacyScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const ACCOUNT_ROUTES = [
-  { name: 'Settings', component: SettingsScreen, link: 'settings' },
-  { name: 'Privacy', component: PrivacyScreen, link: 'settings/privacy' },
-  { name: 'Credits', component: CreditsScreen, link: 'settings/credits' },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, requiresAccount: true },
+  { name: 'Settings', getComponent: () => SettingsScreen, link: 'settings' },
+  { name: 'Privacy', getComponent: () => PrivacyScreen, link: 'settings/privacy' },
+  { name: 'Credits', getComponent: () => CreditsScreen, link: 'settings/credits' },
+  { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen, requiresAccount: true },
 ];

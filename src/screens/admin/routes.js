@@ -5,9 +5,9 @@ import { AdminTutorScreen } from './AdminTutorScreen';
 import { AdminTutorsScreen } from './AdminTutorsScreen';
 
 export const ADMIN_ROUTES = [
-  { name: 'Admin', component: AdminScreen, link: 'admin' },
-  { name: 'AdminTutors', component: AdminTutorsScreen },
-  { name: 'AdminTutor', component: AdminTutorScreen, link: 'admin/tutors/:tutorId' },
-  { name: 'AdminReports', component: AdminReportsScreen },
-  { name: 'AdminReport', component: AdminReportScreen, link: 'admin/reports/:reportId' },
+  { name: 'Admin', getComponent: () => AdminScreen, link: 'admin' },
+  { name: 'AdminTutors', getComponent: () => AdminTutorsScreen },
+  { name: 'AdminTutor', getComponent: () => AdminTutorScreen, link: 'admin/tutors/:tutorId' },
+  { name: 'AdminReports', getComponent: () => AdminReportsScreen },
+  { name: 'AdminReport', getComponent: () => AdminReportScreen, link: 'admin/reports/:reportId' },
 ].map((route) => ({ ...route, requiresAccount: true }));

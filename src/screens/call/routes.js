@@ -1,5 +1,10 @@
 import { CallScreen } from './CallScreen';
 
 export const CALL_ROUTES = [
-  { name: 'Call', component: CallScreen, requiresAccount: true, link: 'lessons/:lessonId/call' },
+  {
+    name: 'Call',
+    getComponent: () => CallScreen,
+    requiresAccount: true,
+    link: 'lessons/:lessonId/call',
+  },
 ];

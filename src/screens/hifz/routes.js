@@ -7,10 +7,10 @@ import { HifzSurahScreen } from './HifzSurahScreen';
 
 // `requiresAccount` would lock these after a session expires, so HifzScreen asks for the account.
 export const HIFZ_ROUTES = [
-  { name: 'Hifz', component: HifzScreen, link: 'hifz' },
-  { name: 'HifzPlan', component: HifzPlanScreen },
-  { name: 'HifzPractice', component: HifzPracticeScreen },
-  { name: 'HifzSurah', component: HifzSurahScreen },
-  { name: 'HifzOverview', component: HifzOverviewScreen },
-  { name: 'HifzMilestones', component: HifzMilestonesScreen },
+  { name: 'Hifz', getComponent: () => HifzScreen, link: 'hifz' },
+  { name: 'HifzPlan', getComponent: () => HifzPlanScreen },
+  { name: 'HifzPractice', getComponent: () => HifzPracticeScreen },
+  { name: 'HifzSurah', getComponent: () => HifzSurahScreen },
+  { name: 'HifzOverview', getComponent: () => HifzOverviewScreen },
+  { name: 'HifzMilestones', getComponent: () => HifzMilestonesScreen },
 ];

@@ -5,9 +5,9 @@ import { RecordingScreen } from './RecordingScreen';
 import { RecordingsToReviewScreen } from './RecordingsToReviewScreen';
 
 export const HOMEWORK_ROUTES = [
-  { name: 'Assignment', component: AssignmentScreen, link: 'homework/:assignmentId' },
-  { name: 'Practice', component: PracticeScreen },
-  { name: 'RecordingsToReview', component: RecordingsToReviewScreen, link: 'recordings' },
-  { name: 'Recording', component: RecordingScreen, link: 'recordings/:recordingId' },
-  { name: 'RecordingReply', component: RecordingReplyScreen },
+  { name: 'Assignment', getComponent: () => AssignmentScreen, link: 'homework/:assignmentId' },
+  { name: 'Practice', getComponent: () => PracticeScreen },
+  { name: 'RecordingsToReview', getComponent: () => RecordingsToReviewScreen, link: 'recordings' },
+  { name: 'Recording', getComponent: () => RecordingScreen, link: 'recordings/:recordingId' },
+  { name: 'RecordingReply', getComponent: () => RecordingReplyScreen },
 ].map((route) => ({ ...route, requiresAccount: true }));

@@ -4,13 +4,18 @@ import { MyLessonsScreen } from './MyLessonsScreen';
 import { RescheduleScreen } from './RescheduleScreen';
 
 export const LESSON_ROUTES = [
-  { name: 'MyLessons', component: MyLessonsScreen, requiresAccount: true, link: 'lessons' },
+  {
+    name: 'MyLessons',
+    getComponent: () => MyLessonsScreen,
+    requiresAccount: true,
+    link: 'lessons',
+  },
   {
     name: 'LessonDetail',
-    component: LessonDetailScreen,
+    getComponent: () => LessonDetailScreen,
     requiresAccount: true,
     link: 'lessons/:lessonId',
   },
-  { name: 'Reschedule', component: RescheduleScreen, requiresAccount: true },
-  { name: 'Checkout', component: CheckoutScreen, requiresAccount: true },
+  { name: 'Reschedule', getComponent: () => RescheduleScreen, requiresAccount: true },
+  { name: 'Checkout', getComponent: () => CheckoutScreen, requiresAccount: true },
 ];

@@ -6,7 +6,7 @@ import { PlaylistScreen } from './PlaylistScreen';
 const PLAYER_OPTIONS = { animation: 'slide_from_bottom', gestureDirection: 'vertical' };
 
 export const LISTEN_ROUTES = [
-  { name: 'Player', component: PlayerScreen, options: PLAYER_OPTIONS },
-  { name: 'Playlist', component: PlaylistScreen, link: 'playlists/:playlistId' },
-  { name: 'AudioDownloads', component: AudioDownloadsScreen, link: 'audio-downloads' },
+  { name: 'Player', getComponent: () => PlayerScreen, options: PLAYER_OPTIONS },
+  { name: 'Playlist', getComponent: () => PlaylistScreen, link: 'playlists/:playlistId' },
+  { name: 'AudioDownloads', getComponent: () => AudioDownloadsScreen, link: 'audio-downloads' },
 ];

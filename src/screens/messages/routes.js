@@ -4,8 +4,13 @@ import { ThreadScreen } from './ThreadScreen';
 import { ThreadsScreen } from './ThreadsScreen';
 
 export const MESSAGE_ROUTES = [
-  { name: 'Threads', component: ThreadsScreen, requiresAccount: true, link: 'messages' },
-  { name: 'Thread', component: ThreadScreen, requiresAccount: true },
-  { name: 'ReportProblem', component: ReportProblemScreen, requiresAccount: true },
-  { name: 'BlockedPeople', component: BlockedPeopleScreen, requiresAccount: true, link: 'blocked' },
+  { name: 'Threads', getComponent: () => ThreadsScreen, requiresAccount: true, link: 'messages' },
+  { name: 'Thread', getComponent: () => ThreadScreen, requiresAccount: true },
+  { name: 'ReportProblem', getComponent: () => ReportProblemScreen, requiresAccount: true },
+  {
+    name: 'BlockedPeople',
+    getComponent: () => BlockedPeopleScreen,
+    requiresAccount: true,
+    link: 'blocked',
+  },
 ];

@@ -8,11 +8,11 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 /** The root stack's only routes until onboarding is complete. */
 export const ONBOARDING_ROUTES = [
-  { name: 'Welcome', component: WelcomeScreen },
-  { name: 'OnboardingLanguage', component: LanguageStepScreen },
-  { name: 'OnboardingScript', component: ScriptStepScreen },
-  { name: 'OnboardingLocation', component: LocationStepScreen },
-  { name: 'OnboardingCitySearch', component: PrayerLocationScreen },
-  { name: 'OnboardingAccount', component: AccountStepScreen },
-  { name: 'OnboardingSignIn', component: SignInScreen },
+  { name: 'Welcome', getComponent: () => WelcomeScreen },
+  { name: 'OnboardingLanguage', getComponent: () => LanguageStepScreen },
+  { name: 'OnboardingScript', getComponent: () => ScriptStepScreen },
+  { name: 'OnboardingLocation', getComponent: () => LocationStepScreen },
+  { name: 'OnboardingCitySearch', getComponent: () => PrayerLocationScreen },
+  { name: 'OnboardingAccount', getComponent: () => AccountStepScreen },
+  { name: 'OnboardingSignIn', getComponent: () => SignInScreen },
 ];

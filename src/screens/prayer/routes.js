@@ -3,7 +3,11 @@ import { PrayerLocationScreen } from './PrayerLocationScreen';
 import { PrayerSettingsScreen } from './PrayerSettingsScreen';
 
 export const PRAYER_ROUTES = [
-  { name: 'PrayerLocation', component: PrayerLocationScreen, link: 'prayer/location' },
-  { name: 'PrayerSettings', component: PrayerSettingsScreen, link: 'prayer/settings' },
-  { name: 'NotificationSettings', component: NotificationSettingsScreen, link: 'notifications' },
+  { name: 'PrayerLocation', getComponent: () => PrayerLocationScreen, link: 'prayer/location' },
+  { name: 'PrayerSettings', getComponent: () => PrayerSettingsScreen, link: 'prayer/settings' },
+  {
+    name: 'NotificationSettings',
+    getComponent: () => NotificationSettingsScreen,
+    link: 'notifications',
+  },
 ];

@@ -8,14 +8,19 @@ import { ReaderSettingsScreen } from './ReaderSettingsScreen';
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export const READER_ROUTES = [
-  { name: 'Reader', component: ReaderScreen, link: 'reader/:verseKey', options: EDGE_SWIPE_ONLY },
+  {
+    name: 'Reader',
+    getComponent: () => ReaderScreen,
+    link: 'reader/:verseKey',
+    options: EDGE_SWIPE_ONLY,
+  },
   {
     name: 'ReaderSettings',
-    component: ReaderSettingsScreen,
+    getComponent: () => ReaderSettingsScreen,
     link: 'reader-settings',
     options: EDGE_SWIPE_ONLY,
   },
-  { name: 'QuranSearch', component: QuranSearchScreen, link: 'search' },
-  { name: 'Bookmarks', component: BookmarksScreen, link: 'bookmarks' },
-  { name: 'PackDownloads', component: PackDownloadsScreen, link: 'packs' },
+  { name: 'QuranSearch', getComponent: () => QuranSearchScreen, link: 'search' },
+  { name: 'Bookmarks', getComponent: () => BookmarksScreen, link: 'bookmarks' },
+  { name: 'PackDownloads', getComponent: () => PackDownloadsScreen, link: 'packs' },
 ];

@@ -3,7 +3,11 @@ import { LessonReportScreen } from './LessonReportScreen';
 import { ProgressScreen } from './ProgressScreen';
 
 export const REPORT_ROUTES = [
-  { name: 'LessonReport', component: LessonReportScreen, link: 'lessons/:lessonId/report' },
-  { name: 'LessonReportEditor', component: LessonReportEditorScreen },
-  { name: 'Progress', component: ProgressScreen, link: 'progress/:learnerId' },
+  {
+    name: 'LessonReport',
+    getComponent: () => LessonReportScreen,
+    link: 'lessons/:lessonId/report',
+  },
+  { name: 'LessonReportEditor', getComponent: () => LessonReportEditorScreen },
+  { name: 'Progress', getComponent: () => ProgressScreen, link: 'progress/:learnerId' },
 ].map((route) => ({ ...route, requiresAccount: true }));

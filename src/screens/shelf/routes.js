@@ -3,11 +3,15 @@ import { CollectionScreen } from './CollectionScreen';
 import { ShelfSearchScreen } from './ShelfSearchScreen';
 
 export const SHELF_ROUTES = [
-  { name: 'ShelfCollection', component: CollectionScreen, link: 'shelf/collections/:collectionId' },
-  { name: 'ShelfSearch', component: ShelfSearchScreen, link: 'shelf/search' },
+  {
+    name: 'ShelfCollection',
+    getComponent: () => CollectionScreen,
+    link: 'shelf/collections/:collectionId',
+  },
+  { name: 'ShelfSearch', getComponent: () => ShelfSearchScreen, link: 'shelf/search' },
   {
     name: 'Article',
-    component: ArticleScreen,
+    getComponent: () => ArticleScreen,
     link: { path: 'shelf/articles/:articleId', parse: { blockIndex: Number } },
   },
 ];

@@ -1,3 +1,5 @@
 import { SignInScreen } from './SignInScreen';
 
-export const SIGN_IN_ROUTES = [{ name: 'SignIn', component: SignInScreen, link: 'sign-in' }];
+export const SIGN_IN_ROUTES = [
+  { name: 'SignIn', getComponent: () => SignInScreen, link: 'sign-in' },
+];

@@ -5,9 +5,13 @@ import { LetterChartScreen } from './LetterChartScreen';
 import { TajweedColorsScreen } from './TajweedColorsScreen';
 
 export const TAJWEED_ROUTES = [
-  { name: 'Courses', component: CoursesScreen, link: 'courses' },
-  { name: 'CourseUnit', component: CourseUnitScreen, link: 'courses/:unitId' },
-  { name: 'LetterChart', component: LetterChartScreen, link: 'letters' },
-  { name: 'ArticulationPoints', component: ArticulationPointsScreen, link: 'articulation-points' },
-  { name: 'TajweedColors', component: TajweedColorsScreen, link: 'tajweed-colours' },
+  { name: 'Courses', getComponent: () => CoursesScreen, link: 'courses' },
+  { name: 'CourseUnit', getComponent: () => CourseUnitScreen, link: 'courses/:unitId' },
+  { name: 'LetterChart', getComponent: () => LetterChartScreen, link: 'letters' },
+  {
+    name: 'ArticulationPoints',
+    getComponent: () => ArticulationPointsScreen,
+    link: 'articulation-points',
+  },
+  { name: 'TajweedColors', getComponent: () => TajweedColorsScreen, link: 'tajweed-colours' },
 ];

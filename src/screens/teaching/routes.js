@@ -5,9 +5,13 @@ import { TutorProfileEditorScreen } from './TutorProfileEditorScreen';
 import { UnfinishedReportsScreen } from './UnfinishedReportsScreen';
 
 export const TEACHING_ROUTES = [
-  { name: 'BecomeTutor', component: BecomeTutorScreen, link: 'teaching/start' },
-  { name: 'TutorProfileEditor', component: TutorProfileEditorScreen },
-  { name: 'Availability', component: AvailabilityScreen, link: 'teaching/availability' },
-  { name: 'Student', component: StudentScreen },
-  { name: 'UnfinishedReports', component: UnfinishedReportsScreen, link: 'teaching/reports' },
+  { name: 'BecomeTutor', getComponent: () => BecomeTutorScreen, link: 'teaching/start' },
+  { name: 'TutorProfileEditor', getComponent: () => TutorProfileEditorScreen },
+  { name: 'Availability', getComponent: () => AvailabilityScreen, link: 'teaching/availability' },
+  { name: 'Student', getComponent: () => StudentScreen },
+  {
+    name: 'UnfinishedReports',
+    getComponent: () => UnfinishedReportsScreen,
+    link: 'teaching/reports',
+  },
 ].map((route) => ({ ...route, requiresAccount: true }));

@@ -4,8 +4,8 @@ import { TutorDetailScreen } from './TutorDetailScreen';
 import { TutorReviewsScreen } from './TutorReviewsScreen';
 
 export const TUTOR_ROUTES = [
-  { name: 'TutorBrowse', component: TutorBrowseScreen, link: 'tutors' },
-  { name: 'TutorDetail', component: TutorDetailScreen, link: 'tutors/:tutorId' },
-  { name: 'TutorReviews', component: TutorReviewsScreen, link: 'tutors/:tutorId/reviews' },
-  { name: 'Booking', component: BookingScreen, requiresAccount: true },
+  { name: 'TutorBrowse', getComponent: () => TutorBrowseScreen, link: 'tutors' },
+  { name: 'TutorDetail', getComponent: () => TutorDetailScreen, link: 'tutors/:tutorId' },
+  { name: 'TutorReviews', getComponent: () => TutorReviewsScreen, link: 'tutors/:tutorId/reviews' },
+  { name: 'Booking', getComponent: () => BookingScreen, requiresAccount: true },
 ];
