@@ -1,4 +1,6 @@
 const LONG_PRESS_MS = 800;
+// Longer than the interval at which a verse list aligns its opening verse.
+const SCROLL_IDLE_MS = 400;
 
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
@@ -34,6 +36,25 @@ export function pressBack(page, t) {
   return getButton(page, t('back')).click();
 }
 
-export function longPressWord(page, wordKey) {
-  return page.getByTestId(`word-${wordKey}`).click({ delay: LONG_PRESS_MS });
+function waitForScrollIdle(page) {
+  return page.evaluate(
+    (idleMs) =>
+      new Promise((resolve) => {
+        let timer = setTimeout(resolve, idleMs);
+        function restartTimer() {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, idleMs);
+        }
+        document.addEventListener('scroll', restartTimer, { capture: true });
+      }),
+    SCROLL_IDLE_MS,
+  );
+}
+
+/** A scroll cancels a press, and a list scrolls to its opening verse just after it appears. */
+export async function longPressWord(page, wordKey) {
+  const word = page.getByTestId(`word-${wordKey}`);
+  await word.hover();
+  await waitForScrollIdle(page);
+  await word.click({ delay: LONG_PRESS_MS });
 }
