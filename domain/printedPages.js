@@ -14,6 +14,8 @@ const MIN_LINE_HEIGHT = 1.8;
 const OPENING_PAGE_LINE_COUNT = 11;
 // A phone rounds the width of each word up to a whole pixel.
 const ROUNDING_ALLOWANCE = 8;
+// Glyphs are rasterised once per font size, so pages share a few sizes.
+const FONT_SIZE_STEP = 0.5;
 
 /**
  * Returns `{ fontSize, lineWidth, lineHeight }` for a page that keeps its printed lines. With the
@@ -24,8 +26,9 @@ export function fitPrintedLines(lineWidths, area, { fontSize, spacing }) {
   const scale = fontSize / MAX_PRINTED_FONT_SIZE;
   const textWidth = area.width - ROUNDING_ALLOWANCE;
   const lineHeight = area.height / Math.max(lineWidths.length, OPENING_PAGE_LINE_COUNT);
+  const maxFontSize = Math.min(textWidth / Math.max(...lineWidths), lineHeight / MIN_LINE_HEIGHT);
   return {
-    fontSize: Math.min(textWidth / Math.max(...lineWidths), lineHeight / MIN_LINE_HEIGHT) * scale,
+    fontSize: Math.floor(maxFontSize / FONT_SIZE_STEP) * FONT_SIZE_STEP * scale,
     lineWidth: textWidth * scale + ROUNDING_ALLOWANCE,
     lineHeight: lineHeight * spacing,
   };

@@ -1,5 +1,6 @@
 import { SCRIPT_METRICS } from '@rehal/domain/readerPreferences';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { QURAN_FONTS } from '../../assets/generated/fonts';
 import { usePreferencesStore } from '../store/preferences';
 
@@ -16,7 +17,8 @@ export function createQuranTypography({
 }) {
   const script = isScriptInstalled(chosenScript) ? chosenScript : 'uthmani';
   const lineHeight = Math.ceil(fontSize * SCRIPT_METRICS[script].lineHeight * spacing);
-  return { script, fontSize, showTajweed, textStyle: { fontFamily: script, fontSize, lineHeight } };
+  const styles = StyleSheet.create({ text: { fontFamily: script, fontSize, lineHeight } });
+  return { script, fontSize, showTajweed, textStyle: styles.text };
 }
 
 /**

@@ -1,15 +1,22 @@
 import { Text } from 'react-native';
-import { useTheme } from '../../theme';
+import { createStyleHook } from '../../theme';
 
 /** Arabic in the Quran font. The reader's size setting applies instead of the system text size. */
 export function QuranText({ typography, color = 'text', style, ...textProps }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Text
       accessibilityLanguage="ar"
       allowFontScaling={false}
-      style={[typography.textStyle, { color: colors[color], writingDirection: 'rtl' }, style]}
+      style={[typography.textStyle, styles[color], style]}
       {...textProps}
     />
   );
 }
+
+// One style per palette token, shared by all words.
+const useStyles = createStyleHook((colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([token, color]) => [token, { color, writingDirection: 'rtl' }]),
+  ),
+);

@@ -1,5 +1,6 @@
 import { fitPrintedLines, listLineItems, MIN_WORD_GAP } from '@rehal/domain/printedPages';
 import { SCRIPT_METRICS } from '@rehal/domain/readerPreferences';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createQuranTypography } from '../../../hooks/useQuranTypography';
@@ -13,17 +14,28 @@ const BANNER_FONT_FRACTION = 0.44;
 // A centred line is stretched by this factor, which opens its gaps to an ordinary space.
 const CENTERED_LINE_STRETCH = 1.12;
 
-function measurePage(lines, area, settings) {
+function createWordStyles(settings, fontSize, lineHeight) {
+  const typography = createQuranTypography({ ...settings, fontSize, spacing: 1 });
+  const { spaceWidth } = SCRIPT_METRICS[typography.script];
+  // Negative margins cancel the space around a word's glyphs, which still overhang unclipped.
+  const { glyphStyle } = StyleSheet.create({
+    glyphStyle: {
+      marginHorizontal: (MIN_WORD_GAP / 2 - spaceWidth) * fontSize,
+      marginVertical: Math.min(0, (lineHeight - typography.textStyle.lineHeight) / 2),
+    },
+  });
+  return { typography, glyphStyle };
+}
+
+function usePageMetrics(lines, area, settings) {
   const { script } = createQuranTypography(settings);
   const lineWidths = lines.map((line) => line.width[script]);
   const { fontSize, lineWidth, lineHeight } = fitPrintedLines(lineWidths, area, settings);
-  const typography = createQuranTypography({ ...settings, fontSize, spacing: 1 });
-  // Negative margins cancel the space around a word's glyphs, which still overhang unclipped.
-  const glyphStyle = {
-    marginHorizontal: (MIN_WORD_GAP / 2 - SCRIPT_METRICS[script].spaceWidth) * fontSize,
-    marginVertical: Math.min(0, (lineHeight - typography.textStyle.lineHeight) / 2),
-  };
-  return { typography, glyphStyle, lineWidth, lineHeight };
+  const wordStyles = useMemo(
+    () => createWordStyles(settings, fontSize, lineHeight),
+    [settings, fontSize, lineHeight],
+  );
+  return { ...wordStyles, lineWidth, lineHeight };
 }
 
 /** A line has half a gap beyond each end, so it is one gap wider than its justified text. */
@@ -38,7 +50,7 @@ function getTextLineWidth(line, itemCount, { typography, lineWidth }) {
 /** A page with the line breaks of the print, sized to fit `area`. */
 export function PrintedLines({ page: { lines, verses }, area, settings }) {
   const { t } = useTranslation('reader');
-  const metrics = measurePage(lines, area, settings);
+  const metrics = usePageMetrics(lines, area, settings);
   const { typography, glyphStyle, lineWidth, lineHeight } = metrics;
   const longPressLabel = t('word.verseActions');
 
