@@ -15,6 +15,13 @@ div:has(+ input[role='switch']) {
   display: flex !important;
   visibility: hidden;
 }
+/* A phone pages by the width of the scroll view. react-native-web snaps to a wrapper of each child. */
+[data-testid='page-list'] > * > * {
+  display: contents !important;
+}
+[data-testid='page-list'] > * > * > * {
+  scroll-snap-align: start;
+}
 
 .desktop {
   display: flex;

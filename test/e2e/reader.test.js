@@ -101,6 +101,45 @@ test('the next page lies to the left', async ({ openPhone }) => {
   await expect(page.getByTestId('reader-title')).toContainText('Juz 30');
 });
 
+/** Resolves once the page numbered `pageNumber` has stopped moving. */
+async function turnToNextPage(page, pageNumber) {
+  await getButton(page, 'Next page').click();
+  await expect(page.getByTestId(`page-${pageNumber}`)).toBeInViewport({ ratio: 1 });
+}
+
+test('a page that reuses the views of an earlier page responds with its own words', async ({
+  openPhone,
+}) => {
+  const page = await openPhone('/reader/103:1', { preferences: { layout: 'page' } });
+  await page.getByTestId('word-103:1:1').waitFor();
+  for (const pageNumber of [602, 603, 604]) await turnToNextPage(page, pageNumber);
+  await longPressWord(page, '112:1:1');
+  await expect(page.getByRole('dialog')).toContainText('Al-Ikhlas');
+});
+
+test('a page that reuses a scrolled page starts at its top', async ({ openPhone }) => {
+  const page = await openPhone('/reader/105:5', { preferences: { layout: 'page', fontSize: 48 } });
+  await expect(page.getByTestId('word-105:5:1')).toBeInViewport();
+  for (const pageNumber of [602, 603, 604]) await turnToNextPage(page, pageNumber);
+  await expect(page.getByTestId('word-112:1:1')).toBeInViewport();
+});
+
+test('a short swipe returns to the current page', async ({ openPhone }) => {
+  const page = await openPhone('/reader/103:1', { preferences: { layout: 'page' } });
+  await page.getByTestId('page-602').waitFor();
+  await page.getByTestId('page-list').evaluate((list) => (list.scrollLeft -= list.clientWidth / 4));
+  await expect(page.getByTestId('page-601')).toBeInViewport({ ratio: 1 });
+});
+
+test('a link renders the tabs only after going back to them', async ({ openPhone }) => {
+  const page = await openPhone('/reader/1:1');
+  const listenTab = page.getByRole('tab', { name: 'Listen', includeHidden: true });
+  await page.getByTestId('word-1:1:1').waitFor();
+  await expect(listenTab).toHaveCount(0);
+  await getButton(page, 'Back').click();
+  await expect(listenTab).toBeVisible();
+});
+
 test('a long press bookmarks a verse, and a swipe deletes it', async ({ openPhone }) => {
   const page = await openPhone('/reader/67:12');
   await longPressWord(page, '67:12:1');

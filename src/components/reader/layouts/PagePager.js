@@ -1,62 +1,11 @@
-import { PAGE_COUNT } from '@rehal/domain/printedPages';
 import { useCallback, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { getDivisionNumber, getDivisionRange } from '../../../data/divisions';
+import { StyleSheet, View } from 'react-native';
+import { getDivisionNumber } from '../../../data/divisions';
 import { useReaderView, useReaderViewActions } from '../../../hooks/reader/useReaderView';
-import {
-  useOpeningVerseKey,
-  useRecitedVerseEffect,
-  useScrollTracking,
-} from '../../../hooks/reader/useRecitationFollowing';
+import { useRecitedVerseEffect } from '../../../hooks/reader/useRecitationFollowing';
 import { DirectionView } from '../../kit';
 import { PageFooter } from './PageFooter';
-import { PrintedPage } from './PrintedPage';
-
-// Pages turn from right to left in every language, so a left-to-right list holds them in reverse.
-const PAGE_NUMBERS = Array.from({ length: PAGE_COUNT }, (_, index) => PAGE_COUNT - index);
-// The current page and its two neighbours.
-const WINDOW_SIZE = 3;
-
-function PageList({ listRef, pageNumber, size, settings }) {
-  const openingVerseKey = useOpeningVerseKey();
-  const { setVisibleRange } = useReaderViewActions();
-  const scrollProps = useScrollTracking('x', (offset) => {
-    const visiblePageNumber = PAGE_NUMBERS[Math.round(offset / size.width)];
-    if (visiblePageNumber) setVisibleRange(getDivisionRange('page', visiblePageNumber));
-  });
-
-  function renderPage({ item }) {
-    return (
-      <View testID={`page-${item}`} aria-hidden={item !== pageNumber} style={size}>
-        <PrintedPage
-          pageNumber={item}
-          size={size}
-          settings={settings}
-          openingVerseKey={openingVerseKey}
-        />
-      </View>
-    );
-  }
-
-  return (
-    <FlatList
-      ref={listRef}
-      testID="page-list"
-      horizontal
-      pagingEnabled
-      showsHorizontalScrollIndicator={false}
-      data={PAGE_NUMBERS}
-      keyExtractor={String}
-      renderItem={renderPage}
-      getItemLayout={(data, index) => ({ index, length: size.width, offset: size.width * index })}
-      initialScrollIndex={PAGE_COUNT - getDivisionNumber('page', openingVerseKey)}
-      initialNumToRender={1}
-      maxToRenderPerBatch={1}
-      windowSize={WINDOW_SIZE}
-      {...scrollProps}
-    />
-  );
-}
+import { PageList } from './PageList';
 
 /** The printed layout: one page at a time, turned by a swipe or by the footer's buttons. */
 export function PagePager({ settings }) {
@@ -68,7 +17,7 @@ export function PagePager({ settings }) {
   const turnToPage = useCallback(
     (number) => {
       markAutomaticScroll();
-      listRef.current?.scrollToIndex({ index: PAGE_COUNT - number });
+      listRef.current?.scrollToPage(number);
     },
     [markAutomaticScroll],
   );
@@ -101,7 +50,7 @@ export function PagePager({ settings }) {
         {size && (
           <PageList
             key={size.width}
-            listRef={listRef}
+            ref={listRef}
             pageNumber={pageNumber}
             size={size}
             settings={settings}

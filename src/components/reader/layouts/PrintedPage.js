@@ -1,7 +1,8 @@
 import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/printedPages';
-import { memo, useCallback, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePrintedPageQuery } from '../../../data/printedPages';
+import { useReaderViewActions } from '../../../hooks/reader/useReaderView';
 import {
   useScrollTracking,
   useWordScroller,
@@ -25,6 +26,7 @@ export const PrintedPage = memo(function PrintedPage({
 }) {
   const styles = useStyles();
   const query = usePrintedPageQuery(pageNumber);
+  const { markAutomaticScroll } = useReaderViewActions();
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
   const scrollProps = useScrollTracking('y', (offset) => {
@@ -37,9 +39,21 @@ export const PrintedPage = memo(function PrintedPage({
   );
   const area = { width: size.width - 2 * FRAME_WIDTH, height: size.height - 2 * FRAME_WIDTH };
 
+  // This instance is reused for another page, which must start at its top.
+  useEffect(() => {
+    if (offsetRef.current === 0) return;
+    markAutomaticScroll();
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [pageNumber, markAutomaticScroll]);
+
   function renderPage(page) {
     return settings.fontSize > MAX_PRINTED_FONT_SIZE ? (
-      <ReflowedPage page={page} settings={settings} openingVerseKey={openingVerseKey} />
+      <ReflowedPage
+        key={pageNumber}
+        page={page}
+        settings={settings}
+        openingVerseKey={openingVerseKey}
+      />
     ) : (
       <PrintedLines page={page} area={area} settings={settings} />
     );

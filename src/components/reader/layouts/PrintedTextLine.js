@@ -51,8 +51,9 @@ function useLinePress() {
 }
 
 /**
- * One line of `items`, from `listLineItems`. A page turn mounts about 130 words, so each word is a
- * single Text, and the line holds the Pressable, the verse tint and the store subscriptions.
+ * One line of `items`, from `listLineItems`. A page turn renders about 130 words, so each word is a
+ * single Text, and the line holds the Pressable, the verse tint and the store subscriptions. Keys
+ * are indexes, so that the next page reuses the views.
  */
 export function PrintedTextLine({ items, typography, longPressLabel, glyphStyle, style }) {
   const styles = useStyles();
@@ -89,12 +90,12 @@ export function PrintedTextLine({ items, typography, longPressLabel, glyphStyle,
   }
 
   // Each verse takes spare width in proportion to its items, so all gaps on the line are equal.
-  function renderVerse(verse) {
+  function renderVerse(verse, index) {
     const verseItems = items.filter((item) => item.verse === verse);
     const isRecited = verse.verseKey === recitation.verseKey;
     return (
       <View
-        key={verse.verseKey}
+        key={index}
         testID={`printed-verse-${verse.verseKey}`}
         collapsable={false}
         style={[styles.verse, { flexGrow: verseItems.length }, isRecited && styles.recited]}
