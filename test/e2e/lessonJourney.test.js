@@ -66,8 +66,8 @@ test('a student signs in, books, pays, takes a live lesson and rates it', async 
     await studentPage.getByRole('radio', { name: '4 stars' }).click();
     await getButton(studentPage, 'Send rating').click();
     await expect(getVisibleText(studentPage, 'Your rating')).toBeVisible();
-    const { body } = await tutor.api.get(`/tutors/${tutor.user.id}`);
-    expect(body.tutor).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+    const getProfile = async () => (await tutor.api.get(`/tutors/${tutor.user.id}`)).body.tutor;
+    await expect.poll(getProfile).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
   });
 
   await test.step('the report has the note and the corrected word', async () => {
