@@ -2,7 +2,7 @@ import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { addCorrection } from '../support/calls.js';
 import { createHomework, putHomework } from '../support/homework.js';
 import { getPassageWord, recordAudio } from '../support/homeworkSteps.js';
-import { getButton } from '../support/pageControls.js';
+import { getButton, pressLastButton } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { test } from '../support/screenshotFixtures.js';
 
@@ -85,7 +85,7 @@ test('setting and doing homework', async ({ openPhone, server, captureScreen, t 
   await addButton.scrollIntoViewIfNeeded();
   await captureScreen(tutorPage, 'homework-editor');
   for (const fieldName of ['focusRule', 'dueDate']) {
-    await tutorPage.getByRole('button', { name: t(`homework:editor.${fieldName}`) }).click();
+    await pressLastButton(tutorPage, t(`homework:editor.${fieldName}`));
     await captureScreen(tutorPage, `homework-editor-${fieldName}`);
     await getButton(tutorPage, t('close')).click();
   }

@@ -9,6 +9,7 @@ export const test = baseTest.extend({
   // Set these with `test.use` or in a project.
   serverOptions: [{}, { option: true }],
   phonePreferences: [{}, { option: true }],
+  fontScale: [null, { option: true }],
 
   previewUrl: [
     // Playwright requires a destructuring pattern as the first parameter.
@@ -39,7 +40,10 @@ export const test = baseTest.extend({
   },
 
   /** `openPhone(path, { email, preferences })` returns a page. An uncaught error fails the test. */
-  async openPhone({ browser, previewUrl, server, viewport, phonePreferences }, provideFixture) {
+  async openPhone(
+    { browser, previewUrl, server, viewport, fontScale, phonePreferences },
+    provideFixture,
+  ) {
     const pages = [];
     const pageErrors = [];
     await provideFixture(async (path, options = {}) => {
@@ -48,6 +52,7 @@ export const test = baseTest.extend({
         previewUrl,
         server,
         viewport,
+        fontScale,
         ...options,
         preferences,
       });

@@ -29,11 +29,12 @@ async function createStorageItems({ server, email, preferences }) {
 
 /**
  * Returns a blank page in a new browser context: one phone, past onboarding. With `email` it is
- * signed in. The remaining options go to Playwright's `newContext`.
+ * signed in, and `fontScale` is its text size setting. The remaining options go to Playwright's
+ * `newContext`.
  */
 export async function createPhonePage(
   browser,
-  { previewUrl, server, email, preferences, ...contextOptions },
+  { previewUrl, server, email, preferences, fontScale, ...contextOptions },
 ) {
   const localStorage = await createStorageItems({ server, email, preferences });
   const context = await browser.newContext({
@@ -44,9 +45,10 @@ export async function createPhonePage(
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
     ...contextOptions,
   });
-  await context.addInitScript((serverUrl) => {
-    globalThis.REHAL_SERVER_URL = serverUrl;
-  }, server.url);
+  await context.addInitScript((globals) => Object.assign(globalThis, globals), {
+    REHAL_SERVER_URL: server.url,
+    REHAL_FONT_SCALE: fontScale,
+  });
   return context.newPage();
 }
 
