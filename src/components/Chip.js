@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useSelectionFeedback } from '../hooks/useSelectionFeedback';
 import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ export function Chip({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const handlePress = useSelectionFeedback(onPress);
   const color = isSelected ? 'primary' : 'text';
   const iconName = icon ?? (isSelected ? 'checkmark-circle' : null);
@@ -31,7 +33,7 @@ export function Chip({
         <AppText
           variant={isSelected ? 'bodyStrong' : 'body'}
           color={color}
-          numberOfLines={1}
+          numberOfLines={hasLargeText ? undefined : 1}
           style={styles.label}
         >
           {label}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyleHook, RADIUS, SPACING } from '../theme';
+import { MAX_CHROME_FONT_SCALE, createStyleHook, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -10,7 +10,12 @@ export function CountBadge({ count, style }) {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <AppText isCentered variant="small" color="onPrimary">
+      <AppText
+        isCentered
+        variant="small"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>

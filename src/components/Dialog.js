@@ -1,8 +1,9 @@
 import { KeyboardAvoidingView, Modal, ScrollView, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDirection } from '../hooks/useDirection';
-import { createStyleHook, RADIUS, SPACING } from '../theme';
+import { createStyleHook, MAX_FONT_SCALE, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
+import { MaxFontScaleContext } from './FixedChrome';
 import { InputComponentContext } from './Input';
 import { DirectionView } from './Layout';
 
@@ -23,11 +24,14 @@ export function Dialog({ title, message, isOpen, onClose, children }) {
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <DirectionView direction={direction} style={styles.dialog}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            {message && <AppText color="mutedText">{message}</AppText>}
-            <InputComponentContext value={TextInput}>{children}</InputComponentContext>
+            {/* A dialog scrolls, so it does not inherit the limit of a FixedChrome ancestor. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message && <AppText color="mutedText">{message}</AppText>}
+              <InputComponentContext value={TextInput}>{children}</InputComponentContext>
+            </MaxFontScaleContext>
           </DirectionView>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { MIN_TARGET_SIZE, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -10,6 +11,7 @@ import { Column, Row } from './Layout';
 export function Header({ title, subtitle, onBack, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const maxLineCount = useHasLargeText() ? 2 : 1;
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton
@@ -19,12 +21,12 @@ export function Header({ title, subtitle, onBack, children }) {
       />
       <Column isFlexible>
         {title && (
-          <AppText isCentered role="heading" variant="header" numberOfLines={1}>
+          <AppText isCentered role="heading" variant="header" numberOfLines={maxLineCount}>
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText isCentered variant="caption" color="mutedText" numberOfLines={1}>
+          <AppText isCentered variant="caption" color="mutedText" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -1,7 +1,7 @@
 import { createContext, createElement, useContext } from 'react';
 import { TextInput } from 'react-native';
 import { useDirection } from '../hooks/useDirection';
-import { useTheme } from '../theme';
+import { MAX_FONT_SCALE, useTheme } from '../theme';
 
 const FONT_SIZE = 16;
 
@@ -14,6 +14,7 @@ export function Input({ style, ...inputProps }) {
   // Unlike Text, a TextInput does not swap left and right in a right-to-left layout.
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   return createElement(useContext(InputComponentContext), {
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: colors.mutedText,
     cursorColor: colors.primary,
     keyboardAppearance: isDark ? 'dark' : 'light',

@@ -1,26 +1,31 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { AdaptiveColumn } from './Layout';
 import { Touchable } from './Touchable';
 
-/** `leading` replaces the icon tile. `trailing` replaces the chevron of a row with `onPress`. */
+/**
+ * `leading` replaces the icon tile, which is omitted with large text. `trailing` replaces the
+ * chevron of a row with `onPress`.
+ */
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, ...containerProps }) {
+  const hasLargeText = useHasLargeText();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   return (
-    <Container style={styles.row} {...containerProps}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <Column isFlexible>
+    <Container style={[styles.row, hasLargeText && styles.wrapping]} {...containerProps}>
+      {leading ?? (icon && !hasLargeText && <IconTile icon={icon} tone={tone} />)}
+      <AdaptiveColumn>
         <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="mutedText">
             {subtitle}
           </AppText>
         )}
-      </Column>
+      </AdaptiveColumn>
       {trailing ?? (isPressable && <Icon name="chevron-forward" color="mutedText" />)}
     </Container>
   );
@@ -34,4 +39,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 11,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

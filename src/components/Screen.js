@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyleHook, SPACING } from '../theme';
+import { FixedChrome } from './FixedChrome';
 
 function ScrollingContent({ onRefresh, children }) {
   const styles = useStyles();
@@ -37,7 +38,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
       keyboardVerticalOffset={-keyboardOverlap}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      {header}
+      <FixedChrome>{header}</FixedChrome>
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         {isScrollable ? (
           <ScrollingContent onRefresh={onRefresh}>{children}</ScrollingContent>
@@ -45,7 +46,11 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
           children
         )}
       </View>
-      {footer && <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
+          <FixedChrome>{footer}</FixedChrome>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useSelectionFeedback } from '../hooks/useSelectionFeedback';
 import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -7,6 +8,7 @@ import { Touchable } from './Touchable';
 /** `options` is a list of `{ value, label }`. `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const handleChange = useSelectionFeedback(onChange);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -18,7 +20,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => handleChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasLargeText ? styles.contentWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               isCentered
@@ -36,9 +42,13 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.subtleFill },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.subtleFill,
+  },
   segment: {
-    flex: 1,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
@@ -46,6 +56,8 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 3,
     borderColor: colors.subtleFill,
   },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
   selected: { backgroundColor: colors.surface },
   label: { fontSize: 14 },
 }));

@@ -3,6 +3,10 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { small: 10, card: 14, hero: 20, full: 999 };
 export const ICON_SIZE = { tiny: 13, small: 16, medium: 20, large: 24, huge: 40 };
 export const MIN_TARGET_SIZE = 44;
+// WCAG asks for text that scales to 200%.
+export const MAX_FONT_SCALE = 2;
+// Text in bars and other fixed-size controls stops growing at this multiple of its size.
+export const MAX_CHROME_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 36, lineHeight: 46, fontWeight: '900' },

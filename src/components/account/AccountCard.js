@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUser } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Avatar, Button, Column, HeroCard, Row } from '../kit';
@@ -26,16 +27,19 @@ function GuestCard() {
 
 export function AccountCard() {
   const user = useUser();
+  const hasLargeText = useHasLargeText();
   if (!user) return <GuestCard />;
   return (
     <HeroCard>
       <Row gap="md">
-        <Avatar size="large" name={user.displayName ?? user.email} />
+        {!hasLargeText && <Avatar size="large" name={user.displayName ?? user.email} />}
         <Column isFlexible>
           <AppText variant="header" color="onHero">
             {joinDetails([user.displayName])}
           </AppText>
-          <AppText color="onHeroMuted">{joinDetails([user.email])}</AppText>
+          <AppText variant={hasLargeText ? 'caption' : 'body'} color="onHeroMuted">
+            {joinDetails([user.email])}
+          </AppText>
         </Column>
       </Row>
     </HeroCard>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useCallCorrections } from '../../api/corrections';
 import { createStyleHook, SPACING } from '../../theme';
-import { Column, LoadingState } from '../kit';
+import { Column, FixedChrome, LoadingState } from '../kit';
 import { CallControls } from './CallControls';
 import { CallStage } from './CallStage';
 import { StudentWorkspace } from './StudentWorkspace';
@@ -34,10 +34,12 @@ export function ActiveCall({ call, lesson }) {
   return (
     <Column isFlexible style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <Column gap="sm" style={[styles.stage, { paddingTop }]}>
-        <CallStage call={call} lesson={lesson} />
-        <CallControls call={call} lesson={lesson} />
-      </Column>
+      <FixedChrome>
+        <Column gap="sm" style={[styles.stage, { paddingTop }]}>
+          <CallStage call={call} lesson={lesson} />
+          <CallControls call={call} lesson={lesson} />
+        </Column>
+      </FixedChrome>
       <Column isFlexible>
         <WorkspaceLoader call={call} lesson={lesson} />
       </Column>

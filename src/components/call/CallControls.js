@@ -7,6 +7,7 @@ import { isCameraOn, isMicrophoneOn } from '../../services/call/localMedia';
 import { showToast } from '../../store/toast';
 import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme';
 import { AppText, IconButton, Row, Touchable } from '../kit';
+import { MAX_CONTROL_FONT_SCALE } from './ToolButton';
 
 function RoundButton({ isOff, onPress, ...buttonProps }) {
   const styles = useStyles();
@@ -28,7 +29,12 @@ function TextButton({ label, isDestructive, ...touchableProps }) {
       style={[styles.control, styles.textButton, isDestructive && styles.destructive]}
       {...touchableProps}
     >
-      <AppText isCentered variant="captionStrong" color="onStage">
+      <AppText
+        isCentered
+        variant="captionStrong"
+        color="onStage"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -113,7 +119,7 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
   destructive: { backgroundColor: colors.stageDanger },
 }));

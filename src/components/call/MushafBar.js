@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { AppText, Badge, Column, Icon, Row, Touchable } from '../kit';
+import { AppText, Badge, Column, FixedChrome, Icon, Row, Touchable } from '../kit';
 import { VersePickerSheet } from '../quran/VersePickerSheet';
 import { LessonNotesSheet } from './LessonNotesSheet';
 
@@ -16,36 +16,38 @@ export function MushafBar({ verseKey, onNavigate, status, ...sheetProps }) {
   const noteCount = sheetProps.corrections.filter(({ resolvedAt }) => !resolvedAt).length;
   const closeSheet = () => setOpenSheet(null);
   return (
-    <Row style={styles.bar}>
-      <Touchable
-        aria-label={t('mushaf.goTo', { surah: surahName })}
-        onPress={() => setOpenSheet('picker')}
-        style={styles.title}
-      >
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
-          {surahName}
-        </AppText>
-        <Icon name="chevron-down" size="small" />
-      </Touchable>
-      {status && (
-        <Column aria-live="polite" style={styles.shrinking}>
-          <Badge {...status} />
-        </Column>
-      )}
-      <Touchable onPress={() => setOpenSheet('notes')} style={styles.notes}>
-        <Badge
-          label={t('mushaf.noteCount', { count: noteCount })}
-          tone={noteCount > 0 ? 'danger' : 'neutral'}
+    <FixedChrome>
+      <Row style={styles.bar}>
+        <Touchable
+          aria-label={t('mushaf.goTo', { surah: surahName })}
+          onPress={() => setOpenSheet('picker')}
+          style={styles.title}
+        >
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
+            {surahName}
+          </AppText>
+          <Icon name="chevron-down" size="small" />
+        </Touchable>
+        {status && (
+          <Column aria-live="polite" style={styles.shrinking}>
+            <Badge {...status} />
+          </Column>
+        )}
+        <Touchable onPress={() => setOpenSheet('notes')} style={styles.notes}>
+          <Badge
+            label={t('mushaf.noteCount', { count: noteCount })}
+            tone={noteCount > 0 ? 'danger' : 'neutral'}
+          />
+        </Touchable>
+        <VersePickerSheet
+          isOpen={openSheet === 'picker'}
+          initialVerseKey={verseKey}
+          onSelect={onNavigate}
+          onClose={closeSheet}
         />
-      </Touchable>
-      <VersePickerSheet
-        isOpen={openSheet === 'picker'}
-        initialVerseKey={verseKey}
-        onSelect={onNavigate}
-        onClose={closeSheet}
-      />
-      <LessonNotesSheet isOpen={openSheet === 'notes'} onClose={closeSheet} {...sheetProps} />
-    </Row>
+        <LessonNotesSheet isOpen={openSheet === 'notes'} onClose={closeSheet} {...sheetProps} />
+      </Row>
+    </FixedChrome>
   );
 }
 

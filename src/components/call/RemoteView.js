@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStyleHook } from '../../theme';
 import { AppText, Avatar, Column } from '../kit';
-import { STAGE_MAX_FONT_SCALE } from './StagePill';
 
 /** Returns "on" while the other person's video is showing, and otherwise why it is not. */
 function getRemoteState({ view, isSignallingConnected, isPeerPresent, isMediaConnected, peer }) {
@@ -44,7 +43,6 @@ export function RemoteView({ call, person, isEnlarged }) {
             variant="caption"
             color="onStage"
             numberOfLines={1}
-            maxFontSizeMultiplier={STAGE_MAX_FONT_SCALE}
           >
             {t(`remote.${remoteState}`)}
           </AppText>

@@ -1,9 +1,6 @@
 import { createStyleHook, RADIUS, SPACING } from '../../theme';
 import { AppText, Row } from '../kit';
 
-// The stage has a fixed height.
-export const STAGE_MAX_FONT_SCALE = 1.3;
-
 /** A label over the video. `children` precede its text. */
 export function StagePill({ text, style, children }) {
   const styles = useStyles();
@@ -14,7 +11,7 @@ export function StagePill({ text, style, children }) {
         variant="caption"
         color="onStage"
         numberOfLines={1}
-        maxFontSizeMultiplier={STAGE_MAX_FONT_SCALE}
+
         style={styles.text}
       >
         {text}

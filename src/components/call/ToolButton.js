@@ -3,14 +3,20 @@ import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { AppText, Icon, Touchable } from '../kit';
 
-const MAX_FONT_SCALE = 1.3;
+// Six controls must fit side by side on a small phone.
+export const MAX_CONTROL_FONT_SCALE = 1.15;
 
 export function ToolButton({ icon, label, isActive, onPress, ...touchableProps }) {
   const color = isActive ? 'primary' : 'text';
   return (
     <Touchable onPress={useSelectionFeedback(onPress)} style={styles.tool} {...touchableProps}>
       <Icon name={icon} size="large" color={color} />
-      <AppText isCentered variant="small" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        isCentered
+        variant="small"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -39,7 +39,7 @@ function PlanTile({ plan }) {
   );
 }
 
-/** The selected learner's next passage. It fills its share of a row. */
+/** The selected learner's next passage. It fills its parent. */
 export function HifzTile() {
   const { t } = useTranslation('hifz');
   const plan = useHifzPlan();
@@ -47,6 +47,6 @@ export function HifzTile() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: SPACING.sm },
+  tile: { flexGrow: 1, gap: SPACING.sm },
   text: { flexGrow: 1 },
 });

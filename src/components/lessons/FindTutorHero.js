@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText, Button, Column, HeroCard, Logo, Row } from '../kit';
 
 const LOGO_SIZE = 64;
 
 export function FindTutorHero({ title }) {
   const { t } = useTranslation('lessons');
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   return (
     <HeroCard>
@@ -16,7 +18,7 @@ export function FindTutorHero({ title }) {
           </AppText>
           <AppText color="onHeroMuted">{t('welcome.message')}</AppText>
         </Column>
-        <Logo size={LOGO_SIZE} />
+        {!hasLargeText && <Logo size={LOGO_SIZE} />}
       </Row>
       <Button
         variant="gold"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useIsSignedIn, useUser } from '../../hooks/useSession';
 import { AdminCard } from '../admin/AdminCard';
 import { HifzTile } from '../hifz/HifzTile';
-import { Row, Section } from '../kit';
+import { AdaptiveColumn, AdaptiveRow, Section } from '../kit';
 import { TajweedProgressTile } from '../tajweed/TajweedProgressTile';
 import { GuestWelcome } from './GuestWelcome';
 import { LearnerSwitcher } from './LearnerSwitcher';
@@ -21,10 +21,14 @@ export function LearnHome() {
       {user && <LearnerSwitcher />}
       {isSignedIn ? <LessonOverview /> : <GuestWelcome />}
       <Section title={t('home.keepGoing')}>
-        <Row gap="md" style={styles.tiles}>
-          <TajweedProgressTile />
-          <HifzTile />
-        </Row>
+        <AdaptiveRow gap="md" style={styles.tiles}>
+          <AdaptiveColumn>
+            <TajweedProgressTile />
+          </AdaptiveColumn>
+          <AdaptiveColumn>
+            <HifzTile />
+          </AdaptiveColumn>
+        </AdaptiveRow>
       </Section>
       <LearnLinks />
     </>

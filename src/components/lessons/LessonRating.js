@@ -5,7 +5,15 @@ import { useLessonReview } from '../../api/ratings';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../services/ServicesContext';
-import { AppText, Button, Card, Column, FormTextField, Row, UserText } from '../kit';
+import {
+  AdaptiveColumn,
+  AdaptiveRow,
+  AppText,
+  Button,
+  Card,
+  FormTextField,
+  UserText,
+} from '../kit';
 import { RatingInput, RatingStars } from '../tutors/RatingStars';
 
 function RatingForm({ onSubmit }) {
@@ -53,12 +61,12 @@ export function LessonRating({ lesson }) {
   if (!review) return canRateLesson(lesson, lesson.role) && <RatingForm onSubmit={submitReview} />;
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
+      <AdaptiveRow>
+        <AdaptiveColumn>
           <AppText variant="bodyStrong">{t(`rating.given.${lesson.role}`)}</AppText>
-        </Column>
+        </AdaptiveColumn>
         <RatingStars rating={review.rating} />
-      </Row>
+      </AdaptiveRow>
       {Boolean(review.comment) && <UserText>{review.comment}</UserText>}
     </Card>
   );

@@ -10,7 +10,15 @@ import { usePlayingReciter, useReciterNameFormatter } from '../../hooks/listen/u
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { usePlayerStore } from '../../store/player';
 import { createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { AppText, DirectionView, IconButton, ProgressBar, Row, Touchable } from '../kit';
+import {
+  AppText,
+  DirectionView,
+  FixedChrome,
+  IconButton,
+  ProgressBar,
+  Row,
+  Touchable,
+} from '../kit';
 import { PlaybackNotice } from './PlaybackNotice';
 import { TransportControls } from './TransportControls';
 
@@ -92,7 +100,12 @@ function PlayerBar({ verseKey }) {
 /** Renders nothing while the player is closed. */
 export function MiniPlayer() {
   const verseKey = usePlayback(getVerseKey);
-  return verseKey && <PlayerBar verseKey={verseKey} />;
+  if (!verseKey) return null;
+  return (
+    <FixedChrome>
+      <PlayerBar verseKey={verseKey} />
+    </FixedChrome>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({

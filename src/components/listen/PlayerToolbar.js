@@ -11,15 +11,12 @@ import { PlaybackOptionsSheet } from './PlaybackOptionsSheet';
 import { formatRepeatCount } from './RepeatCountField';
 import { RepeatSheet } from './RepeatSheet';
 
-// Four labels must fit side by side on a small phone.
-const MAX_LABEL_SCALE = 1.3;
-
 function ToolButton({ icon, label, isActive, ...touchableProps }) {
   const color = isActive ? 'audio' : 'mutedText';
   return (
     <Touchable style={styles.tool} {...touchableProps}>
       <Icon name={isActive ? icon : `${icon}-outline`} size="large" color={color} />
-      <AppText isCentered variant="small" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <AppText isCentered variant="small" color={color}>
         {label}
       </AppText>
     </Touchable>

@@ -2,14 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getServerNowMs } from '../../store/serverClock';
 import { SPACING } from '../../theme';
-import { AppText, Avatar, Card, Column, CountBadge, Row, UserText } from '../kit';
+import {
+  AdaptiveColumn,
+  AdaptiveRow,
+  AppText,
+  Avatar,
+  Card,
+  Column,
+  CountBadge,
+  Row,
+  UserText,
+} from '../kit';
 
 const PREVIEW_LINE_COUNT = 2;
 
 export function ThreadRow({ thread }) {
   const { t } = useTranslation('lessons');
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const { formatDate, formatRelativeDay, formatTime } = useFormatters();
   const { otherPerson, lastMessage, unreadCount } = thread;
@@ -24,16 +36,16 @@ export function ThreadRow({ thread }) {
     >
       <Avatar name={name} photoUrl={otherPerson.photoUrl} />
       <Column isFlexible>
-        <Row>
-          <Column isFlexible>
-            <AppText variant="bodyStrong" numberOfLines={1}>
+        <AdaptiveRow>
+          <AdaptiveColumn>
+            <AppText variant="bodyStrong" numberOfLines={hasLargeText ? undefined : 1}>
               {name}
             </AppText>
-          </Column>
+          </AdaptiveColumn>
           <AppText variant="caption" color="mutedText">
             {isToday ? formatTime(createdAt) : formatRelativeDay(createdAt, nowMs)}
           </AppText>
-        </Row>
+        </AdaptiveRow>
         <Row>
           <Column isFlexible>
             <UserText

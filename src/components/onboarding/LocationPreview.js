@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePrayerDay, useToday } from '../../hooks/prayer/usePrayerTimes';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
 import { getLocationLabel } from '../../utils/locationLabels';
 import { AppText, Column, HeroCard, Icon, Row } from '../kit';
@@ -10,14 +11,20 @@ import { PRAYER_ICONS } from '../prayer/prayerIcons';
 
 function PreviewCard({ title, getTimeText }) {
   const { t } = useTranslation('prayer');
+  const hasLargeText = useHasLargeText();
   return (
     <HeroCard style={styles.card}>
       <AppText isCentered aria-live="polite" variant="header" color="onHero">
         {title}
       </AppText>
-      <Row style={styles.prayers}>
+      <Row isWrapping={hasLargeText} style={styles.prayers}>
         {DAILY_PRAYER_KEYS.map((prayerKey) => (
-          <Column key={prayerKey} isFlexible gap="xs" style={styles.prayer}>
+          <Column
+            key={prayerKey}
+            isFlexible
+            gap="xs"
+            style={[styles.prayer, hasLargeText && styles.widePrayer]}
+          >
             <Icon name={PRAYER_ICONS[prayerKey]} size="large" color="gold" />
             <AppText isCentered variant="caption" color="onHeroMuted">
               {t(`names.${prayerKey}`)}
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.lg, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl },
   prayers: { alignItems: 'flex-start', gap: 0 },
   prayer: { alignItems: 'center' },
+  widePrayer: { minWidth: '40%', paddingVertical: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePrayerSettings } from '../../hooks/prayer/usePrayerSettings';
 import { useNextPrayer } from '../../hooks/prayer/usePrayerTimes';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getLocationLabel } from '../../utils/locationLabels';
 import { AppText, ListCard, ListRow } from '../kit';
 import { LocationPromptCard } from './LocationPromptCard';
@@ -11,6 +12,7 @@ import { PRAYER_ICONS } from './prayerIcons';
 
 function CountdownCard({ settings }) {
   const { t } = useTranslation('prayer');
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const { formatTime, formatDuration } = useFormatters();
   const { prayerKey, time, remainingMinutes } = useNextPrayer(settings);
@@ -25,7 +27,7 @@ function CountdownCard({ settings }) {
         })}
         subtitle={getLocationLabel(settings)}
         trailing={
-          <AppText variant="bodyStrong" color="primary" style={styles.countdown}>
+          <AppText variant="bodyStrong" color="primary" style={!hasLargeText && styles.countdown}>
             {t('countdown', { duration: formatDuration(remainingMinutes) })}
           </AppText>
         }

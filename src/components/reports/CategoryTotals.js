@@ -2,7 +2,7 @@ import { MISTAKE_CATEGORIES, sumCorrectionCounts } from '@rehal/domain/correctio
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Card, Column, ProgressBar, Row, Section } from '../kit';
+import { AdaptiveColumn, AppText, Card, Column, ProgressBar, Row, Section } from '../kit';
 
 export function CategoryTotals({ lessons }) {
   const { t } = useTranslation('reports');
@@ -20,7 +20,9 @@ export function CategoryTotals({ lessons }) {
         <Column gap="sm">
           {totals.map(({ label, count }) => (
             <Row key={label} gap="md">
-              <AppText style={styles.label}>{label}</AppText>
+              <AdaptiveColumn>
+                <AppText>{label}</AppText>
+              </AdaptiveColumn>
               <ProgressBar label={label} fraction={count / totals[0].count} style={styles.bar} />
               <AppText isCentered variant="bodyStrong" style={styles.count}>
                 {formatNumber(count)}
@@ -34,7 +36,6 @@ export function CategoryTotals({ lessons }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
   bar: { flex: 2 },
   count: { minWidth: 28 },
 });

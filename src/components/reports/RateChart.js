@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useWordCountsQuery } from '../../data/wordCounts';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../theme';
-import { AppText, Card, Column, Row } from '../kit';
+import { AppText, Card, Column, FixedChrome, Row } from '../kit';
 
 export const CHART_LESSON_COUNT = 6;
 // In points.
@@ -50,17 +50,19 @@ export function RateChart({ lessons, categories }) {
   );
   return (
     <Card>
-      <Row gap="xs" style={styles.chart}>
-        {rates.map((rate, index) => (
-          <RateBar
-            key={lessons[index].lessonId}
-            startAt={lessons[index].startAt}
-            rate={rate}
-            maxRate={Math.max(1, ...rates)}
-            isLatest={index === rates.length - 1}
-          />
-        ))}
-      </Row>
+      <FixedChrome>
+        <Row gap="xs" style={styles.chart}>
+          {rates.map((rate, index) => (
+            <RateBar
+              key={lessons[index].lessonId}
+              startAt={lessons[index].startAt}
+              rate={rate}
+              maxRate={Math.max(1, ...rates)}
+              isLatest={index === rates.length - 1}
+            />
+          ))}
+        </Row>
+      </FixedChrome>
     </Card>
   );
 }

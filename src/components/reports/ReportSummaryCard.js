@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { joinLabels } from '../../utils/joinDetails';
-import { AppText, Avatar, Card, Column, Row, UserText } from '../kit';
+import { AdaptiveColumn, AdaptiveRow, AppText, Avatar, Card, Column, UserText } from '../kit';
 import { GradeBadge } from './GradeBadge';
 
 export function ReportSummaryCard({ lesson: { tutor, durationMin }, report }) {
@@ -14,16 +14,16 @@ export function ReportSummaryCard({ lesson: { tutor, durationMin }, report }) {
   return (
     <Card>
       <Column gap="sm">
-        <Row gap="md">
+        <AdaptiveRow gap="md">
           <Avatar name={tutorName} photoUrl={tutor.photoUrl} />
-          <Column isFlexible>
+          <AdaptiveColumn>
             <AppText variant="bodyStrong">{tutorName}</AppText>
             <AppText variant="caption" color="mutedText">
               {joinLabels(details)}
             </AppText>
-          </Column>
+          </AdaptiveColumn>
           <GradeBadge grade={report.grade} />
-        </Row>
+        </AdaptiveRow>
         {Boolean(report.tutorNote) && <UserText>{report.tutorNote}</UserText>}
         {!report.grade && <AppText color="mutedText">{t('report.unfinished')}</AppText>}
         {report.isQueued && (

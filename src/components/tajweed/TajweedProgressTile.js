@@ -13,7 +13,7 @@ function describeProgress(t, { isStarted, nextUnitId, unitCount }) {
   return t('unit.position', { number: locateUnit(nextUnitId).unitNumber, total: unitCount });
 }
 
-/** The selected learner's current course. It fills its share of a row. */
+/** The selected learner's current course. It fills its parent. */
 export function TajweedProgressTile() {
   const { t } = useTranslation('courses');
   const navigation = useNavigation();
@@ -39,5 +39,5 @@ export function TajweedProgressTile() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: SPACING.sm },
+  tile: { flexGrow: 1, gap: SPACING.sm },
 });

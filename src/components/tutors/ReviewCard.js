@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Avatar, Card, Column, Row, UserText } from '../kit';
+import { AdaptiveColumn, AdaptiveRow, AppText, Avatar, Card, UserText } from '../kit';
 import { RatingStars } from './RatingStars';
 
 export function ReviewCard({ review }) {
@@ -9,16 +9,16 @@ export function ReviewCard({ review }) {
   const authorName = review.authorName ?? t('reviews.formerStudent');
   return (
     <Card>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Avatar size="small" name={authorName} />
-        <Column isFlexible>
+        <AdaptiveColumn>
           <AppText variant="bodyStrong">{authorName}</AppText>
           <AppText variant="caption" color="mutedText">
             {formatDate(review.createdAt, 'monthYear')}
           </AppText>
-        </Column>
+        </AdaptiveColumn>
         <RatingStars rating={review.rating} />
-      </Row>
+      </AdaptiveRow>
       <UserText>{review.comment}</UserText>
     </Card>
   );

@@ -5,23 +5,21 @@ import {
 } from '@rehal/domain/marketplace/slotCalendar';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useZoneCityName } from '../../data/cities';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getServerNowMs } from '../../store/serverClock';
 import { SPACING } from '../../theme';
 import { AppText, Button, Column, Icon, Notice, Row } from '../kit';
 import { SlotButton } from './SlotButton';
 import { SlotWeek } from './SlotWeek';
 
-// Above this text scale, four times no longer fit in a row.
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.3;
-
 function TimeButton({ slot, tutor, isSelected, onPress }) {
   const { formatTime } = useFormatters();
   const tutorTimeLabel = useLessonLabels().formatOtherLocalTime(slot, tutor);
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const label = [formatTime(slot), tutorTimeLabel].filter(Boolean).join(', ');
   return (
     <View style={[styles.cell, hasLargeText && styles.wideCell]}>

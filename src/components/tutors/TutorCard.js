@@ -6,7 +6,18 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getServerNowMs } from '../../store/serverClock';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
-import { AppText, Avatar, Badge, Card, Column, Divider, Icon, Row } from '../kit';
+import {
+  AdaptiveColumn,
+  AdaptiveRow,
+  AppText,
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  Row,
+} from '../kit';
 import { TutorName } from './TutorName';
 
 function NextSlotRow({ nextSlotAt }) {
@@ -42,23 +53,23 @@ export function TutorCard({ tutor, onPress }) {
     : t('newTutor');
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Avatar size="large" name={getTutorName(tutor)} photoUrl={tutor.photoUrl} />
-        <Column isFlexible>
+        <AdaptiveColumn>
           <TutorName variant="header" tutor={tutor} />
           <AppText variant="caption" color="mutedText">
             {isRated && <Icon name="star" size="tiny" color="star" />}
             {isRated && ' '}
             {joinDetails([ratingText, formatLanguages(tutor.languages)])}
           </AppText>
-        </Column>
+        </AdaptiveColumn>
         <Column style={styles.price}>
           <AppText variant="header">{formatPrice(tutor.rate30Minor, tutor.currency)}</AppText>
           <AppText variant="caption" color="mutedText">
             {formatDuration(LESSON_DURATIONS[0])}
           </AppText>
         </Column>
-      </Row>
+      </AdaptiveRow>
       <Row isWrapping gap="xs">
         {tutor.isIjazahVerified && <Badge tone="accent" label={t('ijazah.short')} />}
         {tutor.offersTrial && <Badge tone="primary" label={t('freeTrial')} />}

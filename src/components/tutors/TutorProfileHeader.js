@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useZoneCityName } from '../../data/cities';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Avatar, Badge, Card, Column, Row } from '../kit';
@@ -39,12 +40,13 @@ export function TutorProfileHeader({ tutor }) {
   const { t } = useTranslation('tutors');
   const { formatDuration, formatNumber } = useFormatters();
   const { formatLanguages, formatPrice, formatRating, getTutorName } = useTutorLabels();
+  const hasLargeText = useHasLargeText();
   const zoneLabel = t('zoneTime', { city: useZoneCityName(tutor.tz) });
   return (
     <Column gap="md">
-      <Row gap="md">
+      <Row isWrapping={hasLargeText} gap="md">
         <Avatar size="huge" name={getTutorName(tutor)} photoUrl={tutor.photoUrl} />
-        <Column isFlexible>
+        <Column isFlexible style={hasLargeText && styles.fullWidth}>
           <TutorName role="heading" variant="title" tutor={tutor} />
           <AppText variant="caption" color="mutedText">
             {joinDetails([formatLanguages(tutor.languages), zoneLabel])}
@@ -77,6 +79,7 @@ export function TutorProfileHeader({ tutor }) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
   ijazah: { alignSelf: 'flex-start', marginTop: SPACING.xs },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 10 },
   // A long price takes more than a third of the row instead of breaking.

@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { SPACING } from '../../theme';
-import { AppText, Column, Icon, Row, Stepper, SwitchRow } from '../kit';
+import {
+  AdaptiveColumn,
+  AdaptiveRow,
+  AppText,
+  Column,
+  Icon,
+  Row,
+  Stepper,
+  SwitchRow,
+} from '../kit';
 
 const MIN_REPEAT_WEEK_COUNT = 2;
 
@@ -56,10 +65,10 @@ export function WeeklyRepeatFields({ form, weeks, remainingLessonCount }) {
       />
       {isRepeating && (
         <Column gap="sm" style={styles.weeks}>
-          <Row>
-            <Column isFlexible>
+          <AdaptiveRow>
+            <AdaptiveColumn>
               <AppText variant="bodyStrong">{t('repeat.weekCount')}</AppText>
-            </Column>
+            </AdaptiveColumn>
             <Stepper
               label={t('repeat.weekCount')}
               value={weekCount}
@@ -67,7 +76,7 @@ export function WeeklyRepeatFields({ form, weeks, remainingLessonCount }) {
               max={maxWeekCount}
               onChange={setWeekCount}
             />
-          </Row>
+          </AdaptiveRow>
           {weeks.map((week) => (
             <WeekRow key={week.startAt} week={week} />
           ))}

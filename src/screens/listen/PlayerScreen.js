@@ -4,7 +4,7 @@ import { parseVerseKey } from '@rehal/domain/verseKeys';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, IconButton, Row, Screen } from '../../components/kit';
+import { AppText, Column, FixedChrome, IconButton, Row, Screen } from '../../components/kit';
 import { PlaybackNotice } from '../../components/listen/PlaybackNotice';
 import { PlayerBanner } from '../../components/listen/PlayerBanner';
 import { PlayerToolbar } from '../../components/listen/PlayerToolbar';
@@ -63,10 +63,12 @@ export function PlayerScreen({ navigation }) {
       header={<PlayerHeader navigation={navigation} verseKey={verseKey} />}
       footer={footer}
     >
-      <Column gap="md" style={styles.summary}>
-        <PlayerBanner surah={parseVerseKey(verseKey).surah} />
-        <PlaybackNotice />
-      </Column>
+      <FixedChrome>
+        <Column gap="md" style={styles.summary}>
+          <PlayerBanner surah={parseVerseKey(verseKey).surah} />
+          <PlaybackNotice />
+        </Column>
+      </FixedChrome>
       <PlayerVerse verseKey={verseKey} />
     </Screen>
   );

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, TONES, useTheme } from '../../../theme';
 import { AppText, Icon, Row, Touchable } from '../../kit';
 
-const MAX_FONT_SCALE = 1.3;
 const GRADE_TILES = {
   again: { icon: 'refresh', tone: TONES.warning },
   hard: { icon: 'hourglass-outline', tone: TONES.accent },
@@ -35,12 +34,7 @@ export function GradeActions({ hasUsedHint, onGrade }) {
               style={[styles.grade, { backgroundColor: colors[tone.fill] }]}
             >
               <Icon name={icon} color={tone.text} />
-              <AppText
-                isCentered
-                variant="bodyStrong"
-                color={tone.text}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
+              <AppText isCentered variant="bodyStrong" color={tone.text}>
                 {t(`practice.grades.${grade}`)}
               </AppText>
             </Touchable>

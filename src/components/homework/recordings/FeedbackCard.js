@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getServerNowMs } from '../../../store/serverClock';
-import { AppText, Avatar, Badge, Card, Column, Row, UserText } from '../../kit';
+import { AdaptiveColumn, AdaptiveRow, AppText, Avatar, Badge, Card, UserText } from '../../kit';
 import { ServerAudioBar } from './AudioBar';
 import { VERDICT_ICONS } from './verdictIcons';
 
@@ -12,16 +12,16 @@ export function FeedbackCard({ recording }) {
   const tutorName = assignment.tutorName ?? t('feedback.tutor');
   return (
     <Card>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Avatar name={tutorName} />
-        <Column isFlexible>
+        <AdaptiveColumn>
           <AppText variant="bodyStrong">{tutorName}</AppText>
           <AppText variant="caption" color="mutedText">
             {formatRelativeDay(reviewedAt, getServerNowMs())}
           </AppText>
-        </Column>
+        </AdaptiveColumn>
         <Badge {...VERDICT_ICONS[verdict]} label={t(`statuses.${verdict}`)} />
-      </Row>
+      </AdaptiveRow>
       {replyText && <UserText>{replyText}</UserText>}
       {replyAudio && <ServerAudioBar audio={replyAudio} playLabel={t('player.playReply')} />}
     </Card>

@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { createStyleHook, RADIUS } from '../../../theme';
+import { MAX_CHROME_FONT_SCALE, createStyleHook, RADIUS } from '../../../theme';
 import { AppText, Column, Row } from '../../kit';
 import { ArticleText } from '../ArticleText';
 
@@ -7,7 +7,11 @@ import { ArticleText } from '../ArticleText';
 function NumberMarker({ number }) {
   return (
     <View style={useStyles().marker}>
-      <AppText variant="captionStrong" color="onPrimary">
+      <AppText
+        variant="captionStrong"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {number}
       </AppText>
     </View>

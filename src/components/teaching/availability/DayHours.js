@@ -9,8 +9,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { SPACING } from '../../../theme';
-import { AppText, Chip, ChipGroup, Column, IconButton, Row, Sheet } from '../../kit';
+import {
+  AdaptiveColumn,
+  AdaptiveRow,
+  AppText,
+  Chip,
+  ChipGroup,
+  Column,
+  IconButton,
+  Sheet,
+} from '../../kit';
 import { CopyDayEditor } from './CopyDayEditor';
 import { RuleEditor } from './RuleEditor';
 
@@ -20,6 +30,7 @@ export function DayHours({ weekday, rules, onChange }) {
   const { formatTimeRange, formatWeekday } = useScheduleLabels();
   const [openSheetName, setOpenSheetName] = useState(null);
   const [editedRule, setEditedRule] = useState(null);
+  const hasLargeText = useHasLargeText();
   const day = formatWeekday(weekday);
   const dayRules = listDayRules(rules, weekday);
   const otherRules = rules.filter((rule) => rule !== editedRule);
@@ -38,10 +49,10 @@ export function DayHours({ weekday, rules, onChange }) {
 
   return (
     <Column style={styles.day}>
-      <Row style={styles.heading}>
-        <Column isFlexible>
+      <AdaptiveRow style={[styles.heading, hasLargeText && styles.largeHeading]}>
+        <AdaptiveColumn>
           <AppText variant="bodyStrong">{day}</AppText>
-        </Column>
+        </AdaptiveColumn>
         {dayRules.length > 0 ? (
           <IconButton
             icon="copy-outline"
@@ -61,7 +72,7 @@ export function DayHours({ weekday, rules, onChange }) {
           label={t('hours.add', { day })}
           onPress={() => openRuleSheet(null)}
         />
-      </Row>
+      </AdaptiveRow>
       <ChipGroup>
         {dayRules.map((rule, index) => (
           <Chip
@@ -99,4 +110,5 @@ const styles = StyleSheet.create({
   day: { paddingBottom: SPACING.sm },
   // The icon buttons' touch targets extend past their icons.
   heading: { gap: 0, marginEnd: -SPACING.sm, marginBottom: -SPACING.sm },
+  largeHeading: { marginBottom: 0 },
 });

@@ -2,6 +2,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { AppText, Row, SegmentedControl } from '../../kit';
 import { SlotButton } from '../../tutors/SlotButton';
 
@@ -15,6 +16,7 @@ const MINUTE_OFFSETS = [0, 15, 30, 45];
 export function TimePicker({ value, onChange }) {
   const { t } = useTranslation('teaching');
   const { formatMinuteOfDay } = useScheduleLabels();
+  const hasLargeText = useHasLargeText();
   const selectedHourStart = value - (value % MINUTES_PER_HOUR);
   const quarterOptions = MINUTE_OFFSETS.map((offset) => ({
     value: selectedHourStart + offset,
@@ -30,7 +32,7 @@ export function TimePicker({ value, onChange }) {
               key={hourStart}
               isSelected={isSelected}
               onPress={() => onChange(hourStart)}
-              style={styles.hour}
+              style={[styles.hour, hasLargeText && styles.wideHour]}
             >
               <AppText
                 isCentered
@@ -56,4 +58,5 @@ export function TimePicker({ value, onChange }) {
 const styles = StyleSheet.create({
   // Four columns, or fewer with large text.
   hour: { flexGrow: 1, minWidth: '23%' },
+  wideHour: { minWidth: '30%' },
 });
