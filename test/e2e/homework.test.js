@@ -185,7 +185,7 @@ test('each other kind of homework opens ready to do and can be completed', async
   expect((await listAudioStarts(page))[0].url).toContain('113');
   await getButton(page, 'Mark as done').click();
 
-  await getButtonContaining(page, 'Memorize Al-Falaq').click();
+  await getButtonContaining(page, 'Memorise Al-Falaq').click();
   await getButton(page, 'Start memorizing').click();
   await expect(page.getByRole('radio', { name: 'Read along' })).toBeVisible();
   await getButton(page, 'Back').click();

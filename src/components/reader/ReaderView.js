@@ -12,7 +12,7 @@ import {
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useReadingStore } from '../../store/reading';
 import { createStyleHook } from '../../theme';
-import { Column } from '../kit';
+import { Column, FixedChrome } from '../kit';
 import { MiniPlayer } from '../listen/MiniPlayer';
 import { FallbackNotice } from './FallbackNotice';
 import { FollowButton } from './FollowButton';
@@ -73,7 +73,9 @@ export function ReaderView({ verseKey }) {
   return (
     <ReaderViewContext value={readerView}>
       <View style={[styles.screen, { paddingTop: insets.top }]}>
-        <ReaderHeader layout={settings.layout} />
+        <FixedChrome>
+          <ReaderHeader layout={settings.layout} />
+        </FixedChrome>
         {showsTranslation && <FallbackNotice layout={settings.layout} />}
         <Column isFlexible ref={viewportRef} collapsable={false}>
           <ReaderText settings={settings} />
