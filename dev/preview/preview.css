@@ -76,3 +76,8 @@ div:has(+ input[role='switch']) {
   display: block;
   color: #5f6670;
 }
+
+/* Expo's refresh indicator would cover the first tab whenever a file in the repository changes. */
+.__expo_fast_refresh {
+  display: none !important;
+}
