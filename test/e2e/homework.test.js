@@ -186,7 +186,7 @@ test('each other kind of homework opens ready to do and can be completed', async
   await getButton(page, 'Mark as done').click();
 
   await getButtonContaining(page, 'Memorise Al-Falaq').click();
-  await getButton(page, 'Start memorizing').click();
+  await getButton(page, 'Start memorising').click();
   await expect(page.getByRole('radio', { name: 'Read along' })).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Mark as done').click();
