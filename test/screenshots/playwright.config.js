@@ -11,6 +11,8 @@ const OPTIONS_BY_VARIANT = {
 const LONG_TEXT_OPTIONS_BY_VARIANT = {
   'large-text': { ...OPTIONS_BY_VARIANT.light, fontScale: 2 },
   french: { phonePreferences: { theme: 'light', appLang: 'fr' } },
+  urdu: { phonePreferences: { theme: 'light', appLang: 'ur' } },
+  indonesian: { phonePreferences: { theme: 'light', appLang: 'id' } },
 };
 
 function createProjects(viewport, optionsByVariant) {
