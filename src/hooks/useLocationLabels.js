@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getDivisionNumber } from '../data/divisions';
 import { getLocationVerseKey } from '../data/search';
 import { getSurah } from '../data/surahs';
+import { joinLabels } from '../utils/joinDetails';
 import { useVerseLabels } from './useVerseLabels';
 
 export function useLocationLabels() {
@@ -24,7 +25,10 @@ export function useLocationLabels() {
     const { surah } = parseVerseKey(verseKey);
     if (kind === 'surah') {
       const { revelation, verseCount } = getSurah(surah);
-      const subtitle = `${t(`location.${revelation}`)} · ${t('location.verseCount', { count: verseCount })}`;
+      const subtitle = joinLabels([
+        t(`location.${revelation}`),
+        t('location.verseCount', { count: verseCount }),
+      ]);
       return { verseKey, surah, title: getSurahName(surah), subtitle };
     }
     const verseLabel = formatVerseRange({ firstVerseKey: verseKey });

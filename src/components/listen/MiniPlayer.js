@@ -10,6 +10,7 @@ import { usePlayingReciter, useReciterNameFormatter } from '../../hooks/listen/u
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { usePlayerStore } from '../../store/player';
 import { createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../theme';
+import { joinLabels } from '../../utils/joinDetails';
 import {
   AppText,
   DirectionView,
@@ -81,7 +82,7 @@ function PlayerBar({ verseKey }) {
       <Row style={styles.bar}>
         <Touchable accessibilityHint={t('player.open')} onPress={openPlayer} style={styles.summary}>
           <AppText variant="bodyStrong" numberOfLines={1}>
-            {`${getSurahName(surah)} · ${verse}`}
+            {joinLabels([getSurahName(surah), verse])}
           </AppText>
           <Subtitle />
         </Touchable>

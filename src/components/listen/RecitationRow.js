@@ -10,6 +10,7 @@ import { getRecitationKey } from '../../store/listen/library';
 import { useTransferStore } from '../../store/listen/transfers';
 import { usePlayerStore } from '../../store/player';
 import { createStyleHook, SPACING } from '../../theme';
+import { joinLabels } from '../../utils/joinDetails';
 import { DownloadError } from '../DownloadRow';
 import { Column, IconTile, ListRow, Row } from '../kit';
 import { NumberStar } from '../quran/NumberStar';
@@ -49,7 +50,7 @@ export const RecitationRow = memo(function RecitationRow({ item }) {
               )
             }
             title={title}
-            subtitle={`${detail} · ${formatFileSize(sizeBytes)}`}
+            subtitle={joinLabels([detail, formatFileSize(sizeBytes)])}
             trailing={
               hasLatinTitle && <SurahName aria-hidden surah={surah} fontSize={NAME_FONT_SIZE} />
             }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/prayer/usePrayerTimes';
 import { useFormatters } from '../../hooks/useFormatters';
 import { updatePrayerSettings } from '../../store/prayerSettings';
+import { joinLabels } from '../../utils/joinDetails';
 import { ListCard, OptionRow, Section } from '../kit';
 
 export function AsrSchoolSection({ settings }) {
@@ -20,7 +21,7 @@ export function AsrSchoolSection({ settings }) {
           return (
             <OptionRow
               key={asrSchool}
-              title={`${t(`asr.${asrSchool}.name`)} · ${formatTime(asr, settings.tz)}`}
+              title={joinLabels([t(`asr.${asrSchool}.name`), formatTime(asr, settings.tz)])}
               subtitle={isSuggested ? t('asr.suggested', { description }) : description}
               isSelected={asrSchool === settings.asrSchool}
               onPress={() => updatePrayerSettings({ asrSchool })}

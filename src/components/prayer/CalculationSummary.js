@@ -4,9 +4,8 @@ import { hasCorrections } from '@rehal/domain/prayerTimes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
+import { joinLabels } from '../../utils/joinDetails';
 import { AppText, Touchable } from '../kit';
-
-const SEPARATOR = ' · ';
 
 /** Names every setting that affects the times, and opens those settings. */
 export function CalculationSummary({ settings }) {
@@ -19,11 +18,11 @@ export function CalculationSummary({ settings }) {
   return (
     <Touchable onPress={() => navigation.navigate('PrayerSettings')} style={styles.summary}>
       <AppText isCentered variant="caption" color="mutedText">
-        {t(`methods.${settings.method}`) + SEPARATOR + t(`asr.${settings.asrSchool}.name`)}
+        {joinLabels([t(`methods.${settings.method}`), t(`asr.${settings.asrSchool}.name`)])}
       </AppText>
       {adjustments.length > 0 && (
         <AppText isCentered variant="caption" color="mutedText">
-          {adjustments.join(SEPARATOR)}
+          {joinLabels(adjustments)}
         </AppText>
       )}
     </Touchable>

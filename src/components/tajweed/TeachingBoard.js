@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useUnitsQuery } from '../../data/courses';
 import { SPACING } from '../../theme';
+import { joinLabels } from '../../utils/joinDetails';
 import { AppText, Column, IconButton, QueryView, Row } from '../kit';
 import { MouthExplorer } from './mouth/MouthExplorer';
 import { LetterExplorer } from './study/LetterExplorer';
@@ -29,7 +30,7 @@ function BoardUnit({ unit, board, selection, onChange }) {
         )}
         <Column isFlexible>
           <AppText isCentered variant="captionStrong" color="mutedText">
-            {unit.title} · {t('position', { number: pageIndex + 1, total: pageCount })}
+            {joinLabels([unit.title, t('position', { number: pageIndex + 1, total: pageCount })])}
           </AppText>
         </Column>
         {onChange && (

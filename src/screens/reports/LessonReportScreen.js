@@ -10,6 +10,7 @@ import { ReportSummaryCard } from '../../components/reports/ReportSummaryCard';
 import { ReportTrend } from '../../components/reports/ReportTrend';
 import { useShareReport } from '../../hooks/reports/useShareReport';
 import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
+import { joinLabels } from '../../utils/joinDetails';
 
 function LessonReport({ lesson, report, subtitle }) {
   const { t } = useTranslation('reports');
@@ -23,7 +24,7 @@ function LessonReport({ lesson, report, subtitle }) {
       <IconButton
         icon="share-outline"
         label={t('common:share')}
-        onPress={() => shareReport(`${t('report.title')} · ${subtitle}`, report)}
+        onPress={() => shareReport(joinLabels([t('report.title'), subtitle]), report)}
       />
     </Header>
   );

@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY } from '@rehal/domain/time';
 import i18next, { t } from 'i18next';
 import { createFormatters } from '../formatters';
+import { joinLabels } from '../joinDetails';
 import { getLocationLabel } from '../locationLabels';
 
 function describePrayerReminder({ prayerKey, time, offsetMin }, formatters, prayerSettings) {
@@ -11,7 +12,10 @@ function describePrayerReminder({ prayerKey, time, offsetMin }, formatters, pray
       offsetMin === 0
         ? t('prayer:notification.prayerNow', { prayer })
         : t(`prayer:notification.${offsetKey}`, { prayer, count: Math.abs(offsetMin) }),
-    body: `${formatters.formatTime(time, prayerSettings.tz)} · ${getLocationLabel(prayerSettings)}`,
+    body: joinLabels([
+      formatters.formatTime(time, prayerSettings.tz),
+      getLocationLabel(prayerSettings),
+    ]),
     data: { prayerKey },
   };
 }

@@ -4,6 +4,7 @@ import { usePackCatalogQuery } from '../../../api/packs';
 import { listTafsirWorks } from '../../../data/tafsir';
 import { useInstalledPacksStore } from '../../../store/packs';
 import { useReadingStore } from '../../../store/reading';
+import { joinLabels } from '../../../utils/joinDetails';
 import { AppText, Chip, ChipGroup, ListCard, Notice, QueryView, Sheet } from '../../kit';
 import { PackRow } from '../PackRow';
 import { TafsirEntry } from './TafsirEntry';
@@ -43,13 +44,12 @@ export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
   const currentWork = works.find(({ id }) => id === chosenWorkId) ?? works.find(isOnDevice);
 
   function renderChip(work) {
-    const languageSuffix =
-      work.language === language ? '' : ` · ${t(`languages.${work.language}`)}`;
+    const otherLanguageName = work.language !== language && t(`languages.${work.language}`);
     return (
       <Chip
         key={work.id}
         role="radio"
-        label={work.title + languageSuffix}
+        label={joinLabels([work.title, otherLanguageName])}
         icon={isOnDevice(work) ? undefined : 'arrow-down-circle-outline'}
         isSelected={work === currentWork}
         onPress={() => useReadingStore.setState({ tafsirWorkId: work.id })}

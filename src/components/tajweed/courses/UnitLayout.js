@@ -3,6 +3,7 @@ import { EXERCISE_COUNT } from '@rehal/domain/courses/progress';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../theme';
+import { joinLabels } from '../../../utils/joinDetails';
 import { Header, ProgressBar, Screen } from '../../kit';
 
 /** The screen around one step of a unit: a page, an exercise or, last of all, the result. */
@@ -13,7 +14,7 @@ export function UnitLayout({ unit, stepIndex, headerAction, footer, children }) 
   const position = t('unit.position', { number: unitNumber, total: unitCount });
   const header = (
     <>
-      <Header title={unit.title} subtitle={`${t(`${courseId}.shortTitle`)} · ${position}`}>
+      <Header title={unit.title} subtitle={joinLabels([t(`${courseId}.shortTitle`), position])}>
         {headerAction}
       </Header>
       <ProgressBar

@@ -5,6 +5,7 @@ import { usePassagePlayer } from '../../../hooks/tajweed/usePassagePlayer';
 import { useRuleLabels } from '../../../hooks/tajweed/useRuleLabels';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
 import { createStyleHook, RADIUS, SPACING } from '../../../theme';
+import { joinLabels } from '../../../utils/joinDetails';
 import { AppText, Card, Column, IconButton, Row, Touchable } from '../../kit';
 import { PlayButton } from '../PlayButton';
 import { PracticeSheet } from '../recording/PracticeSheet';
@@ -19,7 +20,7 @@ function ExampleCaption({ example: { words, span, note } }) {
   return (
     <Column isFlexible>
       <AppText variant="captionStrong">
-        {showsRule ? `${getRuleName(span.ruleId)} · ${verseLabel}` : verseLabel}
+        {joinLabels([showsRule && getRuleName(span.ruleId), verseLabel])}
       </AppText>
       {showsRule && (
         <AppText variant="caption" color="mutedText">
