@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountGate } from '../components/signIn/AccountGate';
 import { ONBOARDING_ROUTES } from '../screens/onboarding/routes';
 import { usePreferencesStore } from '../store/preferences';
+import { useDeferredLink } from './deferredLink';
 import { HomeTabs } from './HomeTabs';
 import { STACK_ROUTES } from './stackRoutes';
 
@@ -14,6 +15,7 @@ function renderAccountGate({ children }) {
 
 export function RootStack() {
   const hasCompletedOnboarding = usePreferencesStore((state) => state.hasCompletedOnboarding);
+  useDeferredLink(hasCompletedOnboarding);
   const routes = hasCompletedOnboarding ? APP_ROUTES : ONBOARDING_ROUTES;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

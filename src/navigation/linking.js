@@ -1,3 +1,4 @@
+import { getStateFromLink } from './deferredLink';
 import { STACK_ROUTES } from './stackRoutes';
 import { TAB_ROUTES } from './tabRoutes';
 
@@ -9,6 +10,7 @@ function getLinksByName(routes) {
 
 export const LINKING = {
   prefixes: ['rehal://'],
+  getStateFromPath: getStateFromLink,
   config: {
     // A linked screen opens on top of Home, so that Back has somewhere to go.
     initialRouteName: 'Home',

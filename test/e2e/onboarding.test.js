@@ -48,3 +48,20 @@ test('signing in from the welcome screen omits the account step', async ({ openP
   await pressButtons(page, ['Continue', 'Continue', 'Skip for now']);
   await expect(page.getByRole('tab', { name: 'Read' })).toBeVisible();
 });
+
+test('a link that was opened before onboarding opens after it, above Home', async ({
+  openPhone,
+}) => {
+  const page = await openPhone('/settings/credits');
+  await pressButtons(page, [
+    'Get started',
+    'Continue',
+    'Continue',
+    'Skip for now',
+    'Continue as guest',
+  ]);
+  await page.getByRole('heading', { name: 'Credits' }).waitFor();
+
+  await pressButtons(page, ['Back']);
+  await expect(page.getByRole('tab', { name: 'Read' })).toBeVisible();
+});
