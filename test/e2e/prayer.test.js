@@ -44,6 +44,13 @@ test('schedules a Fajr reminder 10 minutes before Fajr', async ({ openPhone }) =
     .toMatchObject({ fireAt: '2027-01-08T05:52:00.000Z', title: 'Fajr in 10 minutes' });
 });
 
+test('choosing an offset turns the reminder on', async ({ openPhone }) => {
+  const page = await openPrayerTab(openPhone, { location: LONDON });
+  await getTimeRow(page, 'Asr').click();
+  await page.getByRole('radio', { name: '10 min before' }).click();
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(7);
+});
+
 test('tapping a delivered reminder opens the Prayer tab', async ({ openPhone }) => {
   const page = await openPrayerPhone(openPhone, '/notifications', {
     settings: { location: LONDON, reminders: { asr: { on: true, offsetMin: 0 } } },

@@ -9,17 +9,24 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function usePrayerReminder(prayerKey) {
   const { on, offsetMin } = usePrayerSettingsStore((state) => getPrayerReminder(state, prayerKey));
   const { isGranted, isDenied, requestPermission } = useNotificationPermission();
+  const isOn = on && isGranted;
 
-  async function setIsOn(isOn) {
-    if (isOn && !isGranted && !(await requestPermission())) return;
-    updatePrayerReminder(prayerKey, { on: isOn });
+  async function setIsOn(shouldBeOn) {
+    if (shouldBeOn && !isGranted && !(await requestPermission())) return;
+    updatePrayerReminder(prayerKey, { on: shouldBeOn });
+  }
+
+  /** Choosing a time also turns the reminder on. */
+  function setOffsetMin(minutes) {
+    updatePrayerReminder(prayerKey, { offsetMin: minutes });
+    if (!isOn && !isDenied) setIsOn(true);
   }
 
   return {
-    isOn: on && isGranted,
+    isOn,
     isDisabled: isDenied,
     offsetMin,
     setIsOn,
-    setOffsetMin: (minutes) => updatePrayerReminder(prayerKey, { offsetMin: minutes }),
+    setOffsetMin,
   };
 }
