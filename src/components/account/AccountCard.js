@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUser } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/joinDetails';
+import { addLineBreakOpportunities } from '../../utils/lineBreaks';
 import { AppText, Avatar, Button, Column, HeroCard, Row } from '../kit';
 
 function GuestCard() {
@@ -38,7 +39,7 @@ export function AccountCard() {
             {joinDetails([user.displayName])}
           </AppText>
           <AppText variant={hasLargeText ? 'caption' : 'body'} color="onHeroMuted">
-            {joinDetails([user.email])}
+            {joinDetails([addLineBreakOpportunities(user.email)])}
           </AppText>
         </Column>
       </Row>

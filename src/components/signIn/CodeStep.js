@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
 import { useForm } from '../../hooks/useForm';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { showToast } from '../../store/toast';
 import { showErrorToast } from '../../utils/errorMessages';
+import { addLineBreakOpportunities } from '../../utils/lineBreaks';
 import { Button, FormTextField } from '../kit';
 import { SignInStep } from './SignInStep';
 
@@ -26,6 +28,7 @@ export function CodeStep({ email, onChangeEmail }) {
       }
     },
   });
+  useHardwareBack(onChangeEmail);
 
   function handleResend() {
     requestCode.mutate(email, {
@@ -37,7 +40,10 @@ export function CodeStep({ email, onChangeEmail }) {
   return (
     <SignInStep
       title={t('code.title')}
-      message={t('code.message', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+      message={t('code.message', {
+        email: addLineBreakOpportunities(email),
+        minutes: SIGN_IN_CODE_LIFETIME_MINUTES,
+      })}
       form={form}
       submitLabel={t('code.submit')}
       onBack={onChangeEmail}

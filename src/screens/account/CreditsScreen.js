@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CREDIT_GROUPS } from '../../components/account/credits';
 import { Header, ListCard, ListRow, Notice, Screen, Section } from '../../components/kit';
 import { joinDetails } from '../../utils/joinDetails';
+import { addLineBreakOpportunities } from '../../utils/lineBreaks';
 
 export function CreditsScreen() {
   const { t } = useTranslation('account');
@@ -15,7 +16,7 @@ export function CreditsScreen() {
               <ListRow
                 key={name}
                 title={t(`credits.items.${name}`)}
-                subtitle={joinDetails(sources)}
+                subtitle={joinDetails(sources.map(addLineBreakOpportunities))}
               />
             ))}
           </ListCard>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useHardwareBack } from '../../../hooks/teaching/useHardwareBack';
 import { useNewTutorForm } from '../../../hooks/teaching/useNewTutorForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { AppText, Column, Header, ProgressBar, Screen } from '../../kit';
 import { WeeklyHoursFields } from '../availability/WeeklyHoursFields';
 import { SubmitFooter } from '../SubmitFooter';
