@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -27,12 +28,19 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        hasLargeText && styles.largeText,
+        style,
+      ]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -61,6 +69,8 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.full,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
+  // A label of several lines needs the width, and would touch fully rounded ends.
+  largeText: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.hero },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   outline: { borderWidth: 1, borderColor: colors.primary },

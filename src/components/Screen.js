@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyleHook, SPACING } from '../theme';
 import { FixedChrome } from './FixedChrome';
@@ -14,6 +15,25 @@ function ScrollingContent({ onRefresh, children }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** With large text a footer can outgrow the screen, so its height is limited and it scrolls. */
+function Footer({ paddingBottom, children }) {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.footerContent, { paddingBottom }];
+  if (!hasLargeText) return <View style={[styles.footer, contentStyle]}>{children}</View>;
+  return (
+    <ScrollView
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.footer, styles.scrollingFooter]}
+      contentContainerStyle={contentStyle}
     >
       {children}
     </ScrollView>
@@ -46,11 +66,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
           children
         )}
       </View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
-          <FixedChrome>{footer}</FixedChrome>
-        </View>
-      )}
+      {footer && <Footer paddingBottom={footerPadding}>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -65,12 +81,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xl,
   },
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  scrollingFooter: { flexGrow: 0, maxHeight: '50%' },
+  footerContent: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

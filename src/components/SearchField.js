@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_CHROME_FONT_SCALE, createStyleHook, RADIUS, SPACING } from '../theme';
+import { createStyleHook, RADIUS, SPACING } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -20,7 +20,6 @@ export function SearchField({ placeholder, value, onChangeText, ...inputProps })
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

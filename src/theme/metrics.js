@@ -5,8 +5,10 @@ export const ICON_SIZE = { tiny: 13, small: 16, medium: 20, large: 24, huge: 40 
 export const MIN_TARGET_SIZE = 44;
 // WCAG asks for text that scales to 200%.
 export const MAX_FONT_SCALE = 2;
-// Text in bars and other fixed-size controls stops growing at this multiple of its size.
+// Text in headers and fixed-size controls stops growing at this multiple, as in native bars.
 export const MAX_CHROME_FONT_SCALE = 1.3;
+// Six toolbar buttons must fit side by side on a small phone.
+export const MAX_TOOLBAR_FONT_SCALE = 1.15;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 36, lineHeight: 46, fontWeight: '900' },

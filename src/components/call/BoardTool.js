@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ToolButton } from '../kit';
 import { TeachingBoardPicker } from '../tajweed/TeachingBoardPicker';
-import { ToolButton } from './ToolButton';
 
 export function BoardTool({ call, isActive }) {
   const { t } = useTranslation('call');

@@ -5,9 +5,14 @@ import { useEndLessonMutation } from '../../hooks/call/useEndLessonMutation';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
 import { isCameraOn, isMicrophoneOn } from '../../services/call/localMedia';
 import { showToast } from '../../store/toast';
-import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme';
+import {
+  createStyleHook,
+  MAX_TOOLBAR_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../theme';
 import { AppText, IconButton, Row, Touchable } from '../kit';
-import { MAX_CONTROL_FONT_SCALE } from './ToolButton';
 
 function RoundButton({ isOff, onPress, ...buttonProps }) {
   const styles = useStyles();
@@ -33,7 +38,7 @@ function TextButton({ label, isDestructive, ...touchableProps }) {
         isCentered
         variant="captionStrong"
         color="onStage"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 import { FULL_CONCEALMENT, NO_CONCEALMENT } from '@rehal/domain/liveLessons/concealment';
 import { getNextVerseKey, getPreviousVerseKey } from '@rehal/domain/verseKeys';
 import { useTranslation } from 'react-i18next';
-import { ToolButton } from './ToolButton';
+import { ToolButton } from '../kit';
 
 export function MushafTools({ call, view: { pointer, concealment }, versePlayer }) {
   const { t } = useTranslation('call');

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { HifzTool } from '../hifz/tutor/HifzTool';
-import { Row } from '../kit';
+import { Row, ToolButton } from '../kit';
 import { BoardTool } from './BoardTool';
 import { MushafTools } from './MushafTools';
-import { ToolButton } from './ToolButton';
 
 export function TutorTools({ call, learnerId, view, versePlayer }) {
   const { t } = useTranslation('call');

@@ -1,8 +1,9 @@
 import { getIsoDate } from '@rehal/domain/hifz/days';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Card, Column, Row } from '../kit';
-import { ProgressRing } from './ProgressRing';
+import { AppText, Card, Column, ProgressRing, Row } from '../kit';
+
+const RING_SIZE = { diameter: 84, strokeWidth: 8 };
 
 /** `children` are badges below the figures. */
 export function PlanSummaryCard({
@@ -15,6 +16,8 @@ export function PlanSummaryCard({
     known: formatNumber(knownCount),
     total: formatNumber(verseCount),
   });
+  // Rounded down, so that 100% means that nothing is left.
+  const fraction = Math.floor((knownCount * 100) / verseCount) / 100;
   const paceText = finishDay
     ? t('summary.pace', {
         target: plan.dailyTarget,
@@ -24,7 +27,11 @@ export function PlanSummaryCard({
   return (
     <Card>
       <Row gap="lg">
-        <ProgressRing label={countText} count={knownCount} total={verseCount} />
+        <ProgressRing label={countText} fraction={fraction} {...RING_SIZE}>
+          <AppText variant="title" allowFontScaling={false}>
+            {formatNumber(fraction, { style: 'percent' })}
+          </AppText>
+        </ProgressRing>
         <Column isFlexible gap="xs">
           <AppText variant="header">{countText}</AppText>
           <AppText variant="caption" color="mutedText">

@@ -7,6 +7,7 @@ import { usePlayback } from '../../hooks/listen/usePlayback';
 import { usePlaybackStatusText } from '../../hooks/listen/usePlaybackStatusText';
 import { usePlayerControls } from '../../hooks/listen/usePlayerControls';
 import { usePlayingReciter, useReciterNameFormatter } from '../../hooks/listen/useReciters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { usePlayerStore } from '../../store/player';
 import { createStyleHook, MIN_TARGET_SIZE, SPACING } from '../../theme';
@@ -21,7 +22,7 @@ import {
   Touchable,
 } from '../kit';
 import { PlaybackNotice } from './PlaybackNotice';
-import { TransportControls } from './TransportControls';
+import { PlayPauseButton, TransportControls } from './TransportControls';
 
 // The bar has whole percent steps, so finer changes need no render.
 const FRACTION_DIGIT_COUNT = 2;
@@ -67,6 +68,7 @@ function Subtitle() {
 function PlayerBar({ verseKey }) {
   const { t } = useTranslation('listen');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const { getSurahName } = useVerseLabels();
   const { stopPlayback } = usePlayerControls();
@@ -86,7 +88,7 @@ function PlayerBar({ verseKey }) {
           </AppText>
           <Subtitle />
         </Touchable>
-        <TransportControls />
+        {hasLargeText ? <PlayPauseButton /> : <TransportControls />}
         <IconButton
           icon={isPlaying ? 'chevron-up' : 'close'}
           color="mutedText"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlayingReciter, useReciterNameFormatter } from '../../hooks/listen/useReciters';
 import { useDirection } from '../../hooks/useDirection';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { AppText, Column, HeroCard, Icon, Row } from '../kit';
 import { SurahName } from '../quran/SurahName';
@@ -10,13 +11,19 @@ import { ReciterSheet } from './ReciterSheet';
 
 const NAME_FONT_SIZE = 32;
 
+function Emblem({ surah }) {
+  const hasLatinTitle = useDirection() === 'ltr';
+  if (!hasLatinTitle) return <Icon name="headset-outline" size="huge" color="gold" />;
+  return <SurahName aria-hidden surah={surah} fontSize={NAME_FONT_SIZE} color="gold" />;
+}
+
 /** Names the surah and its reciter, and opens the list of reciters. */
 export function PlayerBanner({ surah }) {
   const { t } = useTranslation('listen');
   const { getSurahName } = useVerseLabels();
   const getReciterName = useReciterNameFormatter();
   const reciter = usePlayingReciter();
-  const hasLatinTitle = useDirection() === 'ltr';
+  const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -38,11 +45,7 @@ export function PlayerBanner({ surah }) {
               </Row>
             )}
           </Column>
-          {hasLatinTitle ? (
-            <SurahName aria-hidden surah={surah} fontSize={NAME_FONT_SIZE} color="gold" />
-          ) : (
-            <Icon name="headset-outline" size="huge" color="gold" />
-          )}
+          {!hasLargeText && <Emblem surah={surah} />}
         </Row>
       </HeroCard>
       <ReciterSheet

@@ -4,23 +4,15 @@ import { StyleSheet } from 'react-native';
 import { usePlayback } from '../../hooks/listen/usePlayback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListenSettingsStore } from '../../store/listen/listenSettings';
-import { MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { AppText, Icon, Row, Touchable } from '../kit';
+import { SPACING } from '../../theme';
+import { Row, ToolButton } from '../kit';
 import { AddToPlaylistSheet } from './AddToPlaylistSheet';
 import { PlaybackOptionsSheet } from './PlaybackOptionsSheet';
 import { formatRepeatCount } from './RepeatCountField';
 import { RepeatSheet } from './RepeatSheet';
 
-function ToolButton({ icon, label, isActive, ...touchableProps }) {
-  const color = isActive ? 'audio' : 'mutedText';
-  return (
-    <Touchable style={styles.tool} {...touchableProps}>
-      <Icon name={isActive ? icon : `${icon}-outline`} size="large" color={color} />
-      <AppText isCentered variant="small" color={color}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
+function getSettingAppearance(icon, isActive) {
+  return { icon: isActive ? icon : `${icon}-outline`, isActive, activeColor: 'audio' };
 }
 
 /** The full player's row of settings, with their sheets. */
@@ -43,29 +35,26 @@ export function PlayerToolbar({ verseKey }) {
   return (
     <Row gap="xs" style={styles.toolbar}>
       <ToolButton
-        icon="repeat"
+        {...getSettingAppearance('repeat', isRepeating)}
         label={
           isRepeating
             ? `${t('repeat.title')} ×${formatRepeatCount(repeat.count)}`
             : t('repeat.title')
         }
-        isActive={isRepeating}
         onPress={() => setOpenSheet('repeat')}
       />
       <ToolButton
-        icon="speedometer"
+        {...getSettingAppearance('speedometer', speed !== 1)}
         label={`${t('options.speed')} ${formatNumber(speed)}×`}
-        isActive={speed !== 1}
         onPress={() => setOpenSheet('options')}
       />
       <ToolButton
-        icon="chatbubble-ellipses"
+        {...getSettingAppearance('chatbubble-ellipses', pauseRatio > 0)}
         label={t('options.pauseButton')}
-        isActive={pauseRatio > 0}
         onPress={() => setOpenSheet('options')}
       />
       <ToolButton
-        icon="add-circle"
+        icon="add-circle-outline"
         label={t('playlists.button')}
         aria-label={t('playlists.addTo')}
         onPress={openPlaylistSheet}
@@ -82,6 +71,5 @@ export function PlayerToolbar({ verseKey }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { alignItems: 'flex-start' },
-  tool: { flex: 1, minHeight: MIN_TARGET_SIZE, alignItems: 'center', paddingTop: SPACING.xs },
+  toolbar: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 });

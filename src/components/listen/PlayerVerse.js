@@ -10,6 +10,7 @@ import { DiamondDivider } from '../kit';
 import { ContentText } from '../quran/ContentText';
 import { QuranWord } from '../quran/QuranWord';
 import { WordFlow } from '../quran/WordFlow';
+import { PlaybackNotice } from './PlaybackNotice';
 
 const SHORT_VERSE_WORD_COUNT = 8;
 const SHORT_VERSE_FONT_SIZE = 36;
@@ -46,6 +47,7 @@ function ScrollingVerse({ verse }) {
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onScrollBeginDrag={() => setIsFollowing(false)}
     >
+      <PlaybackNotice />
       <View onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)}>
         <WordFlow isCentered verses={[verse]} typography={typography} renderWord={renderWord} />
       </View>

@@ -26,7 +26,7 @@ export function PlaylistVerseRow({
     !isLast && { name: 'moveDown', label: t('playlists.moveDown') },
   ].filter(Boolean);
 
-  function renderContent({ accessibilityActions, onAccessibilityAction }) {
+  function renderContent({ isDisabled, accessibilityActions, onAccessibilityAction }) {
     function handleAccessibilityAction(event) {
       const { actionName } = event.nativeEvent;
       if (actionName === 'moveUp') onMove(-1);
@@ -40,6 +40,7 @@ export function PlaylistVerseRow({
           testID={`playlist-verse-${verseKey}`}
           accessibilityActions={[...moveActions, ...accessibilityActions]}
           onAccessibilityAction={handleAccessibilityAction}
+          isDisabled={isDisabled}
           onPress={onPress}
           onLongPress={() => startDrag()}
           style={styles.verse}

@@ -1,6 +1,8 @@
+import { getVerseKey, hasCustomQueue } from '@rehal/domain/playback/selectors';
 import { getVerseCount, parseVerseKey } from '@rehal/domain/verseKeys';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlayback } from '../../hooks/listen/usePlayback';
 import { usePlayerControls } from '../../hooks/listen/usePlayerControls';
 import { useReciterNameFormatter } from '../../hooks/listen/useReciters';
 import { useDirection } from '../../hooks/useDirection';
@@ -8,7 +10,6 @@ import { useFileSizeFormatter } from '../../hooks/useFileSizeFormatter';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { getRecitationKey } from '../../store/listen/library';
 import { useTransferStore } from '../../store/listen/transfers';
-import { usePlayerStore } from '../../store/player';
 import { createStyleHook, SPACING } from '../../theme';
 import { joinLabels } from '../../utils/joinDetails';
 import { DownloadError } from '../DownloadRow';
@@ -18,6 +19,12 @@ import { SurahName } from '../quran/SurahName';
 import { SurahDownloadButton } from './SurahDownloadButton';
 
 const NAME_FONT_SIZE = 20;
+
+/** A verse of `surah` in a playlist or a range does not count. */
+function isSurahInProgress(playback, surah) {
+  if (playback.phase === 'ended' || hasCustomQueue(playback)) return false;
+  return parseVerseKey(getVerseKey(playback)).surah === surah;
+}
 
 /** `item` is a row of `useRecitationRows`. */
 export const RecitationRow = memo(function RecitationRow({ item }) {
@@ -30,9 +37,7 @@ export const RecitationRow = memo(function RecitationRow({ item }) {
   const title = useVerseLabels().getSurahName(surah);
   const hasLatinTitle = useDirection() === 'ltr';
   const transfer = useTransferStore((state) => state.transfers[getRecitationKey(item)]);
-  const isCurrent = usePlayerStore(
-    ({ verseKey }) => verseKey !== null && parseVerseKey(verseKey).surah === surah,
-  );
+  const isCurrent = usePlayback((playback) => isSurahInProgress(playback, surah));
   const detail = isSubstitute
     ? getReciterName(reciter)
     : t('verseCount', { count: getVerseCount(surah) });

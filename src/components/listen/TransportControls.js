@@ -10,7 +10,7 @@ import { DirectionView, Icon, IconButton, Touchable } from '../kit';
 
 const LARGE_BUTTON_SIZE = 68;
 
-function PlayButton({ isLarge }) {
+export function PlayPauseButton({ isLarge }) {
   const { t } = useTranslation('listen');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -50,7 +50,7 @@ export function TransportControls({ isLarge }) {
         label={t('player.previous')}
         onPress={skipToPreviousVerse}
       />
-      <PlayButton isLarge={isLarge} />
+      <PlayPauseButton isLarge={isLarge} />
       <IconButton
         icon="play-skip-forward"
         size={size}

@@ -4,8 +4,7 @@ import { parseVerseKey } from '@rehal/domain/verseKeys';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, FixedChrome, IconButton, Row, Screen } from '../../components/kit';
-import { PlaybackNotice } from '../../components/listen/PlaybackNotice';
+import { AppText, Column, IconButton, Row, Screen } from '../../components/kit';
 import { PlayerBanner } from '../../components/listen/PlayerBanner';
 import { PlayerToolbar } from '../../components/listen/PlayerToolbar';
 import { PlayerVerse } from '../../components/listen/PlayerVerse';
@@ -63,12 +62,9 @@ export function PlayerScreen({ navigation }) {
       header={<PlayerHeader navigation={navigation} verseKey={verseKey} />}
       footer={footer}
     >
-      <FixedChrome>
-        <Column gap="md" style={styles.summary}>
-          <PlayerBanner surah={parseVerseKey(verseKey).surah} />
-          <PlaybackNotice />
-        </Column>
-      </FixedChrome>
+      <Column style={styles.banner}>
+        <PlayerBanner surah={parseVerseKey(verseKey).surah} />
+      </Column>
       <PlayerVerse verseKey={verseKey} />
     </Screen>
   );
@@ -76,5 +72,5 @@ export function PlayerScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { padding: SPACING.xs },
-  summary: { paddingHorizontal: SPACING.lg },
+  banner: { paddingHorizontal: SPACING.lg },
 });

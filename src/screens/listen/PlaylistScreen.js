@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, EmptyState, Header, Row, Screen } from '../../components/kit';
+import { Button, ButtonRow, EmptyState, Header, Screen } from '../../components/kit';
 import { MiniPlayer } from '../../components/listen/MiniPlayer';
 import { PlaylistMenu } from '../../components/listen/PlaylistMenu';
 import { PlaylistVerseList } from '../../components/listen/PlaylistVerseList';
@@ -28,23 +27,21 @@ function PlaylistDetail({ playlist }) {
     </Header>
   );
   const footer = verseCount > 0 && (
-    <Row isWrapping>
+    <ButtonRow>
       <Button
         isCompact
         variant="tonal"
         icon="add"
         label={t('playlists.addVerse')}
         onPress={openPicker}
-        style={styles.action}
       />
       <Button
         isCompact
         icon="play"
         label={t('playlists.playAll')}
         onPress={() => playPlaylist(playlist)}
-        style={styles.action}
       />
-    </Row>
+    </ButtonRow>
   );
 
   return (
@@ -88,7 +85,3 @@ export function PlaylistScreen({ route, navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

@@ -1,4 +1,4 @@
-import { Header, QueryView, Screen } from '../../components/kit';
+import { QueryScreen } from '../../components/kit';
 import { PageLayout } from '../../components/shelf/layouts/PageLayout';
 import { StepsLayout } from '../../components/shelf/layouts/StepsLayout';
 import { TopicsLayout } from '../../components/shelf/layouts/TopicsLayout';
@@ -25,13 +25,15 @@ function OpenArticle({ article, blockIndex }) {
 /** The optional `blockIndex` parameter replaces the stored reading position. */
 export function ArticleScreen({ route }) {
   const { articleId, blockIndex } = route.params;
-  const query = useArticleQuery(articleId);
-  if (query.data === null) return <MissingContentScreen />;
-  if (query.data)
-    return <OpenArticle key={query.data.id} article={query.data} blockIndex={blockIndex} />;
   return (
-    <Screen header={<Header />}>
-      <QueryView query={query} />
-    </Screen>
+    <QueryScreen query={useArticleQuery(articleId)}>
+      {(article) =>
+        article ? (
+          <OpenArticle key={article.id} article={article} blockIndex={blockIndex} />
+        ) : (
+          <MissingContentScreen />
+        )
+      }
+    </QueryScreen>
   );
 }

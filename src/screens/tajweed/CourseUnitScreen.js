@@ -1,20 +1,12 @@
 import { UNIT_IDS } from '@rehal/domain/courses/catalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, QueryView, Screen } from '../../components/kit';
+import { EmptyState, Header, QueryScreen, Screen } from '../../components/kit';
 import { UnitPages } from '../../components/tajweed/courses/UnitPages';
 import { UnitResult } from '../../components/tajweed/courses/UnitResult';
 import { UnitExercises } from '../../components/tajweed/exercises/UnitExercises';
 import { useExerciseVersesQuery, useUnitsQuery } from '../../data/courses';
 import { useCourseProgress } from '../../hooks/tajweed/useCourseProgress';
-
-function PendingScreen({ query }) {
-  return (
-    <Screen header={<Header />}>
-      <QueryView query={query} />
-    </Screen>
-  );
-}
 
 function UnitStages({ unit }) {
   const versesQuery = useExerciseVersesQuery();
@@ -38,8 +30,11 @@ function UnitStages({ unit }) {
       />
     );
   }
-  if (!versesQuery.data) return <PendingScreen query={versesQuery} />;
-  return <UnitExercises unit={unit} verses={versesQuery.data} onFinish={finishExercises} />;
+  return (
+    <QueryScreen query={versesQuery}>
+      {(verses) => <UnitExercises unit={unit} verses={verses} onFinish={finishExercises} />}
+    </QueryScreen>
+  );
 }
 
 export function CourseUnitScreen({ navigation, route }) {
@@ -58,6 +53,9 @@ export function CourseUnitScreen({ navigation, route }) {
       </Screen>
     );
   }
-  if (!unitsQuery.data) return <PendingScreen query={unitsQuery} />;
-  return <UnitStages key={unitId} unit={unitsQuery.data[unitId]} />;
+  return (
+    <QueryScreen query={unitsQuery}>
+      {(units) => <UnitStages key={unitId} unit={units[unitId]} />}
+    </QueryScreen>
+  );
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button } from 'react-native';
 import { MiniPlayer } from '../../../src/components/listen/MiniPlayer';
+import { RecitationRow } from '../../../src/components/listen/RecitationRow';
 import { useLessonAudioMode } from '../../../src/hooks/listen/useLessonAudioMode';
 import { usePlaybackEffects } from '../../../src/hooks/listen/usePlaybackEffects';
 import { usePlayerControls } from '../../../src/hooks/listen/usePlayerControls';
@@ -92,6 +93,23 @@ test('offers a reciter who has the surah that the chosen one lacks', async () =>
   expect(screen.getByText('An-Nas is not available from Mishary Alafasy.')).toBeVisible();
   await pressButton('Play with Al-Husary');
   expect(nativeAudio.players[0].lockScreenMetadata.artist).toBe('Al-Husary');
+});
+
+test("a surah's row starts the whole surah while a range of it is playing", async () => {
+  function RangeScreen() {
+    const { playRange } = usePlayerControls();
+    const range = { firstVerseKey: '112:3', lastVerseKey: '112:4' };
+    return (
+      <>
+        <Button title="Play range" onPress={() => playRange(range)} />
+        <RecitationRow item={{ reciter: { id: 'alafasy' }, surah: 112, sizeBytes: 1000 }} />
+      </>
+    );
+  }
+  renderScreen(RangeScreen, { services });
+  await pressButton('Play range');
+  await pressButton(/4 verses/);
+  expect(usePlayerStore.getState()).toMatchObject({ verseKey: '112:1', isPlaying: true });
 });
 
 describe('a lesson', () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useArticle } from '../../../hooks/shelf/useArticle';
 import { useSections } from '../../../hooks/shelf/useSections';
 import { SPACING } from '../../../theme';
-import { Button, ProgressBar, Row, Screen } from '../../kit';
+import { Button, ButtonRow, ProgressBar, Screen } from '../../kit';
 import { ArticleEnding } from '../ArticleEnding';
 import { ArticleHeader } from '../ArticleHeader';
 import { ArticleText } from '../ArticleText';
@@ -14,20 +14,18 @@ function StepButtons({ stepIndex, isLastStep, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row gap="md">
+    <ButtonRow>
       <Button
         variant="outline"
         label={t('previous')}
         isDisabled={stepIndex === 0}
         onPress={() => onSelect(stepIndex - 1)}
-        style={styles.button}
       />
       <Button
         label={t(isLastStep ? 'done' : 'next')}
         onPress={() => (isLastStep ? navigation.goBack() : onSelect(stepIndex + 1))}
-        style={styles.button}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -74,5 +72,4 @@ export function StepsLayout({ tracker }) {
 const styles = StyleSheet.create({
   progress: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   title: { marginTop: SPACING.sm },
-  button: { flex: 1, paddingHorizontal: SPACING.md },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCourseProgress } from '../../../hooks/tajweed/useCourseProgress';
 import { useStudySelection } from '../../../hooks/tajweed/useStudySelection';
-import { Button, IconButton, Row } from '../../kit';
+import { Button, ButtonRow, IconButton } from '../../kit';
 import { UnitPage } from '../study/UnitPage';
 import { LanguageNotice } from './LanguageNotice';
 import { UnitLayout } from './UnitLayout';
@@ -21,7 +20,7 @@ export function UnitPages({ unit, onFinish }) {
   const isLastPage = pageIndex === lastPageIndex;
 
   const footer = (
-    <Row>
+    <ButtonRow>
       {pageIndex > 0 && (
         <Button
           variant="tonal"
@@ -32,9 +31,8 @@ export function UnitPages({ unit, onFinish }) {
       <Button
         label={t(isLastPage ? 'exercise.title' : 'common:continue')}
         onPress={isLastPage ? onFinish : () => savePageIndex(unit.id, pageIndex + 1)}
-        style={styles.mainButton}
       />
-    </Row>
+    </ButtonRow>
   );
   return (
     <UnitLayout
@@ -55,7 +53,3 @@ export function UnitPages({ unit, onFinish }) {
     </UnitLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  mainButton: { flex: 1 },
-});

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePassagePlayer } from '../../../hooks/tajweed/usePassagePlayer';
-import { Button, Row } from '../../kit';
+import { Button, ButtonRow } from '../../kit';
 import { PracticeSheet } from '../recording/PracticeSheet';
 
 /** Buttons to hear an exercise's verse and to record it. */
@@ -13,14 +12,13 @@ export function VersePractice({ verse }) {
   const passage = { firstVerseKey: verse.verseKey, lastVerseKey: verse.verseKey };
   const isPlaying = player.isPlaying(passage);
   return (
-    <Row isWrapping>
+    <ButtonRow>
       <Button
         isCompact
         variant="outline"
         icon={isPlaying ? 'stop' : 'volume-medium-outline'}
         label={t(isPlaying ? 'stop' : 'listen')}
         onPress={() => player.togglePassage(passage)}
-        style={styles.button}
       />
       <Button
         isCompact
@@ -28,7 +26,6 @@ export function VersePractice({ verse }) {
         icon="mic-outline"
         label={t('compare.record')}
         onPress={() => setIsPracticeOpen(true)}
-        style={styles.button}
       />
       <PracticeSheet
         words={verse.words}
@@ -36,10 +33,6 @@ export function VersePractice({ verse }) {
         isOpen={isPracticeOpen}
         onClose={() => setIsPracticeOpen(false)}
       />
-    </Row>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
-});
