@@ -2,3 +2,7 @@
 export function clampNumber(value, min, max) {
   return Math.max(min, Math.min(value, max));
 }
+
+export function sumNumbers(numbers) {
+  return numbers.reduce((total, number) => total + number, 0);
+}

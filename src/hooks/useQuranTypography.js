@@ -9,13 +9,14 @@ export function isScriptInstalled(script) {
 }
 
 /** A script that is not installed falls back to Uthmani. */
-export function createQuranTypography({
-  script: chosenScript,
-  fontSize,
-  spacing = 1,
-  showTajweed = false,
-}) {
-  const script = isScriptInstalled(chosenScript) ? chosenScript : 'uthmani';
+export function getInstalledScript(script) {
+  return isScriptInstalled(script) ? script : 'uthmani';
+}
+
+/** Only the Uthmani script has Tajweed colours. */
+export function createQuranTypography({ fontSize, spacing = 1, ...settings }) {
+  const script = getInstalledScript(settings.script);
+  const showTajweed = script === 'uthmani' && Boolean(settings.showTajweed);
   const lineHeight = Math.ceil(fontSize * SCRIPT_METRICS[script].lineHeight * spacing);
   const styles = StyleSheet.create({ text: { fontFamily: script, fontSize, lineHeight } });
   return { script, fontSize, showTajweed, textStyle: styles.text };

@@ -1,10 +1,20 @@
 import { isVerseInRange } from '@rehal/domain/verseKeys';
 import { createStore } from 'zustand';
+import { getDivisionNumber } from '../data/divisions';
 
 // Scroll events within this time after the app started a scroll are not the user's.
 const AUTOMATIC_SCROLL_DURATION_MS = 700;
 // Following does not resume until the user has stopped scrolling for this long.
 const USER_SCROLL_COOLDOWN_MS = 1500;
+
+function getPosition(verseKey) {
+  return {
+    verseKey,
+    pageNumber: getDivisionNumber('page', verseKey),
+    juz: getDivisionNumber('juz', verseKey),
+    hizb: getDivisionNumber('hizb', verseKey),
+  };
+}
 
 /**
  * The state of one open Reader. `verseKey` is a verse in view, and the layout reopens at it when
@@ -27,20 +37,20 @@ export function createReaderViewStore(openingVerseKey) {
     }
 
     return {
-      verseKey: openingVerseKey,
+      ...getPosition(openingVerseKey),
       jumpCount: 0,
       isFollowing: false,
       tooltip: null,
       sheetName: null,
       sheetVerseKey: null,
 
+      getPageNumber: () => getState().pageNumber,
       setVisibleRange(range) {
-        if (!isVerseInRange(getState().verseKey, range))
-          setState({ verseKey: range.firstVerseKey });
+        if (!isVerseInRange(getState().verseKey, range)) setState(getPosition(range.firstVerseKey));
       },
       jumpToVerse: (verseKey, { isFollowing = false } = {}) =>
         setState(({ jumpCount }) => ({
-          verseKey,
+          ...getPosition(verseKey),
           isFollowing,
           jumpCount: jumpCount + 1,
           tooltip: null,
@@ -72,6 +82,7 @@ export function createReaderViewStore(openingVerseKey) {
       /** `sheetName` is "actions", "tafsir", "playlist" or "picker". */
       openSheet: (sheetName, sheetVerseKey) =>
         setState({ sheetName, sheetVerseKey, tooltip: null }),
+      openPicker: () => getState().openSheet('picker', getState().verseKey),
       /** A sheet reports its dismissal late, possibly after the next sheet has opened. */
       closeSheet(sheetName) {
         if (getState().sheetName === sheetName) setState({ sheetName: null });

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browserFixtures.js';
 import { SMALL_PHONE_VIEWPORT } from '../support/chromium.js';
 import { longPressWord } from '../support/pageControls.js';
+import { longPressPrintedWord } from '../support/printedPageSteps.js';
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
@@ -25,11 +26,10 @@ function skipVerse(page) {
   return page.getByRole('button', { name: 'Next verse' }).click();
 }
 
-// At size 48 the next verse starts below the viewport. In print, 100:10 is on the next page.
+// At size 48 the next verse starts below the viewport.
 for (const preferences of [
   { layout: 'card', fontSize: 48, spacing: 2 },
   { layout: 'word', fontSize: 48, spacing: 2 },
-  { layout: 'page' },
 ]) {
   test(`the ${preferences.layout} layout moves with the recitation`, async ({ openPhone }) => {
     const page = await playFromVerse(openPhone, '100:9', preferences);
@@ -37,6 +37,15 @@ for (const preferences of [
     await expect(getRecitedWord(page, '100:10')).toBeInViewport({ ratio: 0.9 });
   });
 }
+
+test('the printed page turns with the recitation', async ({ openPhone }) => {
+  const page = await openPhone('/reader/100:9', { preferences: { layout: 'page' } });
+  await longPressPrintedWord(page, '100:9:1');
+  await page.getByRole('button', { name: 'Play from here' }).click();
+  await expect(page.getByTestId(/^active-fill-100:9:/)).toBeVisible();
+  await skipVerse(page);
+  await expect(page.getByTestId(/^active-fill-100:10:/)).toBeInViewport({ ratio: 0.9 });
+});
 
 test('stays where the user has scrolled until asked to return', async ({ openPhone }) => {
   const page = await playFromVerse(openPhone, '78:1');

@@ -1,4 +1,5 @@
 import { longPressWord } from '../support/pageControls.js';
+import { findPrintedLine, pressPrintedWord } from '../support/printedPageSteps.js';
 import { test } from '../support/screenshotFixtures.js';
 
 function getButton(page, name) {
@@ -34,22 +35,28 @@ test('Read tab, search and bookmarks', async ({ openPhone, captureScreen, t }) =
 });
 
 const LAYOUT_CASES = [
-  ['card', '1:1', '1:2:3', { layout: 'card' }],
-  ['card-indopak-large', '2:255', null, { layout: 'card', script: 'indopak', fontSize: 48 }],
-  ['word', '113:1', null, { layout: 'word' }],
-  ['page', '67:1', null, { layout: 'page' }],
-  ['page-opening', '1:1', null, { layout: 'page' }],
-  ['page-tajweed', '112:1', '113:2:1', { layout: 'page', showTajweed: true }],
-  ['page-indopak', '67:1', null, { layout: 'page', script: 'indopak' }],
-  ['page-reflowed', '2:255', null, { layout: 'page', fontSize: 36 }],
+  ['card', '1:1', { layout: 'card' }, (page) => page.getByTestId('word-1:2:3').click()],
+  ['card-indopak-large', '2:255', { layout: 'card', script: 'indopak', fontSize: 48 }],
+  ['word', '113:1', { layout: 'word' }],
+  ['page', '67:1', { layout: 'page' }],
+  ['page-opening', '1:1', { layout: 'page' }],
+  [
+    'page-tajweed',
+    '112:1',
+    { layout: 'page', showTajweed: true },
+    (page) => pressPrintedWord(page, '113:2:2'),
+  ],
+  ['page-indopak', '67:1', { layout: 'page', script: 'indopak' }],
+  ['page-reflowed', '2:255', { layout: 'page', fontSize: 36 }],
 ];
 
-for (const [name, verseKey, tappedWordKey, preferences] of LAYOUT_CASES) {
+for (const [name, verseKey, preferences, pressWord] of LAYOUT_CASES) {
   test(`layout: ${name}`, async ({ openPhone, captureScreen }) => {
     const page = await openPhone(`/reader/${verseKey}`, { preferences });
     await page.waitForLoadState('networkidle');
-    await page.getByTestId(`word-${verseKey}:1`).waitFor();
-    if (tappedWordKey) await page.getByTestId(`word-${tappedWordKey}`).click();
+    const firstLine = await findPrintedLine(page, `${verseKey}:1`);
+    await page.getByTestId(`word-${verseKey}:1`).or(firstLine).waitFor();
+    await pressWord?.(page);
     await captureScreen(page, `reader-layout-${name}`);
   });
 }

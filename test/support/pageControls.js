@@ -36,7 +36,7 @@ export function pressBack(page, t) {
   return getButton(page, t('back')).click();
 }
 
-function waitForScrollIdle(page) {
+export function waitForScrollIdle(page) {
   return page.evaluate(
     (idleMs) =>
       new Promise((resolve) => {
@@ -52,9 +52,12 @@ function waitForScrollIdle(page) {
 }
 
 /** A scroll cancels a press, and a list scrolls to its opening verse just after it appears. */
-export async function longPressWord(page, wordKey) {
-  const word = page.getByTestId(`word-${wordKey}`);
-  await word.hover();
-  await waitForScrollIdle(page);
-  await word.click({ delay: LONG_PRESS_MS });
+export async function longPressElement(locator, position) {
+  await locator.hover();
+  await waitForScrollIdle(locator.page());
+  await locator.click({ delay: LONG_PRESS_MS, position });
+}
+
+export function longPressWord(page, wordKey) {
+  return longPressElement(page.getByTestId(`word-${wordKey}`));
 }

@@ -10,7 +10,7 @@ const CORRECTION_HIGHLIGHTS = ['major', 'minor', 'praise'];
 /**
  * `highlight` is "active", "verse" (the word's verse is active), "major", "minor" or "praise".
  * `isHidden` keeps the word's space but shows a blank. The handlers receive the word; keep them
- * stable, so that `memo` applies. `glyphStyle` applies to the letters, and `children` appear below.
+ * stable, so that `memo` applies. `children` appear below the letters.
  */
 export const QuranWord = memo(function QuranWord({
   word,
@@ -21,7 +21,6 @@ export const QuranWord = memo(function QuranWord({
   onPress,
   onLongPress,
   style,
-  glyphStyle,
   children,
   ...viewProps
 }) {
@@ -44,7 +43,7 @@ export const QuranWord = memo(function QuranWord({
         aria-hidden={isHidden}
         word={word}
         typography={typography}
-        style={[glyphStyle, isHidden && styles.invisible]}
+        style={isHidden && styles.invisible}
       />
       {children}
       {CORRECTION_HIGHLIGHTS.includes(highlight) && <CorrectionMark kind={highlight} />}

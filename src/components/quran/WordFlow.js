@@ -2,38 +2,21 @@ import { hasQuarterMark } from '@rehal/domain/printedPages';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../Layout';
-import { QuranText } from './QuranText';
+import { Ornament } from './Ornament';
 import { QuranWord } from './QuranWord';
-import { padGlyphs } from './WordGlyphs';
-
-export function VerseMarker({ verse, typography, ...textProps }) {
-  return (
-    <QuranText typography={typography} color="primary" {...textProps}>
-      {padGlyphs(verse.marker[typography.script])}
-    </QuranText>
-  );
-}
-
-export function QuarterMark({ verse, typography, ...textProps }) {
-  return (
-    <QuranText aria-hidden typography={typography} color="accentText" {...textProps}>
-      {padGlyphs(verse.quarterMark)}
-    </QuranText>
-  );
-}
 
 function VerseWords({ verse, typography, renderWord }) {
   return (
     <>
       {hasQuarterMark(verse, typography.script) && (
-        <QuarterMark verse={verse} typography={typography} />
+        <Ornament kind="quarterMark" text={verse.quarterMark} typography={typography} />
       )}
       {verse.words.slice(0, -1).map((word) => (
         <Fragment key={word.position}>{renderWord(word)}</Fragment>
       ))}
       <View style={styles.lastWordAndMarker}>
         {renderWord(verse.words.at(-1))}
-        <VerseMarker verse={verse} typography={typography} />
+        <Ornament kind="marker" text={verse.marker[typography.script]} typography={typography} />
       </View>
     </>
   );

@@ -46,7 +46,7 @@ function ColoredGlyphs({ text, encodedSegments, typography, style, ...textProps 
 /** A word's letters, always in one Text: splitting a word breaks letter joining on Android. */
 export function WordGlyphs({ word, typography, ...textProps }) {
   const text = padGlyphs(word.text[typography.script]);
-  if (typography.showTajweed && typography.script === 'uthmani' && word.tajweedSegments) {
+  if (typography.showTajweed && word.tajweedSegments) {
     return (
       <ColoredGlyphs
         text={text}

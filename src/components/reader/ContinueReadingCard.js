@@ -43,7 +43,7 @@ export function ContinueReadingCard() {
       </Row>
       <ProgressBar
         label={t('continue.progress')}
-        fraction={verse / verseCount}
+        fraction={savedVerseKey ? verse / verseCount : 0}
         color="ornament"
         trackColor="heroTrack"
       />

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlayback } from '../../hooks/listen/usePlayback';
 import { useReaderSettings } from '../../hooks/reader/useReaderSettings';
@@ -25,8 +25,10 @@ import { WordTooltip } from './WordTooltip';
 function ReaderText({ settings }) {
   const { hideTooltip } = useReaderViewActions();
   const jumpCount = useReaderView((view) => view.jumpCount);
+  const { width, fontScale } = useWindowDimensions();
+  const layoutKey = JSON.stringify([jumpCount, settings, width, fontScale]);
   const Layout = settings.layout === 'page' ? PagePager : VerseList;
-  useEffect(hideTooltip, [hideTooltip, settings]);
+  useEffect(hideTooltip, [hideTooltip, layoutKey]);
 
   // Any touch closes the tooltip. Returning false leaves the touch to its target.
   function handleTouchStart() {
@@ -34,10 +36,10 @@ function ReaderText({ settings }) {
     return false;
   }
 
-  // A new key reopens the layout at the verse in view, whose offset every setting changes.
+  // A new key reopens the layout at the verse in view, whose offset depends on all of these.
   return (
     <Column isFlexible onStartShouldSetResponderCapture={handleTouchStart}>
-      <Layout key={JSON.stringify([jumpCount, settings])} settings={settings} />
+      <Layout key={layoutKey} settings={settings} />
     </Column>
   );
 }

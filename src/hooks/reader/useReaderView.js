@@ -21,12 +21,15 @@ export function createReaderView(verseKey) {
     return { ...word, x: word.x - viewport.x, y: word.y - viewport.y, viewport };
   }
 
-  async function selectWord(word, wordView) {
-    store.getState().showTooltip(word, await measureWord(wordView));
+  /** `innerFrame` locates the word within a view that holds more than the word. */
+  async function selectWord(word, view, innerFrame = { x: 0, y: 0 }) {
+    const frame = await measureWord(view);
+    const position = { x: frame.x + innerFrame.x, y: frame.y + innerFrame.y };
+    store.getState().showTooltip(word, { ...frame, ...innerFrame, ...position });
   }
 
-  function openVerseActions(word) {
-    store.getState().openSheet('actions', word.verseKey);
+  function openVerseActions({ verseKey }) {
+    store.getState().openSheet('actions', verseKey);
   }
 
   return { store, viewportRef, measureWord, selectWord, openVerseActions };

@@ -1,4 +1,4 @@
-import { LAYOUTS, SCRIPTS } from '@rehal/domain/readerPreferences';
+import { SCRIPTS } from '@rehal/domain/readerPreferences';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import * as wordGlyphsModule from '../../../src/components/quran/WordGlyphs';
@@ -38,7 +38,7 @@ test.each([
   expect(screen.queryAllByTestId('basmala')).toHaveLength(expectedCount);
 });
 
-describe.each(LAYOUTS)('the %s layout', (layout) => {
+describe.each(['card', 'word'])('the %s layout', (layout) => {
   beforeEach(() => renderReader('112:1', { preferences: { layout } }));
 
   test('highlights only the recited word', async () => {
@@ -53,7 +53,6 @@ describe.each(LAYOUTS)('the %s layout', (layout) => {
     const [testId, expectedStyle] = {
       card: ['verse-112:2', { borderColor: PALETTES.light.primary }],
       word: ['word-112:2:2', { backgroundColor: PALETTES.light.subtleFill }],
-      page: ['printed-verse-112:2', { backgroundColor: PALETTES.light.subtleFill }],
     }[layout];
     expect(screen.getByTestId(testId)).toHaveStyle(expectedStyle);
   });
@@ -65,6 +64,52 @@ describe.each(LAYOUTS)('the %s layout', (layout) => {
     const renderedWordKeys = renderSpy.mock.calls.map(([{ word }]) => word.wordKey);
     renderSpy.mockRestore();
     expect(renderedWordKeys).toEqual(['112:1:2', '112:1:3']);
+  });
+});
+
+describe('the printed layout', () => {
+  function listFillIds(highlight) {
+    const fills = screen.queryAllByTestId(new RegExp(`^${highlight}-fill-`));
+    return fills.map(({ props }) => props.testID);
+  }
+
+  /** Line 3 of page 604 holds 112:1 and 112:2. */
+  function performLineAction(label) {
+    const line = screen.getByTestId('line-3');
+    const { name } = line.props.accessibilityActions.find((action) => action.label === label);
+    fireEvent(line, 'accessibilityAction', { nativeEvent: { actionName: name } });
+  }
+
+  beforeEach(() => renderReader('112:1', { preferences: { layout: 'page' } }));
+
+  test('highlights only the recited word', async () => {
+    await setHighlight('112:1', '112:1:2');
+    await setHighlight('112:1', '112:1:3');
+    expect(listFillIds('active')).toEqual(['active-fill-112:1:3']);
+  });
+
+  test('marks the recited verse when there are no word timings', async () => {
+    await setHighlight('112:2', null);
+    expect(listFillIds('verse')).toEqual(['verse-fill-112:2:1']);
+  });
+
+  test('a highlight step renders no text', async () => {
+    await setHighlight('112:1', '112:1:2');
+    const lineProps = screen.getByTestId('line-3').props;
+    await setHighlight('112:1', '112:1:3');
+    expect(screen.getByTestId('line-3').props).toBe(lineProps);
+  });
+
+  test("a screen reader opens the actions of a line's verse", async () => {
+    performLineAction('More for this verse, 112:2');
+    expect(await screen.findByText('Al-Ikhlas 2')).toBeOnTheScreen();
+    await screen.findByText('Copy');
+  });
+
+  test("a screen reader opens the meaning of a line's word", async () => {
+    const [{ words }] = await readVerses('112:2');
+    performLineAction(words[1].text.uthmani);
+    expect(await screen.findByText(words[1].meaning, {}, LOAD_OPTIONS)).toBeOnTheScreen();
   });
 });
 

@@ -21,8 +21,10 @@ export async function renderReader(verseKey, { preferences, services } = {}) {
   renderScreen(ReaderScreen, { params: { verseKey }, services });
   if (preferences?.layout === 'page') {
     fireEvent(screen.getByTestId('page-area'), 'layout', { nativeEvent: { layout: PAGE_AREA } });
+    await screen.findByTestId('printed-lines', {}, LOAD_OPTIONS);
+  } else {
+    await screen.findByTestId(`word-${verseKey}:1`, {}, LOAD_OPTIONS);
   }
-  await screen.findByTestId(`word-${verseKey}:1`, {}, LOAD_OPTIONS);
   await waitFor(() => {
     for (const basmala of screen.queryAllByTestId('basmala'))
       expect(basmala).toHaveTextContent(/./);

@@ -1,9 +1,9 @@
-import { PAGE_COUNT } from '@rehal/domain/printedPages';
+import { isPageNumber, listNearbyPages, PAGE_COUNT } from '@rehal/domain/printedPages';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDivisionRange } from '../../../data/divisions';
-import { usePrintedPageQuery } from '../../../data/printedPages';
-import { useReaderViewActions } from '../../../hooks/reader/useReaderView';
+import { getBlockIndex, usePageBlockQuery } from '../../../data/printedPages';
+import { useReaderView, useReaderViewActions } from '../../../hooks/reader/useReaderView';
 import {
   useOpeningVerseKey,
   useScrollTracking,
@@ -12,76 +12,68 @@ import { PrintedPage } from './PrintedPage';
 
 // In pages, on each side of the current one.
 const RENDER_DISTANCE = 1;
-const PRELOAD_DISTANCE = 2;
-const SLOT_COUNT = 2 * RENDER_DISTANCE + 1;
+const PRELOAD_OFFSETS = [-RENDER_DISTANCE - 1, RENDER_DISTANCE + 1];
+const SLOT_INDEXES = Array.from({ length: 2 * RENDER_DISTANCE + 1 }, (_, index) => index);
 
-function isPageNumber(number) {
-  return number >= 1 && number <= PAGE_COUNT;
+function getPageOffset(pageNumber, size) {
+  return (PAGE_COUNT - pageNumber) * size.width;
 }
 
-function listNearbyPages(pageNumber, distance) {
-  const length = 2 * distance + 1;
-  return Array.from({ length }, (_, index) => pageNumber - distance + index).filter(isPageNumber);
+function findSlotPage(slotIndex, pageNumber, distance) {
+  return listNearbyPages(pageNumber, distance).find(
+    (number) => number % SLOT_INDEXES.length === slotIndex,
+  );
 }
 
-function getSlotIndex(pageNumber) {
-  return pageNumber % SLOT_COUNT;
-}
-
-/** Keeps a page's data cached, because a loading state would unmount the words of its slot. */
-function PagePreloader({ pageNumber }) {
-  usePrintedPageQuery(pageNumber);
+/** Reads the page at `offset` from the current one. A loading state would unmount a slot's views. */
+function PagePreloader({ offset }) {
+  usePageBlockQuery(useReaderView((view) => getBlockIndex(view.pageNumber + offset)));
   return null;
+}
+
+/** Shows every third page, while that is within `distance` of the current page. */
+function PageSlot({ slotIndex, distance, ...pageProps }) {
+  const { size } = pageProps;
+  const pageNumber = useReaderView((view) => findSlotPage(slotIndex, view.pageNumber, distance));
+  const isCurrent = useReaderView((view) => view.pageNumber === pageNumber);
+  if (!pageNumber) return null;
+  return (
+    <View
+      testID={`page-${pageNumber}`}
+      aria-hidden={!isCurrent}
+      style={[styles.page, size, { left: getPageOffset(pageNumber, size) }]}
+    >
+      <PrintedPage pageNumber={pageNumber} {...pageProps} />
+    </View>
+  );
 }
 
 /**
  * All pages side by side, each of `size`, with the last on the left. The page that enters the
  * rendered range reuses the views of the one that leaves it. `ref` receives `scrollToPage(number)`.
  */
-export function PageList({ ref, pageNumber, size, settings }) {
+export function PageList({ ref, size, settings }) {
   const openingVerseKey = useOpeningVerseKey();
-  const { setVisibleRange } = useReaderViewActions();
+  const { getPageNumber, setVisibleRange } = useReaderViewActions();
   const scrollViewRef = useRef(null);
   const [isPositioned, setIsPositioned] = useState(false);
   const scrollProps = useScrollTracking('x', (offset) => {
     const number = PAGE_COUNT - Math.round(offset / size.width);
     if (isPageNumber(number)) setVisibleRange(getDivisionRange('page', number));
   });
-  const getPageOffset = (number) => (PAGE_COUNT - number) * size.width;
 
   function scrollToPage(number, { animated = true } = {}) {
-    scrollViewRef.current.scrollTo({ x: getPageOffset(number), animated });
+    scrollViewRef.current.scrollTo({ x: getPageOffset(number, size), animated });
   }
   useImperativeHandle(ref, () => ({ scrollToPage }));
 
   function handleContentSizeChange() {
-    if (!isPositioned) scrollToPage(pageNumber, { animated: false });
+    if (!isPositioned) scrollToPage(getPageNumber(), { animated: false });
     setIsPositioned(true);
   }
 
-  function renderPage(number) {
-    return (
-      <View
-        key={getSlotIndex(number)}
-        testID={`page-${number}`}
-        aria-hidden={number !== pageNumber}
-        style={[styles.page, size, { left: getPageOffset(number) }]}
-      >
-        <PrintedPage
-          pageNumber={number}
-          size={size}
-          settings={settings}
-          openingVerseKey={openingVerseKey}
-        />
-      </View>
-    );
-  }
-
-  // The opening page renders alone. Slots keep their order, so that no view is detached to move it.
-  const renderedPages = listNearbyPages(pageNumber, isPositioned ? RENDER_DISTANCE : 0).sort(
-    (first, second) => getSlotIndex(first) - getSlotIndex(second),
-  );
-  const preloadedPages = isPositioned ? listNearbyPages(pageNumber, PRELOAD_DISTANCE) : [];
+  // The opening page renders alone.
+  const distance = isPositioned ? RENDER_DISTANCE : 0;
   return (
     <>
       <ScrollView
@@ -94,11 +86,19 @@ export function PageList({ ref, pageNumber, size, settings }) {
         onContentSizeChange={handleContentSizeChange}
         {...scrollProps}
       >
-        {renderedPages.map(renderPage)}
+        {SLOT_INDEXES.map((slotIndex) => (
+          <PageSlot
+            key={slotIndex}
+            slotIndex={slotIndex}
+            distance={distance}
+            size={size}
+            settings={settings}
+            openingVerseKey={openingVerseKey}
+          />
+        ))}
       </ScrollView>
-      {preloadedPages.map((number) => (
-        <PagePreloader key={number} pageNumber={number} />
-      ))}
+      {isPositioned &&
+        PRELOAD_OFFSETS.map((offset) => <PagePreloader key={offset} offset={offset} />)}
     </>
   );
 }

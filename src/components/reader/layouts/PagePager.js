@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDivisionNumber } from '../../../data/divisions';
-import { useReaderView, useReaderViewActions } from '../../../hooks/reader/useReaderView';
+import { useReaderViewActions } from '../../../hooks/reader/useReaderView';
 import { useRecitedVerseEffect } from '../../../hooks/reader/useRecitationFollowing';
 import { DirectionView } from '../../kit';
 import { PageFooter } from './PageFooter';
@@ -9,28 +9,26 @@ import { PageList } from './PageList';
 
 /** The printed layout: one page at a time, turned by a swipe or by the footer's buttons. */
 export function PagePager({ settings }) {
-  const { jumpToVerse, markAutomaticScroll, stopFollowing } = useReaderViewActions();
-  const pageNumber = useReaderView((view) => getDivisionNumber('page', view.verseKey));
+  const { getPageNumber, jumpToVerse, markAutomaticScroll, stopFollowing } = useReaderViewActions();
   const listRef = useRef(null);
   const [size, setSize] = useState(null);
 
-  const turnToPage = useCallback(
-    (number) => {
+  const turnPages = useCallback(
+    (pageCount) => {
       markAutomaticScroll();
-      listRef.current?.scrollToPage(number);
+      listRef.current?.scrollToPage(getPageNumber() + pageCount);
     },
-    [markAutomaticScroll],
+    [getPageNumber, markAutomaticScroll],
   );
 
   useRecitedVerseEffect(
     useCallback(
       (verseKey) => {
-        const recitedPageNumber = getDivisionNumber('page', verseKey);
-        const distance = Math.abs(recitedPageNumber - pageNumber);
-        if (distance === 1) turnToPage(recitedPageNumber);
-        if (distance > 1) jumpToVerse(verseKey, { isFollowing: true });
+        const distance = getDivisionNumber('page', verseKey) - getPageNumber();
+        if (Math.abs(distance) === 1) turnPages(distance);
+        if (Math.abs(distance) > 1) jumpToVerse(verseKey, { isFollowing: true });
       },
-      [pageNumber, turnToPage, jumpToVerse],
+      [getPageNumber, turnPages, jumpToVerse],
     ),
   );
 
@@ -39,25 +37,17 @@ export function PagePager({ settings }) {
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   }
 
-  function handleTurn(number) {
+  function handleTurn(pageCount) {
     stopFollowing();
-    turnToPage(number);
+    turnPages(pageCount);
   }
 
   return (
     <DirectionView direction="ltr" style={styles.flexible}>
       <View testID="page-area" style={styles.flexible} onLayout={handleLayout}>
-        {size && (
-          <PageList
-            key={size.width}
-            ref={listRef}
-            pageNumber={pageNumber}
-            size={size}
-            settings={settings}
-          />
-        )}
+        {size && <PageList ref={listRef} size={size} settings={settings} />}
       </View>
-      <PageFooter pageNumber={pageNumber} onTurn={handleTurn} />
+      <PageFooter onTurn={handleTurn} />
     </DirectionView>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/printedPages';
+import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/pageLayout';
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePrintedPageQuery } from '../../../data/printedPages';
@@ -55,7 +55,7 @@ export const PrintedPage = memo(function PrintedPage({
         openingVerseKey={openingVerseKey}
       />
     ) : (
-      <PrintedLines page={page} area={area} settings={settings} />
+      <PrintedLines page={page} area={area} settings={settings} openingVerseKey={openingVerseKey} />
     );
   }
 

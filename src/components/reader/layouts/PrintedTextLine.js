@@ -1,125 +1,76 @@
-import { useCallback, useContext, useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { ReaderViewContext, useReaderView } from '../../../hooks/reader/useReaderView';
-import { getRecitationHighlight } from '../../../hooks/reader/useRecitationFollowing';
-import { usePlayerStore } from '../../../store/player';
+import { SCRIPT_METRICS } from '@rehal/domain/readerPreferences';
+import { Text, View } from 'react-native';
 import { createStyleHook } from '../../../theme';
-import { QuarterMark, VerseMarker } from '../../quran/WordFlow';
-import { PrintedWord } from './PrintedWord';
-
-/** A key that is not on this line is null, so a change elsewhere does not render the line. */
-function useLineHighlights(items) {
-  const findKey = (keyName, key) => (items.some(({ word }) => word[keyName] === key) ? key : null);
-  const verseKey = usePlayerStore((player) => findKey('verseKey', player.verseKey));
-  const wordKey = usePlayerStore((player) => findKey('wordKey', player.wordKey));
-  const selectedWordKey = useReaderView((view) => findKey('wordKey', view.tooltip?.word.wordKey));
-  return { recitation: { verseKey, wordKey }, selectedWordKey };
-}
-
-/** `recordTouch(word, wordView)` sets the target of the press. An ornament has no `wordView`. */
-function useLinePress() {
-  const { selectWord, openVerseActions } = useContext(ReaderViewContext);
-  const targetRef = useRef({});
-  const [pressedWord, setPressedWord] = useState(null);
-
-  // Returning false leaves the touch to the line's Pressable.
-  const recordTouch = useCallback((word, wordView) => {
-    targetRef.current = { word, wordView };
-    return false;
-  }, []);
-
-  function handleLongPress() {
-    const { word } = targetRef.current;
-    if (word) openVerseActions(word);
-  }
-
-  function handlePress() {
-    const { word, wordView } = targetRef.current;
-    if (wordView) selectWord(word, wordView);
-    else handleLongPress();
-  }
-
-  const pressProps = {
-    // This runs before an item's handler, and clears the target of a touch between the items.
-    onStartShouldSetResponderCapture: () => recordTouch(null),
-    onPress: handlePress,
-    onLongPress: handleLongPress,
-    onPressIn: () => setPressedWord(targetRef.current.word),
-    onPressOut: () => setPressedWord(null),
-  };
-  return { pressedWord, recordTouch, pressProps };
-}
+import { ORNAMENT_COLORS, Ornament } from '../../quran/Ornament';
+import { QuranText } from '../../quran/QuranText';
+import { WordGlyphs } from '../../quran/WordGlyphs';
 
 /**
- * One line of `items`, from `listLineItems`. A page turn renders about 130 words, so each word is a
- * single Text, and the line holds the Pressable, the verse tint and the store subscriptions. Keys
- * are indexes, so that the next page reuses the views.
+ * The whole line is one Text, so a page turn lays out 15 views instead of about 140. A fragment
+ * ends only between items: splitting a word would break letter joining on Android.
  */
-export function PrintedTextLine({ items, typography, longPressLabel, glyphStyle, style }) {
+function PlainLine({ line: { items, spaceCount }, style, ...textProps }) {
   const styles = useStyles();
-  const { recitation, selectedWordKey } = useLineHighlights(items);
-  const { pressedWord, recordTouch, pressProps } = useLinePress();
-  const verses = [...new Set(items.map(({ verse }) => verse))];
-
-  function renderItem({ kind, verse, word }, index) {
+  const gap = ' '.repeat(spaceCount);
+  const fragments = [];
+  let wordText = '';
+  items.forEach(({ kind, text }, index) => {
+    if (index > 0) wordText += gap;
     if (kind === 'word') {
-      return (
-        <PrintedWord
-          key={index}
-          word={word}
-          typography={typography}
-          recitationHighlight={getRecitationHighlight(recitation, word)}
-          isSelected={word.wordKey === selectedWordKey}
-          isPressed={word === pressedWord}
-          longPressLabel={longPressLabel}
-          onTouch={recordTouch}
-          style={glyphStyle}
-        />
-      );
+      wordText += text;
+      return;
     }
-    const Ornament = kind === 'marker' ? VerseMarker : QuarterMark;
-    return (
-      <Ornament
-        key={index}
-        verse={verse}
-        typography={typography}
-        onStartShouldSetResponderCapture={() => recordTouch(word)}
-        style={glyphStyle}
-      />
+    fragments.push(
+      wordText,
+      <Text key={fragments.length} style={styles[kind]}>
+        {text}
+      </Text>,
     );
-  }
-
-  // Each verse takes spare width in proportion to its items, so all gaps on the line are equal.
-  function renderVerse(verse, index) {
-    const verseItems = items.filter((item) => item.verse === verse);
-    const isRecited = verse.verseKey === recitation.verseKey;
-    return (
-      <View
-        key={index}
-        testID={`printed-verse-${verse.verseKey}`}
-        collapsable={false}
-        style={[styles.verse, { flexGrow: verseItems.length }, isRecited && styles.recited]}
-      >
-        {verseItems.map(renderItem)}
-      </View>
-    );
-  }
-
+    wordText = '';
+  });
   return (
-    <Pressable
-      testID="printed-line"
-      accessible={false}
-      tabIndex={-1}
-      style={[styles.line, style]}
-      {...pressProps}
-    >
-      {verses.map(renderVerse)}
-    </Pressable>
+    <QuranText style={[styles.plainLine, style]} {...textProps}>
+      {[...fragments, wordText]}
+    </QuranText>
+  );
+}
+
+/** Colours are clipped copies of single words, so each item is a view. */
+function ColoredLine({ line: { items, textWidth, scaleX }, typography, style, ...viewProps }) {
+  const styles = useStyles();
+  // Cancels the space on each side of an item's glyphs, which still overhang unclipped.
+  const margin = -SCRIPT_METRICS[typography.script].spaceWidth * typography.fontSize;
+  const itemProps = { typography, style: { marginHorizontal: margin } };
+  return (
+    <View style={[styles.coloredLine, { width: textWidth / scaleX }, style]} {...viewProps}>
+      {items.map(({ kind, text, word }, index) =>
+        kind === 'word' ? (
+          <WordGlyphs key={index} word={word} {...itemProps} />
+        ) : (
+          <Ornament key={index} kind={kind} text={text} {...itemProps} />
+        ),
+      )}
+    </View>
+  );
+}
+
+/** One `line` of text from `layOutPage`. */
+export function PrintedTextLine({ style, ...lineProps }) {
+  const { line, typography } = lineProps;
+  const Line = typography.showTajweed ? ColoredLine : PlainLine;
+  return (
+    <Line
+      testID={`line-${line.lineNumber}`}
+      style={[style, { transform: [{ scaleX: line.scaleX }] }]}
+      {...lineProps}
+    />
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  line: { flexDirection: 'row', justifyContent: 'center' },
-  verse: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
-  recited: { backgroundColor: colors.subtleFill },
+  // Wider than any line before its scale applies, so that none wraps.
+  plainLine: { width: '150%', textAlign: 'center' },
+  coloredLine: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
+  marker: { color: colors[ORNAMENT_COLORS.marker] },
+  quarterMark: { color: colors[ORNAMENT_COLORS.quarterMark] },
 }));

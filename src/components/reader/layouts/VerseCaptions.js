@@ -1,11 +1,11 @@
 import { DEFAULT_LANGUAGE } from '@rehal/domain/languages';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../kit';
 import { ContentText } from '../../quran/ContentText';
 
-// In points. A longer meaning wraps instead of pushing its neighbours apart.
-const MAX_MEANING_WIDTH = 116;
+// In points at the default text size. A longer meaning wraps instead of pushing its neighbours apart.
+const MAX_MEANING_WIDTH = 120;
 
 /** The transliteration and translation below a verse, as far as `settings` show them. */
 export function VerseCaptions({ verse, settings }) {
@@ -41,7 +41,11 @@ export function WordCaptions({ word, settings }) {
           isCentered
           language={word.meaningLanguage}
           variant="caption"
-          style={[styles.wordCaption, styles.meaning]}
+          style={[
+            styles.wordCaption,
+            styles.meaning,
+            { maxWidth: MAX_MEANING_WIDTH * PixelRatio.getFontScale() },
+          ]}
         >
           {word.meaning}
         </ContentText>
@@ -52,6 +56,6 @@ export function WordCaptions({ word, settings }) {
 
 const styles = StyleSheet.create({
   transliteration: { fontStyle: 'italic', writingDirection: 'ltr' },
-  wordCaption: { paddingHorizontal: 6 },
-  meaning: { maxWidth: MAX_MEANING_WIDTH, paddingBottom: SPACING.sm },
+  wordCaption: { paddingHorizontal: SPACING.sm },
+  meaning: { paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/printedPages';
+import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/pageLayout';
 import { FONT_SIZE_RANGE, SPACING_RANGE } from '@rehal/domain/readerPreferences';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
