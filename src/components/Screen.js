@@ -2,10 +2,10 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyleHook, SPACING } from '../theme';
 import { FixedChrome } from './FixedChrome';
+import { Footer } from './Footer';
 
 function ScrollingContent({ onRefresh, children }) {
   const styles = useStyles();
@@ -21,25 +21,6 @@ function ScrollingContent({ onRefresh, children }) {
   );
 }
 
-/** With large text a footer can outgrow the screen, so its height is limited and it scrolls. */
-function Footer({ paddingBottom, children }) {
-  const styles = useStyles();
-  const hasLargeText = useHasLargeText();
-  const contentStyle = [styles.footerContent, { paddingBottom }];
-  if (!hasLargeText) return <View style={[styles.footer, contentStyle]}>{children}</View>;
-  return (
-    <ScrollView
-      persistentScrollbar
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.footer, styles.scrollingFooter]}
-      contentContainerStyle={contentStyle}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 /**
  * Applies the safe areas and keyboard avoidance. `footer` holds the main action, fixed at the
  * bottom. A screen with its own list sets `isScrollable` to false and adds its own padding.
@@ -49,9 +30,8 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
   const insets = useSafeAreaInsets();
   const isInsideTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInsideTab ? 0 : insets.bottom;
-  const footerPadding = Math.max(bottomInset, SPACING.md);
   // The keyboard covers the home bar, so it may also cover the space kept for that.
-  const keyboardOverlap = footer ? footerPadding - SPACING.md : bottomInset;
+  const keyboardOverlap = footer ? Math.max(bottomInset - SPACING.md, 0) : bottomInset;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -66,7 +46,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
           children
         )}
       </View>
-      {footer && <Footer paddingBottom={footerPadding}>{footer}</Footer>}
+      {footer && <Footer bottomInset={bottomInset}>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -81,7 +61,4 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xl,
   },
-  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  scrollingFooter: { flexGrow: 0, maxHeight: '50%' },
-  footerContent: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

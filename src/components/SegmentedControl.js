@@ -1,13 +1,15 @@
 import { View } from 'react-native';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useSelectionFeedback } from '../hooks/useSelectionFeedback';
-import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme';
+import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** `options` is a list of `{ value, label }`. `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  // At night a surface is almost the colour of the track.
+  const selectedStyle = useTheme().isDark ? styles.tinted : styles.raised;
   const hasLargeText = useHasLargeText();
   const handleChange = useSelectionFeedback(onChange);
   return (
@@ -23,7 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={[
               styles.segment,
               hasLargeText ? styles.contentWidth : styles.equalWidth,
-              isSelected && styles.selected,
+              isSelected && selectedStyle,
             ]}
           >
             <AppText
@@ -58,6 +60,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   equalWidth: { flex: 1 },
   contentWidth: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
-  selected: { backgroundColor: colors.surface },
+  raised: { backgroundColor: colors.surface },
+  tinted: { backgroundColor: colors.selectedFill },
   label: { fontSize: 14 },
 }));

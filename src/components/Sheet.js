@@ -4,21 +4,30 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPresentation } from '../hooks/useSheetPresentation';
 import { createStyleHook, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { InputComponentContext } from './Input';
 import { Column, Row } from './Layout';
 
 const TALL_SNAP_POINTS = ['92%'];
 
-function Backdrop(props) {
+function Backdrop({ style, ...backdropProps }) {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...backdropProps}
+      style={[style, useStyles().backdrop]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
   );
 }
 
@@ -46,13 +55,39 @@ function SheetTitle({ title, onClose }) {
   );
 }
 
+// The library sizes a sheet by its scrolling content, so that content reserves the footer's height.
+function SheetContent({ title, contentKey, footer, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = (footer ? footerHeight : insets.bottom) + SPACING.lg;
+  return (
+    <Column isFlexible role="dialog" aria-modal aria-label={title}>
+      <BottomSheetScrollView key={contentKey} keyboardShouldPersistTaps="handled">
+        <Column gap="md" style={[styles.content, { paddingBottom }]}>
+          <SheetTitle title={title} onClose={onClose} />
+          <InputComponentContext value={BottomSheetTextInput}>{children}</InputComponentContext>
+        </Column>
+      </BottomSheetScrollView>
+      {footer && (
+        <Footer
+          bottomInset={insets.bottom}
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </Footer>
+      )}
+    </Column>
+  );
+}
+
 /**
  * A modal bottom sheet that fits its content, or has a fixed height with `isTall`. It renders at
  * the root of the app, so its children do not see contexts provided by the screen.
- * A new `contentKey` scrolls back to the top.
+ * A new `contentKey` scrolls back to the top. `footer` holds the main action, fixed at the bottom.
  */
-export function Sheet({ title, isOpen, isTall, contentKey, onClose, children }) {
-  const styles = useStyles();
+export function Sheet({ isOpen, isTall, onClose, ...contentProps }) {
   const insets = useSafeAreaInsets();
   const { sheetRef, markDismissed } = useSheetPresentation(isOpen);
 
@@ -77,23 +112,13 @@ export function Sheet({ title, isOpen, isTall, contentKey, onClose, children }) 
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView key={contentKey} keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          gap="md"
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <SheetTitle title={title} onClose={onClose} />
-          <InputComponentContext value={BottomSheetTextInput}>{children}</InputComponentContext>
-        </Column>
-      </BottomSheetScrollView>
+      <SheetContent onClose={onClose} {...contentProps} />
     </BottomSheetModal>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
@@ -108,5 +133,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.strongBorder,
   },
   content: { paddingHorizontal: SPACING.lg },
+  footer: { position: 'absolute', start: 0, end: 0, bottom: 0 },
   title: { marginEnd: -SPACING.sm, marginBottom: -SPACING.xs },
 }));

@@ -17,7 +17,12 @@ export function ReminderSheet({ prayerKey, time, tz, isOpen, onClose }) {
   const { isOn, isDisabled, offsetMin, setIsOn, setOffsetMin } = usePrayerReminder(prayerKey);
   const prayer = t(`names.${prayerKey}`);
   return (
-    <Sheet title={t('reminder.title', { prayer })} isOpen={isOpen} onClose={onClose}>
+    <Sheet
+      title={t('reminder.title', { prayer })}
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
       <NotificationsDeniedNotice />
       <SwitchRow
         icon={PRAYER_ICONS[prayerKey]}
@@ -46,7 +51,6 @@ export function ReminderSheet({ prayerKey, time, tz, isOpen, onClose }) {
           />
         ))}
       </ChipGroup>
-      <Button label={t('common:done')} onPress={onClose} />
     </Sheet>
   );
 }
