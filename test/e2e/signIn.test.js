@@ -24,6 +24,13 @@ test('shows an incomplete code as an error beside the field', async ({ openPhone
   await expect(page.getByRole('alert')).toHaveText('Enter the six digits from the email.');
 });
 
+test('returns from the code step with the typed email, to correct it', async ({ openPhone }) => {
+  const page = await openPhone('/sign-in');
+  await submitEmail(page, EMAIL);
+  await page.getByRole('button', { name: 'Use another address' }).click();
+  await expect(page.getByLabel('Email')).toHaveValue(EMAIL);
+});
+
 test('keeps the typed email when the server is down', async ({ openPhone, server }) => {
   const page = await openPhone('/sign-in');
   await server.stopServer();

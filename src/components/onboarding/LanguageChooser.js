@@ -14,15 +14,18 @@ export function LanguageChooser({ onChange }) {
 
   return (
     <ListCard>
-      {Object.entries(APP_LANGUAGES).map(([language, { nativeName }]) => (
-        <OptionRow
-          key={language}
-          title={nativeName}
-          subtitle={t(`languageNames.${language}`)}
-          isSelected={language === i18n.language}
-          onPress={() => selectLanguage(language)}
-        />
-      ))}
+      {Object.entries(APP_LANGUAGES).map(([language, { nativeName }]) => {
+        const translatedName = t(`languageNames.${language}`);
+        return (
+          <OptionRow
+            key={language}
+            title={nativeName}
+            subtitle={translatedName !== nativeName && translatedName}
+            isSelected={language === i18n.language}
+            onPress={() => selectLanguage(language)}
+          />
+        );
+      })}
     </ListCard>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useHasSpareHeight } from '../../hooks/useHasSpareHeight';
 import { SPACING } from '../../theme';
 import { AppText, Column, DiamondDivider, Header, IconTile, ProgressBar, Screen } from '../kit';
 
@@ -10,13 +11,11 @@ const STEP_ICONS = {
   account: 'checkmark-done',
 };
 const STEP_NAMES = Object.keys(STEP_ICONS);
-// In points. On a shorter screen the icon would push the step's choices out of view.
-const MIN_HEIGHT_FOR_ICON = 780;
 
 /** The layout that the steps share. `name` is one of STEP_NAMES. */
 export function OnboardingStep({ name, footer, children }) {
   const { t } = useTranslation('onboarding');
-  const { height } = useWindowDimensions();
+  const hasSpareHeight = useHasSpareHeight();
   const step = STEP_NAMES.indexOf(name) + 1;
   const progressLabel = t('progress', { step, total: STEP_NAMES.length });
   const header = (
@@ -34,9 +33,7 @@ export function OnboardingStep({ name, footer, children }) {
   return (
     <Screen header={header} footer={footer}>
       <Column gap="sm" style={styles.introduction}>
-        {height >= MIN_HEIGHT_FOR_ICON && (
-          <IconTile isLarge tone="accent" icon={STEP_ICONS[name]} />
-        )}
+        {hasSpareHeight && <IconTile isLarge tone="accent" icon={STEP_ICONS[name]} />}
         <AppText isCentered role="heading" variant="title">
           {t(`${name}.title`)}
         </AppText>

@@ -7,7 +7,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { showToast } from '../../store/toast';
 import { showErrorToast } from '../../utils/errorMessages';
 import { addLineBreakOpportunities } from '../../utils/lineBreaks';
-import { Button, FormTextField } from '../kit';
+import { Button, Column, FormTextField } from '../kit';
 import { SignInStep } from './SignInStep';
 
 const CODE_ERROR_CODES = ['code_incorrect', 'code_expired'];
@@ -58,12 +58,16 @@ export function CodeStep({ email, onChangeEmail }) {
         onSubmitEditing={form.submitForm}
         style={styles.code}
       />
-      <Button
-        variant="text"
-        label={t('code.resend')}
-        isLoading={requestCode.isPending}
-        onPress={handleResend}
-      />
+      <Column>
+        <Button
+          isCompact
+          variant="text"
+          label={t('code.resend')}
+          isLoading={requestCode.isPending}
+          onPress={handleResend}
+        />
+        <Button isCompact variant="text" label={t('code.changeAddress')} onPress={onChangeEmail} />
+      </Column>
     </SignInStep>
   );
 }

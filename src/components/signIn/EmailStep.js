@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { requestCodeSchema } from '@rehal/domain/schemas/account';
 import { useTranslation } from 'react-i18next';
 import { useRequestCodeMutation } from '../../api/auth';
 import { useForm } from '../../hooks/useForm';
-import { FormTextField } from '../kit';
+import { Button, FormTextField } from '../kit';
 import { SignInStep } from './SignInStep';
 
 export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }) {
   const { t } = useTranslation('signIn');
+  const navigation = useNavigation();
   const requestCode = useRequestCodeMutation();
   const form = useForm({
     schema: requestCodeSchema,
@@ -36,6 +38,13 @@ export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }) {
         autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
+      />
+      <Button
+        isCompact
+        variant="text"
+        icon="shield-checkmark-outline"
+        label={t('account:rows.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </SignInStep>
   );

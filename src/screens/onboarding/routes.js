@@ -1,3 +1,4 @@
+import { PrivacyScreen } from '../account/PrivacyScreen';
 import { PrayerLocationScreen } from '../prayer/PrayerLocationScreen';
 import { SignInScreen } from '../signIn/SignInScreen';
 import { AccountStepScreen } from './AccountStepScreen';
@@ -15,4 +16,5 @@ export const ONBOARDING_ROUTES = [
   { name: 'OnboardingCitySearch', getComponent: () => PrayerLocationScreen },
   { name: 'OnboardingAccount', getComponent: () => AccountStepScreen },
   { name: 'OnboardingSignIn', getComponent: () => SignInScreen },
+  { name: 'Privacy', getComponent: () => PrivacyScreen },
 ];
