@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@rehal/domain/time';
 import sharp from 'sharp';
 import { expect, test } from '../support/browserFixtures.js';
 import { getButton } from '../support/pageControls.js';
@@ -61,6 +62,17 @@ test('a child can hear the letter that an exercise asks for', async ({ openPhone
   const audioResponse = page.waitForResponse(/\/audio\//);
   await getButton(page, 'Hear it in a word').click();
   expect((await audioResponse).ok()).toBe(true);
+});
+
+test('a double tap on Check does not skip the feedback', async ({ openPhone }) => {
+  const page = await openPhone('/courses/letters');
+  await getButton(page, 'Go to the exercises').click();
+  await getButton(page, 'Check').waitFor();
+  await page.getByRole('radio').first().click();
+  // With timers paused, the two taps are simultaneous however slow the machine is.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await getButton(page, 'Check').dblclick();
+  await expect(page.getByText(/^It is /)).toBeVisible();
 });
 
 test('the colour of an idgham covers the nun and no other letter', async ({ openPhone }) => {

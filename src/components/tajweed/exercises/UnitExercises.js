@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useExerciseAttempt } from '../../../hooks/tajweed/useExerciseAttempt';
 import { useExerciseText } from '../../../hooks/tajweed/useExerciseText';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
 import { AppText, Button, Card, Column, Notice, Row } from '../../kit';
 import { UnitLayout } from '../courses/UnitLayout';
@@ -15,6 +16,8 @@ import { SoundHint } from './SoundHint';
 import { VersePractice } from './VersePractice';
 
 const GLYPHS_FONT_SIZE = 64;
+// Continue replaces Check under the finger, so a double tap would skip the feedback.
+const MIN_FEEDBACK_DURATION_MS = 400;
 
 function QuestionCard({ attempt, prompt, glyphs, sound }) {
   const { formatVerseRange } = useVerseLabels();
@@ -50,6 +53,7 @@ function ExerciseFooter({
   explanation,
 }) {
   const { t } = useTranslation('courses');
+  const canAdvance = useDebouncedValue(isCorrect !== null, MIN_FEEDBACK_DURATION_MS);
   if (isCorrect === null) {
     return (
       <Button
@@ -69,7 +73,7 @@ function ExerciseFooter({
           message={explanation}
         />
       </ScrollView>
-      <Button label={t('common:continue')} onPress={advanceExercise} />
+      <Button label={t('common:continue')} isDisabled={!canAdvance} onPress={advanceExercise} />
     </>
   );
 }

@@ -5,35 +5,29 @@ import { usePassagePlayer } from '../../../hooks/tajweed/usePassagePlayer';
 import { useRuleLabels } from '../../../hooks/tajweed/useRuleLabels';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
 import { createStyleHook, RADIUS, SPACING } from '../../../theme';
-import { joinLabels } from '../../../utils/joinDetails';
 import { AppText, Card, Column, IconButton, Row, Touchable } from '../../kit';
 import { PlayButton } from '../PlayButton';
 import { PracticeSheet } from '../recording/PracticeSheet';
 import { CourseText } from './CourseText';
 import { ExampleWords } from './ExampleWords';
 
-function ExampleCaption({ example: { words, span, note } }) {
-  const { getRuleName, explainSpan } = useRuleLabels();
+function ExampleTitle({ example: { words, span, note } }) {
+  const { getRuleName } = useRuleLabels();
   const { formatVerseRange } = useVerseLabels();
-  const verseLabel = formatVerseRange({ firstVerseKey: getVerseKeyOfWord(words[0].wordKey) });
-  const showsRule = span && !note;
   return (
     <Column isFlexible>
-      <AppText variant="captionStrong">
-        {joinLabels([showsRule && getRuleName(span.ruleId), verseLabel])}
+      {span && !note && <AppText variant="bodyStrong">{getRuleName(span.ruleId)}</AppText>}
+      <AppText variant="captionStrong" color="accentText">
+        {formatVerseRange({ firstVerseKey: getVerseKeyOfWord(words[0].wordKey) })}
       </AppText>
-      {showsRule && (
-        <AppText variant="caption" color="mutedText">
-          {explainSpan(span)}
-        </AppText>
-      )}
-      {note && (
-        <CourseText variant="caption" color="mutedText">
-          {note}
-        </CourseText>
-      )}
     </Column>
   );
+}
+
+function ExampleExplanation({ example: { span, note } }) {
+  const { explainSpan } = useRuleLabels();
+  if (note) return <CourseText color="mutedText">{note}</CourseText>;
+  return span && <AppText color="mutedText">{explainSpan(span)}</AppText>;
 }
 
 /** `item` is the example's name in `selection`. */
@@ -46,12 +40,9 @@ export function ExampleCard({ example, item, selection, canRecord }) {
   const isSelected = selection.item === item;
   return (
     <Card ref={isSelected ? selection.itemRef : null} isSelected={isSelected} style={styles.card}>
-      <Touchable aria-selected={isSelected} onPress={() => selection.selectItem(item, passage)}>
-        <ExampleWords words={words} />
-      </Touchable>
-      <Row gap="md">
+      <Row>
+        <ExampleTitle example={example} />
         <PlayButton player={player} passage={passage} />
-        <ExampleCaption example={example} />
         {canRecord && (
           <IconButton
             icon="mic-outline"
@@ -63,6 +54,10 @@ export function ExampleCard({ example, item, selection, canRecord }) {
           />
         )}
       </Row>
+      <Touchable aria-selected={isSelected} onPress={() => selection.selectItem(item, passage)}>
+        <ExampleWords words={words} />
+      </Touchable>
+      <ExampleExplanation example={example} />
       <PracticeSheet
         words={words}
         passage={passage}
@@ -74,6 +69,6 @@ export function ExampleCard({ example, item, selection, canRecord }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: { gap: SPACING.sm, padding: SPACING.md },
+  card: { gap: SPACING.xs, padding: SPACING.md },
   recordButton: { borderRadius: RADIUS.small, backgroundColor: colors.selectedFill },
 }));

@@ -18,6 +18,8 @@ function getGridLayout(letterCount) {
 export function LetterExplorer({ letterIds = LETTER_IDS, details = [], selection }) {
   const { getLetterName } = useRuleLabels();
   const { columnCount, fontSize } = getGridLayout(letterIds.length);
+  // A hint names the selected letter, so the learner can first try to recall it.
+  const showsNames = !details.includes('hint');
   const pointedId = letterIds.find(
     (letterId) => letterId === getSelectedValue(selection, 'letter'),
   );
@@ -33,6 +35,7 @@ export function LetterExplorer({ letterIds = LETTER_IDS, details = [], selection
                 ref={letterId === pointedId ? selection.itemRef : null}
                 aria-label={getLetterName(letterId)}
                 text={LETTER_CHARACTERS[letterId]}
+                caption={showsNames && getLetterName(letterId)}
                 fontSize={fontSize}
                 isSelected={letterId === selectedId}
                 onPress={() =>

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, RADIUS, TONES, useTheme } from '../../../theme';
+import { createStyleHook, MAX_TOOLBAR_FONT_SCALE, RADIUS, TONES, useTheme } from '../../../theme';
 import { AppText, DirectionView, Touchable } from '../../kit';
 import { Glyphs } from './Glyphs';
 
@@ -42,7 +42,13 @@ export function GlyphTile({
     >
       <Glyphs text={text} fontSize={fontSize} color={color} style={styles.glyphs} />
       {caption && (
-        <AppText variant="small" color={color ?? 'mutedText'} style={styles.caption}>
+        <AppText
+          variant="small"
+          color={color ?? 'mutedText'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
       )}
