@@ -1,4 +1,3 @@
-import { getVerseKey } from '@rehal/domain/playback/selectors';
 import {
   getSurahRange,
   getVerseCount,
@@ -7,7 +6,6 @@ import {
 } from '@rehal/domain/verseKeys';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePlayback } from '../../hooks/listen/usePlayback';
 import { usePlayerControls } from '../../hooks/listen/usePlayerControls';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { useLastPlayedStore } from '../../store/listen/listenSettings';
@@ -33,7 +31,7 @@ export function ContinueListeningCard({ reciter }) {
   const { playFromVerse, togglePlayback } = usePlayerControls();
   const isPlaying = usePlayerStore((state) => state.isPlaying);
   const lastVerseKey = useLastPlayedStore((state) => state.verseKey);
-  const playerVerseKey = usePlayback(getVerseKey);
+  const playerVerseKey = usePlayerStore((state) => state.verseKey);
 
   const verseKey = playerVerseKey ?? findStartVerseKey(reciter, lastVerseKey);
   const { surah, verse } = parseVerseKey(verseKey);

@@ -15,6 +15,12 @@ function getSettingAppearance(icon, isActive) {
   return { icon: isActive ? icon : `${icon}-outline`, isActive, activeColor: 'audio' };
 }
 
+/** "×3", or "20×3" for a range whose verses each play 20 times. */
+function formatRepeat({ mode, count, verseCount }) {
+  const prefix = mode === 'range' && verseCount > 1 ? formatRepeatCount(verseCount) : '';
+  return `${prefix}×${formatRepeatCount(count)}`;
+}
+
 /** The full player's row of settings, with their sheets. */
 export function PlayerToolbar({ verseKey }) {
   const { t } = useTranslation('listen');
@@ -36,11 +42,7 @@ export function PlayerToolbar({ verseKey }) {
     <Row gap="xs" style={styles.toolbar}>
       <ToolButton
         {...getSettingAppearance('repeat', isRepeating)}
-        label={
-          isRepeating
-            ? `${t('repeat.title')} ×${formatRepeatCount(repeat.count)}`
-            : t('repeat.title')
-        }
+        label={isRepeating ? `${t('repeat.title')} ${formatRepeat(repeat)}` : t('repeat.title')}
         onPress={() => setOpenSheet('repeat')}
       />
       <ToolButton

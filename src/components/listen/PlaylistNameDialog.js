@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../services/ServicesContext';
 import { savePlaylist } from '../../store/listen/playlists';
-import { Button, Dialog, FormTextField } from '../kit';
+import { Button, Column, Dialog, FormTextField } from '../kit';
 
 /** Renames `playlist`, or creates one when it is absent. `onSave` receives the saved playlist. */
 export function PlaylistNameDialog({ playlist, onSave, onClose }) {
@@ -32,8 +32,13 @@ export function PlaylistNameDialog({ playlist, onSave, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <Button label={t(playlist ? 'common:save' : 'playlists.create')} onPress={form.submitForm} />
-      <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+      <Column gap="xs">
+        <Button
+          label={t(playlist ? 'common:save' : 'playlists.create')}
+          onPress={form.submitForm}
+        />
+        <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+      </Column>
     </Dialog>
   );
 }
