@@ -5,11 +5,13 @@ import { NotificationsDeniedNotice } from '../../components/prayer/Notifications
 import { PrayerReminderSection } from '../../components/prayer/PrayerReminderSection';
 import { useExactAlarmSettings } from '../../hooks/reminders/useExactAlarmSettings';
 import { useNotificationPermission } from '../../hooks/reminders/useNotificationPermission';
+import { useUser } from '../../hooks/useSession';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('prayer');
   const { isGranted, isDenied, requestPermission } = useNotificationPermission();
   const exactAlarmSettings = useExactAlarmSettings();
+  const user = useUser();
   return (
     <Screen header={<Header title={t('notifications.title')} />}>
       <NotificationsDeniedNotice />
@@ -32,7 +34,7 @@ export function NotificationSettingsScreen() {
           />
         </ListCard>
       )}
-      <LessonReminderSection />
+      {user && <LessonReminderSection />}
       <PrayerReminderSection />
     </Screen>
   );
