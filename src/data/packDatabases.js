@@ -19,13 +19,21 @@ async function openPackDatabase({ databases, files }, queryClient, packId) {
   return queryClient.ensureQueryData({ queryKey, queryFn, gcTime: Infinity });
 }
 
-/** Runs `readData(quranDatabase, packDatabase)`. `packDatabase` is null until it is installed. */
-export function usePackQuery(packId, queryKey, readData, options) {
+/**
+ * Runs `readData(database, packDatabase)`. `database` is the bundled `databaseAsset`, and
+ * `packDatabase` is null until it is installed.
+ */
+export function usePackQuery(
+  packId,
+  queryKey,
+  readData,
+  { databaseAsset = QURAN_DATABASE, ...options } = {},
+) {
   const services = useServices();
   const queryClient = useQueryClient();
   const isInstalled = useInstalledPacksStore((packs) => Boolean(packs[packId]));
   return useContentQuery(
-    QURAN_DATABASE,
+    databaseAsset,
     [packId, isInstalled, ...queryKey],
     async (database) =>
       readData(

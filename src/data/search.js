@@ -2,10 +2,10 @@ import { searchLocations } from '@rehal/domain/search/locationSearch';
 import { createSearchIndex } from '@rehal/domain/search/searchIndex';
 import { getSurahRange } from '@rehal/domain/verseKeys';
 import { useMemo } from 'react';
+import SEARCH_DATABASE from '../../assets/generated/search.db';
 import { getDivisionRange } from './divisions';
 import { useLanguageQuery } from './translatedVerses';
 import { useContentQuery } from './useContentQuery';
-import { QURAN_DATABASE } from './verses';
 
 const SURAH_NAMES_QUERY = 'SELECT surah, name_key AS nameKey FROM surah_names';
 const BUNDLED_TEXTS_QUERY = 'SELECT * FROM verse_search';
@@ -13,7 +13,7 @@ const PACK_TEXTS_QUERY = 'SELECT search_text FROM translations ORDER BY surah, v
 
 /** Returns the surahs, verses, juz and pages that `queryText` names. */
 export function useLocationSearch(queryText) {
-  const { data: surahNames } = useContentQuery(QURAN_DATABASE, ['surahNames'], (database) =>
+  const { data: surahNames } = useContentQuery(SEARCH_DATABASE, ['surahNames'], (database) =>
     database.getRows(SURAH_NAMES_QUERY),
   );
   return useMemo(() => searchLocations(queryText, surahNames ?? []), [queryText, surahNames]);
@@ -32,5 +32,8 @@ async function readSearchIndex({ database, packDatabase, language }) {
 
 /** Gives `{ verseKeys, editions }` for `searchVerses`. It leaves memory with the search screen. */
 export function useSearchIndexQuery() {
-  return useLanguageQuery(['searchIndex'], readSearchIndex, { gcTime: 0 });
+  return useLanguageQuery(['searchIndex'], readSearchIndex, {
+    databaseAsset: SEARCH_DATABASE,
+    gcTime: 0,
+  });
 }

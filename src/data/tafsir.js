@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE } from '@rehal/domain/languages';
 import { getTafsirPackId } from '@rehal/domain/packs';
 import { formatVerseKey, parseVerseKey } from '@rehal/domain/verseKeys';
+import TAFSIR_DATABASE from '../../assets/generated/tafsir.db';
 import TAFSIR_WORKS from '../../assets/generated/tafsirWorks.json';
 import { usePackQuery } from './packDatabases';
 
@@ -29,7 +30,10 @@ async function findEntry(database, verseKey) {
 
 /** Gives `{ firstVerseKey, lastVerseKey, blocks }`, or null when the work has no such entry. */
 export function useTafsirEntryQuery(work, verseKey) {
-  return usePackQuery(getTafsirPackId(work.id), ['entry', verseKey], (database, packDatabase) =>
-    findEntry(work.isBundled ? database : packDatabase, verseKey),
+  return usePackQuery(
+    getTafsirPackId(work.id),
+    ['entry', verseKey],
+    (database, packDatabase) => findEntry(work.isBundled ? database : packDatabase, verseKey),
+    { databaseAsset: TAFSIR_DATABASE },
   );
 }

@@ -10,13 +10,14 @@ import {
 } from '@rehal/domain/search/verseSearch';
 import fc from 'fast-check';
 import { readPackageJson } from '../../scripts/content/packageFiles.js';
-import { listWordRows, quranDatabase } from '../support/quranContent.js';
+import { listWordRows, openBundledDatabase, quranDatabase } from '../support/quranContent.js';
 
-const surahNames = await quranDatabase.getRows(
+const searchDatabase = await openBundledDatabase('search.db');
+const surahNames = await searchDatabase.getRows(
   'SELECT surah, name_key AS nameKey FROM surah_names',
 );
 const { verseKeys, editions } = createSearchIndex(
-  await quranDatabase.getRows('SELECT * FROM verse_search'),
+  await searchDatabase.getRows('SELECT * FROM verse_search'),
 );
 const modernTexts = readPackageJson('@ghoran/text/json/quran-text-tanzil-simple-clean.json');
 

@@ -1,7 +1,11 @@
 import { wrapSqlJsDatabase } from '../../dev/browser/sqlJsDatabase.js';
 import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
 
-export const quranDatabase = wrapSqlJsDatabase(await readDatabaseFile('assets/generated/quran.db'));
+export async function openBundledDatabase(fileName) {
+  return wrapSqlJsDatabase(await readDatabaseFile(`assets/generated/${fileName}`));
+}
+
+export const quranDatabase = await openBundledDatabase('quran.db');
 
 /** Returns the `words` rows of a verse, in order. */
 export function listWordRows(verseKey) {

@@ -1,11 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { GENERATED_ASSETS_DIRECTORY } from '../../paths.js';
-import { listTafsirWorks, readTafsirTexts, writeTafsirTable } from '../packs/tafsirWorks.js';
 import { FONT_MODULE_PATH, readFonts, writeFonts } from '../quran/fonts.js';
 import { parseIndoPakVerses } from '../quran/indoPakText.js';
 import { listDivisionStarts, writePageTables } from '../quran/pageTables.js';
-import { writeSearchTables } from '../quran/searchTables.js';
 import { readSurahs } from '../quran/surahs.js';
 import { writeTextTables } from '../quran/textTables.js';
 import { readUthmaniVerses } from '../quran/uthmaniText.js';
@@ -18,25 +16,14 @@ const DATABASE_PATH = path.join(GENERATED_ASSETS_DIRECTORY, 'quran.db');
 // These short lists appear on most screens, so the app imports them instead of waiting for a query.
 const SURAH_LIST_PATH = path.join(GENERATED_ASSETS_DIRECTORY, 'surahs.json');
 const DIVISION_LIST_PATH = path.join(GENERATED_ASSETS_DIRECTORY, 'divisions.json');
-const TAFSIR_LIST_PATH = path.join(GENERATED_ASSETS_DIRECTORY, 'tafsirWorks.json');
 
 export const inputPaths = [
   'scripts/content/quran',
-  'scripts/content/packs',
   'scripts/content/textShaping.js',
-  'domain/packs.js',
   'domain/printedPages.js',
-  'domain/search',
-  'domain/textInput.js',
   ...TAJWEED_INPUT_PATHS,
 ];
-export const outputPaths = [
-  DATABASE_PATH,
-  SURAH_LIST_PATH,
-  DIVISION_LIST_PATH,
-  TAFSIR_LIST_PATH,
-  FONT_MODULE_PATH,
-];
+export const outputPaths = [DATABASE_PATH, SURAH_LIST_PATH, DIVISION_LIST_PATH, FONT_MODULE_PATH];
 
 /** The text is unreadable without its font, so either both are used or neither. */
 async function readIndoPakSources(readSource) {
@@ -50,21 +37,16 @@ export async function buildTarget({ readSource }) {
   const uthmaniVerses = readUthmaniVerses();
   const indoPakVerses = indoPak && parseIndoPakVerses(indoPak.corpus, uthmaniVerses);
   const fonts = await readFonts(indoPak?.font);
-  const tafsirWorks = listTafsirWorks();
-  const bundledWork = tafsirWorks.find(({ isBundled }) => isBundled);
 
   let divisionStarts;
   await writeDatabaseFile(DATABASE_PATH, async (database) => {
     writeTextTables(database, { uthmaniVerses, indoPakVerses });
     verifyText(database);
     writePageTables(database, fonts);
-    writeSearchTables(database, uthmaniVerses);
-    writeTafsirTable(database, (await readTafsirTexts(bundledWork.id, readSource)) ?? []);
     divisionStarts = listDivisionStarts(database);
     await writeTajweedTables(database, uthmaniVerses);
   });
   await writeFile(SURAH_LIST_PATH, JSON.stringify(readSurahs()));
   await writeFile(DIVISION_LIST_PATH, JSON.stringify(divisionStarts));
-  await writeFile(TAFSIR_LIST_PATH, JSON.stringify(tafsirWorks));
   await writeFonts(fonts);
 }

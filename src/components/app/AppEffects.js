@@ -1,21 +1,36 @@
+import { useEffect, useState } from 'react';
 import { useUserRefresh } from '../../api/me';
 import { useAccountEffects } from '../../hooks/account/useAccountEffects';
 import { useLessonEffects } from '../../hooks/lessons/useLessonEffects';
 import { usePlaybackEffects } from '../../hooks/listen/usePlaybackEffects';
 import { useLanguagePackInstaller } from '../../hooks/reader/useLanguagePackInstaller';
-import { useReminderEffects } from '../../hooks/reminders/useReminderEffects';
+import { useNotificationTaps } from '../../hooks/reminders/useNotificationTaps';
+import { useReminderScheduler } from '../../hooks/reminders/useReminderScheduler';
 import { useQueryLifecycle } from '../../hooks/useQueryLifecycle';
 import { useWriteQueueSender } from '../../hooks/useWriteQueueSender';
 
-/** Work that continues on every screen. It is a leaf, so its updates re-render nothing else. */
-export function AppEffects() {
-  useQueryLifecycle();
+function DeferredEffects() {
   useWriteQueueSender();
   useUserRefresh();
-  useAccountEffects();
   useLessonEffects();
   usePlaybackEffects();
-  useLanguagePackInstaller();
-  useReminderEffects();
+  useReminderScheduler();
   return null;
+}
+
+/**
+ * Work that continues on every screen. It is a leaf, so its updates re-render nothing else. What
+ * the first screen does not need starts once the JavaScript thread is idle.
+ */
+export function AppEffects() {
+  const [hasBeenIdle, setHasBeenIdle] = useState(false);
+  useQueryLifecycle();
+  useAccountEffects();
+  useLanguagePackInstaller();
+  useNotificationTaps();
+  useEffect(() => {
+    const handle = requestIdleCallback(() => setHasBeenIdle(true));
+    return () => cancelIdleCallback(handle);
+  }, []);
+  return hasBeenIdle && <DeferredEffects />;
 }

@@ -29,3 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => AsyncStorage.clear());
+
+// React Native defines these, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);
