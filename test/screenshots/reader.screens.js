@@ -67,7 +67,7 @@ test('tafsir and the verse picker', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'reader-tafsir');
   await page.getByRole('radio', { name: 'Ibn Kathir' }).click();
   await captureScreen(page, 'reader-tafsir-download');
-  await getButton(page, 'Ibn Kathir').click();
+  await page.getByRole('button', { name: t('listen:downloads.confirm') }).click();
   await page.getByRole('heading', { name: 'The Meaning of Iman' }).waitFor();
   await captureScreen(page, 'reader-tafsir-headings');
   await getButton(page, t('close')).click();

@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@rehal/domain/languages';
 import { getLanguagePackId } from '@rehal/domain/packs';
 import { useTranslation } from 'react-i18next';
 import { installPack } from '../../api/packs';
@@ -27,7 +28,10 @@ export function FallbackNotice({ layout }) {
   const isDownloading = usePackDownloadsStore((downloads) =>
     Boolean(downloads[packId]?.controller),
   );
-  const verse = useTranslatedVersesQuery({ firstVerseKey: SAMPLE_VERSE_KEY }).data?.[0];
+  const verse = useTranslatedVersesQuery(
+    { firstVerseKey: SAMPLE_VERSE_KEY },
+    { enabled: language !== DEFAULT_LANGUAGE },
+  ).data?.[0];
   const messageKey = verse && getMessageKey({ verse, language, layout, isDownloading });
   if (!messageKey) return null;
   return (

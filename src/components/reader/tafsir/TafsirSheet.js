@@ -1,35 +1,12 @@
 import { getTafsirPackId } from '@rehal/domain/packs';
 import { useTranslation } from 'react-i18next';
-import { usePackCatalogQuery } from '../../../api/packs';
 import { listTafsirWorks } from '../../../data/tafsir';
 import { useInstalledPacksStore } from '../../../store/packs';
 import { useReadingStore } from '../../../store/reading';
 import { joinLabels } from '../../../utils/joinDetails';
-import { AppText, Chip, ChipGroup, ListCard, Notice, QueryView, Sheet } from '../../kit';
-import { PackRow } from '../PackRow';
+import { Chip, ChipGroup, Notice, Sheet } from '../../kit';
 import { TafsirEntry } from './TafsirEntry';
-
-function WorkDownload({ work }) {
-  const { t } = useTranslation('reader');
-  const query = usePackCatalogQuery();
-  return (
-    <>
-      <AppText color="mutedText">{t('tafsir.downloadHint')}</AppText>
-      <QueryView query={query}>
-        {(catalog) => (
-          <ListCard>
-            <PackRow
-              icon="library-outline"
-              title={work.title}
-              packId={getTafsirPackId(work.id)}
-              catalog={catalog}
-            />
-          </ListCard>
-        )}
-      </QueryView>
-    </>
-  );
-}
+import { WorkDownload } from './WorkDownload';
 
 export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
   const {
