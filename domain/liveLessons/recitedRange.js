@@ -1,4 +1,4 @@
-import { compareVerseKeys, getNextVerseKey } from '../verseKeys.js';
+import { compareVerseKeys, getNextVerseKey, parseVerseKey } from '../verseKeys.js';
 
 // A tutor does not point at every verse that is recited well. A longer gap is a jump.
 const MAX_GAP_VERSE_COUNT = 10;
@@ -10,6 +10,13 @@ function isWithinGap(verseKey, laterVerseKey) {
     if (nextVerseKey === laterVerseKey) return true;
   }
   return false;
+}
+
+/** A lesson opens with the pointer on `openingVerseKey`, so the tutor need not point at it. */
+export function isOpeningVerseRecited(openingVerseKey, firstPointedVerseKey) {
+  const opening = parseVerseKey(openingVerseKey);
+  const { surah, verse } = parseVerseKey(firstPointedVerseKey);
+  return surah === opening.surah && Math.abs(verse - opening.verse) <= MAX_GAP_VERSE_COUNT;
 }
 
 /** Returns the range of the largest cluster of `verseKeys`, or null when there are none. */

@@ -1,4 +1,5 @@
 import { NO_CONCEALMENT } from '@rehal/domain/liveLessons/concealment';
+import { isOpeningVerseRecited } from '@rehal/domain/liveLessons/recitedRange';
 import { getOtherRole } from '@rehal/domain/liveLessons/signalling';
 import { getLessonRole } from '@rehal/domain/marketplace/lessons';
 import { QURAN_RANGE } from '@rehal/domain/verseKeys';
@@ -91,9 +92,16 @@ export function removeParticipant(context, { room, role }, { hasLeft }) {
   sendToPeer({ room, role }, 'peerDisconnected', { hasLeft });
 }
 
+function recordPointedVerse({ view, pointedVerseKeys }, verseKey) {
+  if (pointedVerseKeys.size === 0 && isOpeningVerseRecited(view.pointer.verseKey, verseKey)) {
+    pointedVerseKeys.add(view.pointer.verseKey);
+  }
+  pointedVerseKeys.add(verseKey);
+}
+
 /** Keeps the teaching event `eventName` for anyone who joins later, and forwards it. */
 export function updateView({ room, role }, eventName, payload) {
+  if (eventName === 'pointer') recordPointedVerse(room, payload.verseKey);
   room.view = { ...room.view, [eventName]: payload };
-  if (eventName === 'pointer') room.pointedVerseKeys.add(payload.verseKey);
   sendToPeer({ room, role }, 'view', { [eventName]: payload });
 }

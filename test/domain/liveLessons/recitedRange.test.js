@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suggestRecitedRange } from '@rehal/domain/liveLessons/recitedRange';
+import { isOpeningVerseRecited, suggestRecitedRange } from '@rehal/domain/liveLessons/recitedRange';
 
 const CASES = [
   ['spans verses that were skipped', ['113:5', '113:1', '113:3'], ['113:1', '113:5']],
@@ -17,4 +17,12 @@ for (const [title, verseKeys, [firstVerseKey, lastVerseKey]] of CASES) {
 
 test('there is no suggested range without verses', () => {
   assert.equal(suggestRecitedRange([]), null);
+});
+
+test('the opening verse is not recited when the tutor starts in the next surah', () => {
+  assert.equal(isOpeningVerseRecited('1:7', '2:1'), false);
+});
+
+test('the opening verse is not recited when the tutor starts far into its surah', () => {
+  assert.equal(isOpeningVerseRecited('2:5', '2:255'), false);
 });

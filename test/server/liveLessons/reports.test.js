@@ -36,6 +36,14 @@ test('the draft report has the recited range and the corrections', async (t) => 
   assert.deepEqual(report.corrections, [correction]);
 });
 
+test('the draft range starts at the opening verse when the tutor first points just after it', async (t) => {
+  const { server, tutor, lesson, tutorSocket } = await createLiveLesson(await startTestServer(t));
+  await tutorSocket.emitWithAck('pointer', { verseKey: '1:4' });
+  await server.advanceClock(45);
+  const { report } = await getBody(tutor, `/lessons/${lesson.id}/report`);
+  assert.deepEqual(report.range, { firstVerseKey: '1:1', lastVerseKey: '1:4' });
+});
+
 test("the student's lesson shows the tutor's note", async (t) => {
   const { tutor, student, lesson } = await createAttendedLesson(t);
   await putReport(tutor, lesson).expect(200);
