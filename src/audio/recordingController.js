@@ -1,4 +1,5 @@
 import { clampNumber } from '@rehal/domain/numbers';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { acquireAudioFocus } from '../store/listen/audioFocus';
 import { showErrorToast } from '../utils/errorMessages';
@@ -83,10 +84,17 @@ export function createRecordingController({ audio, keepAwake, recorder }, maxDur
     }
   }
 
+  // The system can end a background app at any time, and an unfinished M4A file is unplayable.
+  function handleAppState(appState) {
+    if (appState === 'background') stopRecording();
+  }
+
   /** Returns the function that turns the microphone off and deletes the file. */
   function attachOwner() {
     isAttached = true;
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => {
+      subscription.remove();
       isAttached = false;
       stopRecording();
       replaceRecording(null);

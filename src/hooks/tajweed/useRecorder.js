@@ -11,8 +11,9 @@ import { useServices } from '../../services/ServicesContext';
  * - `recording`: the last finished `{ uri, durationMs }`, or null
  * - `isPermissionDenied`
  *
- * Recording also finishes at `maxDurationMs`, or when another sound starts. The file is deleted when
- * it is replaced or the caller unmounts, so copy it with `files.importFile` to keep it.
+ * Recording also finishes at `maxDurationMs`, when another sound starts, and when the app goes to the
+ * background. The file is deleted when it is replaced or the caller unmounts, so copy it with
+ * `files.importFile` to keep it.
  */
 export function useRecorder({ maxDurationMs }) {
   const services = useServices();

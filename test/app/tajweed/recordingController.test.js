@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createRecordingController } from '../../../src/audio/recordingController';
 import { interruptAudio } from '../../../src/store/listen/audioFocus';
 import { useToastStore } from '../../../src/store/toast';
@@ -76,6 +77,16 @@ test('keeps what was recorded when another sound starts', async () => {
   await startRecording();
   await jest.advanceTimersByTimeAsync(1000);
   interruptAudio();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(getState().recording.durationMs).toBe(1000);
+});
+
+test('keeps what was recorded when the app goes to the background', async () => {
+  const { startRecording, getState } = createController();
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  await startRecording();
+  await jest.advanceTimersByTimeAsync(1000);
+  handleAppState('background');
   await jest.advanceTimersByTimeAsync(1000);
   expect(getState().recording.durationMs).toBe(1000);
 });
