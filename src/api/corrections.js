@@ -35,11 +35,10 @@ export function useCallCorrections({ id, learnerId }) {
   return useQueuedCorrections(learnerId, data);
 }
 
-export function useOpenCorrectionsQuery(learnerId, { category } = {}) {
+export function useOpenCorrectionsQuery(learnerId) {
   return usePagedQuery({
-    queryKey: [...CORRECTIONS_QUERY_KEY, 'open', learnerId, category],
+    queryKey: [...CORRECTIONS_QUERY_KEY, 'open', learnerId],
     path: `/learners/${learnerId}/corrections`,
-    query: { category },
     itemsKey: 'corrections',
   });
 }

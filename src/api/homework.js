@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../services/ServicesContext';
-import { saveHomeworkList, useHomeworkStore } from '../store/homework';
+import { saveHomeworkList, savePracticeCorrections, useHomeworkStore } from '../store/homework';
 import { getServerNowMs } from '../store/serverClock';
 import { enqueueWrite, useWriteQueueStore } from '../store/writeQueue';
 import { CORRECTIONS_QUERY_KEY } from './corrections';
@@ -48,6 +48,21 @@ export function useLearnerHomeworkQuery(learnerId) {
     initialDataUpdatedAt: 0,
   });
   useEffect(() => saveHomeworkList(learnerId, query.data), [learnerId, query.data]);
+  return query;
+}
+
+/** The newest page of the learner's open corrections, which is saved like the homework list. */
+export function usePracticeCorrectionsQuery(learnerId) {
+  const { api } = useServices();
+  const query = useQuery({
+    queryKey: [...CORRECTIONS_QUERY_KEY, 'practice', learnerId],
+    queryFn: async () => (await api.get(`/learners/${learnerId}/corrections`)).corrections,
+    initialData: () => useHomeworkStore.getState().correctionsByLearnerId[learnerId],
+    initialDataUpdatedAt: 0,
+  });
+  useEffect(() => {
+    if (query.data) savePracticeCorrections(learnerId, query.data);
+  }, [learnerId, query.data]);
   return query;
 }
 

@@ -1,15 +1,23 @@
 import { createAccountStore } from './persistence';
 
-// `listsByLearnerId` has the last homework list that was loaded, for use without a connection.
+// `listsByLearnerId` and `correctionsByLearnerId` have the homework and the corrections to practise
+// that were last loaded, for use without a connection.
 // `recordingDrafts` are uploads that the student has not sent yet, at most one per assignment.
 export const useHomeworkStore = createAccountStore('homework', {
   listsByLearnerId: {},
+  correctionsByLearnerId: {},
   recordingDrafts: [],
 });
 
 export function saveHomeworkList(learnerId, homework) {
   useHomeworkStore.setState(({ listsByLearnerId }) => ({
     listsByLearnerId: { ...listsByLearnerId, [learnerId]: homework },
+  }));
+}
+
+export function savePracticeCorrections(learnerId, corrections) {
+  useHomeworkStore.setState(({ correctionsByLearnerId }) => ({
+    correctionsByLearnerId: { ...correctionsByLearnerId, [learnerId]: corrections },
   }));
 }
 

@@ -1,6 +1,6 @@
 // What the app relies on in the saved state of each persisted store. A field may be absent.
 import { ASR_SCHOOLS, HIGH_LATITUDE_RULES, METHOD_IDS } from '@rehal/domain/prayer/methods';
-import { createVerseKeyField } from '@rehal/domain/schemas/fields';
+import { createVerseKeyField, createWordKeyField } from '@rehal/domain/schemas/fields';
 import { verseRangeField } from '@rehal/domain/schemas/verseRange';
 import { array, boolean, number, object, string } from '@rehal/domain/schemas/yup';
 import { PREFERENCES_COLLECTION } from '@rehal/domain/sync/collections/preferences';
@@ -18,6 +18,7 @@ function createMapField(valueField) {
 const verseKeyField = createVerseKeyField().nullable();
 const learnerField = object({ id: requiredText, label: string().nullable() });
 const assignmentField = object({ id: requiredText }).required();
+const correctionField = object({ id: requiredText, wordKey: createWordKeyField().required() });
 const reciterField = object({ id: requiredText, name: requiredText });
 const downloadsField = array(object({ reciter: reciterField.required(), surah: requiredNumber }));
 const writesField = array(object({ id: requiredText, method: requiredText, path: requiredText }));
@@ -44,6 +45,7 @@ export const FIELD_SCHEMAS_BY_STORE = {
   hifzFeedback: { feedbackByLearnerId: createMapField(hifzFeedbackField) },
   homework: {
     listsByLearnerId: createMapField(array(assignmentField)),
+    correctionsByLearnerId: createMapField(array(correctionField.required())),
     recordingDrafts: array(object({ assignment: assignmentField })),
   },
   lastPlayed: { verseKey: verseKeyField },

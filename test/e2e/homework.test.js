@@ -155,6 +155,18 @@ test('a recording made offline is sent after a restart', async ({ server, openPh
   });
 });
 
+test('corrected words can be practised offline after a restart', async ({ server, openPhone }) => {
+  const { student, tutor, lesson } = await createHomework(server);
+  await addCorrection(tutor, lesson, { note: 'Further back than kaf.' });
+  const page = await openPhone('/learn', { email: student.user.email });
+  const row = getButtonContaining(page, 'Practise 1 corrected word');
+  await row.waitFor();
+  await setPhoneOffline(page, true);
+  await page.reload();
+  await row.click();
+  await expect(page.getByText('Further back than kaf.')).toBeVisible();
+});
+
 test('a refused recording stays playable after a restart', async ({ server, openPhone }) => {
   const { student, tutor, lesson, assignment } = await createHomework(server);
   const page = await openPhone(`/homework/${assignment.id}`, { email: student.user.email });

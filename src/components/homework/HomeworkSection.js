@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOpenCorrectionsQuery } from '../../api/corrections';
-import { useLearnerHomeworkQuery } from '../../api/homework';
+import { useLearnerHomeworkQuery, usePracticeCorrectionsQuery } from '../../api/homework';
 import { useUnsentRecordings } from '../../api/recordings';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -16,7 +15,7 @@ export function HomeworkSection() {
   const { navigate } = useNavigation();
   const { learnerId } = useSelectedLearner();
   const homeworkQuery = useLearnerHomeworkQuery(learnerId);
-  const correctionsQuery = useOpenCorrectionsQuery(learnerId);
+  const correctionsQuery = usePracticeCorrectionsQuery(learnerId);
   const uploads = useUnsentRecordings();
   const drafts = useHomeworkStore((state) => state.recordingDrafts);
   useRefetchOnFocus(homeworkQuery.refetch);
@@ -29,7 +28,7 @@ export function HomeworkSection() {
     .map(({ assignment }) => assignment)
     .filter((assignment) => !listedHomework.some(({ id }) => id === assignment.id));
   const homework = [...unlistedHomework, ...listedHomework];
-  const wordCount = correctionsQuery.data?.items.length ?? 0;
+  const wordCount = correctionsQuery.data?.length ?? 0;
   if (homework.length === 0 && wordCount === 0) return null;
 
   return (

@@ -1,6 +1,6 @@
 import { isOpenCorrection } from '@rehal/domain/corrections';
 import { useTranslation } from 'react-i18next';
-import { useOpenCorrectionsQuery } from '../../api/corrections';
+import { usePracticeCorrectionsQuery } from '../../api/homework';
 import { useReportQuery } from '../../api/reports';
 import { PracticeSession } from '../../components/homework/practice/PracticeSession';
 import { QueryScreen } from '../../components/kit';
@@ -15,8 +15,8 @@ function LessonPractice({ lessonId, title }) {
 
 function LearnerPractice({ learnerId, title }) {
   return (
-    <QueryScreen query={useOpenCorrectionsQuery(learnerId)} title={title}>
-      {({ items }) => <PracticeSession corrections={items} />}
+    <QueryScreen query={usePracticeCorrectionsQuery(learnerId)} title={title}>
+      {(corrections) => <PracticeSession corrections={corrections} />}
     </QueryScreen>
   );
 }
