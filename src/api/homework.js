@@ -66,6 +66,10 @@ export function usePracticeCorrectionsQuery(learnerId) {
   return query;
 }
 
+export function usePreviousHomeworkQuery(lessonId) {
+  return useHomeworkListQuery(`/lessons/${lessonId}/previous-homework`);
+}
+
 export function useHomeworkToReviewQuery() {
   return useHomeworkListQuery('/me/homework-to-review');
 }

@@ -5,6 +5,7 @@ import { parseInput } from '../../parseInput.js';
 import {
   getAssignment,
   listLearnerHomework,
+  listPreviousHomework,
   setAssignmentCompleted,
 } from '../../services/homework/assignments.js';
 import { listHomeworkToReview } from '../../services/homework/reviews.js';
@@ -15,6 +16,10 @@ export function createAssignmentRouter(context) {
 
   router.get('/learners/:id/homework', requireUser, async ({ user, params }, response) => {
     response.json({ homework: await listLearnerHomework(context, user, params.id) });
+  });
+
+  router.get('/lessons/:id/previous-homework', requireUser, async ({ user, params }, response) => {
+    response.json({ homework: await listPreviousHomework(context, user.id, params.id) });
   });
 
   router.get('/learners/:id/weak-points', requireUser, async ({ user, params }, response) => {

@@ -3,6 +3,7 @@ import { getLocalDate } from '@rehal/domain/prayer/calendar';
 import { DAY_MS } from '@rehal/domain/time';
 import { Op } from 'sequelize';
 import { ApiError, createNotFoundError } from '../../errors.js';
+import { findAccessibleLesson } from '../liveLessons/lessonAccess.js';
 import { listBlockedUserIds } from '../marketplace/contacts.js';
 import { findOwnLearner } from '../marketplace/learners.js';
 import { findAccessibleAssignment, findStudentAssignment } from './access.js';
@@ -20,6 +21,17 @@ export async function listAssignments({ database }, viewerId, options) {
 /** The caller has checked that `viewerId` may read the lesson's report. */
 export function listLessonHomework(context, viewerId, lessonId) {
   return listAssignments(context, viewerId, { where: { lessonId }, order: ['position'] });
+}
+
+/** The homework of the last attended lesson of the same tutor and learner before `lessonId`. */
+export async function listPreviousHomework(context, userId, lessonId) {
+  const { tutorId, learnerId, startAt } = await findAccessibleLesson(context, userId, lessonId);
+  const previousLesson = await context.database.models.Lesson.findOne({
+    attributes: ['id'],
+    where: { tutorId, learnerId, outcome: 'attended', startAt: { [Op.lt]: startAt } },
+    order: [['startAt', 'DESC']],
+  });
+  return previousLesson ? listLessonHomework(context, userId, previousLesson.id) : [];
 }
 
 /** Replaces the lesson's assignments with `homework`, except for the locked ones. */

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { usePreviousHomeworkQuery } from '../../api/homework';
 import { useLastLessonText } from '../../hooks/reports/useLastLessonText';
+import { AssignmentStatusRow } from '../homework/AssignmentRow';
 import { ListCard, ListRow } from '../kit';
 
-/** The goal note, and where the learner stopped. */
-export function LessonBrief({ lesson: { goalNote, learnerId } }) {
+/** The goal note, where the learner stopped, and the status of the previous lesson's homework. */
+export function LessonBrief({ lesson: { id, goalNote, learnerId } }) {
   const { t } = useTranslation('call');
   const lastLessonText = useLastLessonText(learnerId);
-  if (!goalNote && !lastLessonText) return null;
+  const { data: homework = [] } = usePreviousHomeworkQuery(id);
+  if (!goalNote && !lastLessonText && homework.length === 0) return null;
   return (
     <ListCard>
       {Boolean(goalNote) && (
@@ -15,6 +18,9 @@ export function LessonBrief({ lesson: { goalNote, learnerId } }) {
       {lastLessonText && (
         <ListRow icon="bookmark-outline" title={t('brief.position')} subtitle={lastLessonText} />
       )}
+      {homework.map((assignment) => (
+        <AssignmentStatusRow key={assignment.id} assignment={assignment} />
+      ))}
     </ListCard>
   );
 }

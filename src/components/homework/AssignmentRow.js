@@ -24,13 +24,26 @@ function useUploadStatus(assignmentId) {
   return draft ? 'draft' : null;
 }
 
-export function AssignmentRow({ assignment }) {
+/** Without `onPress` the row only shows the assignment's status. */
+export function AssignmentStatusRow({ assignment, onPress }) {
   const { t } = useTranslation('homework');
-  const { navigate } = useNavigation();
   const { getAssignmentTitle, describeAssignment } = useHomeworkLabels();
-  const cacheAssignment = useAssignmentCache();
   const uploadStatus = useUploadStatus(assignment.id);
   const statusIcon = STATUS_ICONS[uploadStatus ?? getAssignmentStatus(assignment)];
+  return (
+    <ListRow
+      {...KIND_ICONS[assignment.kind]}
+      title={getAssignmentTitle(assignment)}
+      subtitle={uploadStatus ? t(`statuses.${uploadStatus}`) : describeAssignment(assignment)}
+      trailing={statusIcon && <Icon size="large" {...statusIcon} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function AssignmentRow({ assignment }) {
+  const { navigate } = useNavigation();
+  const cacheAssignment = useAssignmentCache();
   // An assignment in a report that is still queued has no `role` and no `recordings`.
   const recordingId = assignment.recordings?.[0]?.id;
 
@@ -41,14 +54,5 @@ export function AssignmentRow({ assignment }) {
     },
     tutor: recordingId && (() => navigate('Recording', { recordingId })),
   };
-
-  return (
-    <ListRow
-      {...KIND_ICONS[assignment.kind]}
-      title={getAssignmentTitle(assignment)}
-      subtitle={uploadStatus ? t(`statuses.${uploadStatus}`) : describeAssignment(assignment)}
-      trailing={statusIcon && <Icon size="large" {...statusIcon} />}
-      onPress={pressHandlers[assignment.role]}
-    />
-  );
+  return <AssignmentStatusRow assignment={assignment} onPress={pressHandlers[assignment.role]} />;
 }

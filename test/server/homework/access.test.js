@@ -18,6 +18,7 @@ import { startTestServer } from '../../support/testServer.js';
 // The status for anyone else, for the student and the tutor, and for those two once contact is closed.
 const ACCESS_TABLE = [
   ['GET /learners/:id/homework', 'learner', 404, [200, 404], [200, 404]],
+  ['GET /lessons/:id/previous-homework', 'lesson', 404, [200, 200], [200, 404]],
   ['GET /learners/:id/weak-points', 'learner', 404, [200, 200], [200, 404]],
   ['GET /me/homework-to-review', null, 200, [200, 200], [200, 200]],
   ['GET /assignments/:id', 'listening', 404, [200, 200], [200, 404]],
@@ -35,10 +36,11 @@ async function prepareTable(testContext) {
     {},
     { kind: 'listen' },
   ]);
-  const { server, tutor, student, assignment, recording, homework } = fixture;
+  const { server, tutor, student, lesson, assignment, recording, homework } = fixture;
   await postVoiceReview(tutor, recording, { verdict: 'repeat' }).expect(200);
   const ids = {
     learner: assignment.learnerId,
+    lesson: lesson.id,
     listening: homework[1].id,
     reviewed: recording.id,
     pending: (await putRecording(student, assignment).expect(200)).body.recording.id,

@@ -3,12 +3,17 @@ import { test } from 'node:test';
 import { MINUTES_PER_DAY } from '@rehal/domain/time';
 import { addCorrection } from '../../support/calls.js';
 import { createHomework, createSubmittedHomework, putHomework } from '../../support/homework.js';
-import { assertApiError } from '../../support/marketplace.js';
+import { assertApiError, bookLesson, createTutor } from '../../support/marketplace.js';
 import { startTestServer } from '../../support/testServer.js';
 
 async function listKinds(student) {
   const { body } = await student.api.get(`/learners/${student.user.id}/homework`).expect(200);
   return body.homework.map(({ kind }) => kind);
+}
+
+async function listPreviousHomework(tutor, lesson) {
+  const { body } = await tutor.api.get(`/lessons/${lesson.id}/previous-homework`).expect(200);
+  return body.homework;
 }
 
 function putCompletion(student, assignment) {
@@ -24,6 +29,19 @@ test("a completed assignment is last in the learner's list, and leaves it after 
   assert.deepEqual(await listKinds(student), ['unit', 'listen']);
   await server.advanceClock(3 * MINUTES_PER_DAY + 1);
   assert.deepEqual(await listKinds(student), ['unit']);
+});
+
+test("the next lesson has the homework of the tutor's previous one", async (t) => {
+  const { server, tutor, student, homework } = await createHomework(await startTestServer(t));
+  const nextLesson = await bookLesson(server, student, tutor);
+  assert.deepEqual(await listPreviousHomework(tutor, nextLesson), homework);
+});
+
+test("another tutor's lesson does not have that homework", async (t) => {
+  const { server, student } = await createHomework(await startTestServer(t));
+  const otherTutor = await createTutor(server);
+  const nextLesson = await bookLesson(server, student, otherTutor);
+  assert.deepEqual(await listPreviousHomework(otherTutor, nextLesson), []);
 });
 
 test('editing the report replaces its homework', async (t) => {
