@@ -1,12 +1,12 @@
 import { mapWordHighlights } from '@rehal/domain/corrections';
 import { getPointerWordKey, isWordHidden } from '@rehal/domain/liveLessons/concealment';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { usePointerScroll } from '../../hooks/call/usePointerScroll';
 import { useQuranTypography } from '../../hooks/useQuranTypography';
 import { createStyleHook, SPACING } from '../../theme';
-import { AppText, QueryView } from '../kit';
+import { AppText, FixedChrome, QueryView } from '../kit';
 import { Basmala } from '../quran/Basmala';
 import { QuranWord } from '../quran/QuranWord';
 import { WordFlow } from '../quran/WordFlow';
@@ -54,9 +54,11 @@ function Passage({ verses, view, corrections, isTutor, goalNote, onNavigate, ...
     <ScrollView testID="shared-mushaf" {...scrollProps}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {Boolean(goalNote) && (
-          <AppText isCentered variant="caption" color="mutedText" numberOfLines={1}>
-            {t('brief.goalLine', { goalNote })}
-          </AppText>
+          <FixedChrome>
+            <AppText isCentered variant="caption" color="mutedText">
+              {t('brief.goalLine', { goalNote })}
+            </AppText>
+          </FixedChrome>
         )}
         {verses[0].verse === 1 && <Basmala surah={verses[0].surah} typography={typography} />}
         <WordFlow isCentered verses={verses} typography={typography} renderWord={renderWord} />
@@ -68,15 +70,23 @@ function Passage({ verses, view, corrections, isTutor, goalNote, onNavigate, ...
 
 /**
  * The text that both people see. `passageQuery` comes from `usePassageQuery`, and `view` from the
- * call. `onPress` and `onLongPress` receive a word, and must be stable.
+ * call. `onPress` and `onLongPress` receive a word, and must be stable. `goalNote` heads the
+ * first passage only, so that the others keep their space.
  */
-export function SharedMushaf({ passageQuery, ...passageProps }) {
+export function SharedMushaf({ passageQuery, goalNote, ...passageProps }) {
   const styles = useStyles();
+  const [openingVerseKey] = useState(passageProps.view.pointer.verseKey);
+  const renderPassage = (verses) => (
+    <Passage
+      key={verses[0].verseKey}
+      verses={verses}
+      goalNote={verses.some(({ verseKey }) => verseKey === openingVerseKey) ? goalNote : null}
+      {...passageProps}
+    />
+  );
   return (
     <View style={styles.frame}>
-      <QueryView query={passageQuery}>
-        {(verses) => <Passage key={verses[0].verseKey} verses={verses} {...passageProps} />}
-      </QueryView>
+      <QueryView query={passageQuery}>{renderPassage}</QueryView>
     </View>
   );
 }

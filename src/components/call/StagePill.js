@@ -7,13 +7,7 @@ export function StagePill({ text, style, children }) {
   return (
     <Row gap="xs" style={[styles.pill, style]}>
       {children}
-      <AppText
-        variant="caption"
-        color="onStage"
-        numberOfLines={1}
-
-        style={styles.text}
-      >
+      <AppText variant="caption" color="onStage" numberOfLines={1} style={styles.text}>
         {text}
       </AppText>
     </Row>

@@ -1,6 +1,7 @@
 import { setRangeEnd, setRangeStart } from '@rehal/domain/verseKeys';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { createStyleHook, RADIUS, SPACING } from '../../theme';
 import { AppText, Column, Field, Icon, Row, Touchable } from '../kit';
@@ -10,10 +11,14 @@ function VerseButton({ label, verseKey, onSelect }) {
   const { t } = useTranslation('reader');
   const styles = useStyles();
   const { formatVerseRange } = useVerseLabels();
+  const hasLargeText = useHasLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
-      <Touchable onPress={() => setIsPickerOpen(true)} style={styles.button}>
+      <Touchable
+        onPress={() => setIsPickerOpen(true)}
+        style={[styles.button, hasLargeText && styles.fullWidth]}
+      >
         <Column isFlexible>
           <AppText variant="caption" color="mutedText">
             {label}
@@ -40,7 +45,7 @@ export function VerseRangeField({ value, onChange, ...fieldProps }) {
   const styles = useStyles();
   return (
     <Field {...fieldProps}>
-      <Row role="group" aria-label={fieldProps.label} style={styles.buttons}>
+      <Row isWrapping role="group" aria-label={fieldProps.label} style={styles.buttons}>
         <VerseButton
           label={t('picker.from')}
           verseKey={value?.firstVerseKey}
@@ -58,6 +63,7 @@ export function VerseRangeField({ value, onChange, ...fieldProps }) {
 
 const useStyles = createStyleHook((colors) => ({
   buttons: { alignItems: 'stretch' },
+  fullWidth: { minWidth: '100%' },
   button: {
     flex: 1,
     flexDirection: 'row',
