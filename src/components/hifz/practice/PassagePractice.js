@@ -64,6 +64,7 @@ export function PassagePractice({ range, initialStep, header, onGrade }) {
             verses={verses}
             instruction={t(`practice.${step}.instruction`)}
             showsCaptions={step === 'listen'}
+            showsCue={step === 'recite' || step === 'check'}
             isConcealed={step === 'recite'}
             hintedWordKeys={hintedWordKeys}
             onHint={addHint}

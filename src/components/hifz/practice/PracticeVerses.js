@@ -9,6 +9,7 @@ import { AppText, Card } from '../../kit';
 import { QuranWord } from '../../quran/QuranWord';
 import { WordFlow } from '../../quran/WordFlow';
 import { VerseCaptions } from '../../reader/layouts/VerseCaptions';
+import { PassageCue } from './PassageCue';
 
 function PracticeWord({ word, typography, isHidden, isHinted, onHint }) {
   const { t } = useTranslation('hifz');
@@ -33,6 +34,7 @@ export function PracticeVerses({
   verses,
   instruction,
   showsCaptions,
+  showsCue,
   isConcealed,
   hintedWordKeys,
   onHint,
@@ -67,6 +69,7 @@ export function PracticeVerses({
       <AppText isCentered color="mutedText">
         {instruction}
       </AppText>
+      {showsCue && <PassageCue firstVerse={verses[0]} typography={typography} />}
       {verses.map((verse) => (
         <Card
           key={verse.verseKey}
