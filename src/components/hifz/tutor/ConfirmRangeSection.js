@@ -1,4 +1,5 @@
-import { getSurahRange, getVerseCount, parseVerseKey } from '@rehal/domain/verseKeys';
+import { suggestHeardRange } from '@rehal/domain/hifz/confirmations';
+import { getVerseCount, parseVerseKey } from '@rehal/domain/verseKeys';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmRangeMutation } from '../../../api/hifz';
@@ -16,15 +17,11 @@ function listSurahStates(statuses, surah) {
   }));
 }
 
-/** The range starts as the surah of `verseKey`, up to that verse. */
 export function ConfirmRangeSection({ learnerId, verseKey, progress, confirmations }) {
   const { t } = useTranslation('hifz');
   const { formatPassage } = useHifzLabels();
   const mutation = useConfirmRangeMutation(learnerId);
-  const [range, setRange] = useState({
-    ...getSurahRange(parseVerseKey(verseKey).surah),
-    lastVerseKey: verseKey,
-  });
+  const [range, setRange] = useState(() => suggestHeardRange(verseKey, progress?.streams));
   const { surah, verse } = parseVerseKey(range.lastVerseKey);
 
   function confirmRange() {
