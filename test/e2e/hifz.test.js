@@ -91,6 +91,20 @@ test("a learner practises today's new verses", async ({ server, openPhone }) => 
   });
 });
 
+test('opening Hifz fetches the plan that was made on another phone', async ({
+  server,
+  openPhone,
+}) => {
+  const student = await createStudent(server);
+  const { email } = student.user;
+  const idlePage = await openPhone('/learn', { email });
+  await expectSyncedKeys(server, student, 'preferences', expect.arrayContaining(['script']));
+  await createSurahPlan(await openPhone('/hifz', { email }), '114. An-Nas');
+  await expectSyncedKeys(server, student, 'hifzPlans', ['self/plan']);
+  await getButton(idlePage, /^Hifz/).click();
+  await expect(getVisibleText(idlePage, '0 of 6 verses')).toBeVisible();
+});
+
 test('a parent switches between children after the session expires', async ({
   server,
   openPhone,

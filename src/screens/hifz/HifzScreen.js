@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PlanDashboard } from '../../components/hifz/PlanDashboard';
 import { EmptyState, Header, IconButton, LoadingState, Screen } from '../../components/kit';
@@ -7,6 +8,7 @@ import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
 import { useHifzPlan } from '../../hooks/hifz/useHifzRecords';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useUser } from '../../hooks/useSession';
+import { requestSync } from '../../store/sync';
 import { joinDetails } from '../../utils/joinDetails';
 
 /** Waits for the first sync, because a second plan would replace the one that it may bring. */
@@ -32,6 +34,8 @@ export function HifzScreen({ navigation }) {
   const user = useUser();
   const { label } = useSelectedLearner();
   const plan = useHifzPlan();
+  // Today's work may have been done on another device while this one stayed open.
+  useFocusEffect(requestSync);
   if (!user?.displayName) return <SignInFlow />;
 
   const openPlanForm = () => navigation.navigate('HifzPlan');
