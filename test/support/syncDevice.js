@@ -4,13 +4,21 @@ import { createDirtyRecord, mergeReply } from '@rehal/domain/sync/deviceMerge';
 /** A device in memory that follows the app's merge rules. `postSync(body)` resolves to the reply. */
 export function createSyncDevice(postSync) {
   const entriesById = new Map();
+  const dirtyEntriesById = new Map();
   const findRecord = (entry) => entriesById.get(getRecordId(entry));
-  const listDirtyEntries = () => [...entriesById.values()].filter(({ isDirty }) => isDirty);
+  const listDirtyEntries = () => [...dirtyEntriesById.values()];
   let cursor = 0;
+
+  function storeEntry(entry) {
+    const recordId = getRecordId(entry);
+    entriesById.set(recordId, entry);
+    if (entry.isDirty) dirtyEntriesById.set(recordId, entry);
+    else dirtyEntriesById.delete(recordId);
+  }
 
   function saveValue(entry, nowMs) {
     const record = createDirtyRecord(findRecord(entry), entry.value, nowMs);
-    entriesById.set(getRecordId(entry), { ...entry, ...record });
+    storeEntry({ ...entry, ...record });
   }
 
   function createRequest() {
@@ -18,9 +26,7 @@ export function createSyncDevice(postSync) {
   }
 
   function receiveReply(request, reply) {
-    for (const entry of mergeReply(findRecord, request.changes, reply)) {
-      entriesById.set(getRecordId(entry), entry);
-    }
+    for (const entry of mergeReply(findRecord, request.changes, reply)) storeEntry(entry);
     cursor = reply.cursor;
   }
 
