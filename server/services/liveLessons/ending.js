@@ -1,5 +1,6 @@
 import { getEndOptions } from '@rehal/domain/liveLessons/attendance';
 import { getLessonDeadlines } from '@rehal/domain/marketplace/lessons';
+import { Op } from 'sequelize';
 import { ApiError } from '../../errors.js';
 import { completeLesson } from '../marketplace/lessonCompletion.js';
 import { findParticipantLesson, findStudentLesson } from '../marketplace/lessons.js';
@@ -80,14 +81,19 @@ export async function answerEndRequest(context, userId, lessonId, { isAgreed }) 
 
 /** Closes the room of each lesson that is overdue, no longer live, or has a suspended tutor. */
 export async function closeFinishedRooms(context) {
-  const lessons = await context.database.models.Lesson.findAll({
-    attributes: ['id', 'state', 'startAt', 'durationMin'],
-    include: { association: 'tutorProfile', attributes: ['isSuspended'] },
-    where: { id: [...getRooms(context).keys()] },
+  const rooms = getRooms(context);
+  const closedLessons = await context.database.models.Lesson.findAll({
+    attributes: ['id'],
+    include: { association: 'tutorProfile', attributes: [] },
+    where: {
+      id: [...rooms.keys()],
+      [Op.or]: [{ state: { [Op.ne]: 'live' } }, { '$tutorProfile.is_suspended$': true }],
+    },
   });
-  for (const lesson of lessons) {
-    const isOverdue = context.clock.getNow() >= getLessonDeadlines(lesson).joinClosesAt;
-    if (lesson.state !== 'live' || lesson.tutorProfile?.isSuspended) closeRoom(context, lesson.id);
-    else if (isOverdue) await finishLesson(context, lesson.id);
+  for (const { id } of closedLessons) closeRoom(context, id);
+
+  const now = context.clock.getNow();
+  for (const { lesson } of rooms.values()) {
+    if (now >= getLessonDeadlines(lesson).joinClosesAt) await finishLesson(context, lesson.id);
   }
 }

@@ -1,4 +1,5 @@
 import { addMinutes, MINUTES_PER_DAY } from '@rehal/domain/time';
+import { compareWordKeys } from '@rehal/domain/verseKeys';
 import { Op } from 'sequelize';
 import { ApiError } from '../../errors.js';
 import { listLessonHomework, saveLessonHomework } from '../homework/assignments.js';
@@ -16,12 +17,15 @@ const MAX_REMINDER_COUNT = 20;
 export async function getLessonReport(context, userId, lessonId) {
   const lesson = await findAccessibleLesson(context, userId, lessonId);
   const [recitation] = await listRecitations(context, { where: { id: lesson.id } });
-  const { range, grade, submittedAt, corrections } = recitation;
+  const { range, grade, submittedAt } = recitation;
+  const corrections = await lesson.getCorrections();
   return {
     range,
     grade,
     submittedAt,
-    corrections,
+    corrections: corrections.sort((first, second) =>
+      compareWordKeys(first.wordKey, second.wordKey),
+    ),
     homework: await listLessonHomework(context, userId, lesson.id),
     tutorNote: lesson.tutorNote,
     ...(lesson.tutorId === userId && { privateNote: lesson.privateNote }),

@@ -7,7 +7,7 @@ const STATES_BY_PERIOD = { upcoming: UPCOMING_STATES, past: PAST_STATES };
 const ALL_STATES = [...UPCOMING_STATES, ...PAST_STATES];
 
 /** A tutor does not see a lesson, or its learner's name, until it is confirmed. */
-function matchVisibleLessons(userId, { role, period } = {}) {
+export function matchVisibleLessons(userId, { role, period } = {}) {
   const states = STATES_BY_PERIOD[period] ?? ALL_STATES;
   const conditions = {
     student: { studentId: userId, state: states },
