@@ -1,8 +1,23 @@
 import { isMistake } from '@rehal/domain/corrections';
 import { useTranslation } from 'react-i18next';
-import { AppText, IconButton, IconTile, Sheet } from '../kit';
+import { useIncrementalList } from '../../hooks/useIncrementalList';
+import { AppText, Button, IconButton, IconTile, Sheet } from '../kit';
 import { CorrectionList } from '../reports/CorrectionList';
 import { LessonBrief } from './LessonBrief';
+
+// Rendering hundreds of rows at once would stall the call.
+const PAGE_SIZE = 12;
+
+function NoteList({ corrections, ...listProps }) {
+  const { t } = useTranslation('reports');
+  const { visibleItems, hasMore, showNextPage } = useIncrementalList(corrections, PAGE_SIZE);
+  return (
+    <>
+      <CorrectionList corrections={visibleItems} {...listProps} />
+      {hasMore && <Button variant="tonal" label={t('progress.showMore')} onPress={showNextPage} />}
+    </>
+  );
+}
 
 function ResolveButton({ correction, title, actions }) {
   const { t } = useTranslation('call');
@@ -31,12 +46,12 @@ export function LessonNotesSheet({ lesson, corrections, actions, isOpen, onClose
     <Sheet title={t('notes.title')} isOpen={isOpen} onClose={onClose}>
       <LessonBrief lesson={lesson} />
       {hintKey && <AppText color="mutedText">{t(hintKey)}</AppText>}
-      <CorrectionList
+      <NoteList
         title={t('notes.today')}
         corrections={ownCorrections.reverse()}
         renderAction={renderAction}
       />
-      <CorrectionList
+      <NoteList
         title={t('notes.earlier')}
         corrections={earlierCorrections.reverse()}
         renderAction={renderAction}

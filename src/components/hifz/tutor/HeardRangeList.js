@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemoveConfirmationMutation } from '../../../api/hifz';
 import { useHifzLabels } from '../../../hooks/hifz/useHifzLabels';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIncrementalList } from '../../../hooks/useIncrementalList';
 import { requestConfirmation } from '../../../store/confirmation';
 import { showErrorToast } from '../../../utils/errorMessages';
 import { Button, IconButton, ListCard, ListRow, Section } from '../../kit';
@@ -49,22 +49,16 @@ function HeardRangeRow({ learnerId, confirmation }) {
 
 export function HeardRangeList({ learnerId, confirmations }) {
   const { t } = useTranslation('hifz');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, hasMore, showNextPage } = useIncrementalList(confirmations, PAGE_SIZE);
   if (confirmations.length === 0) return null;
   return (
     <Section title={t('grid.heard')}>
       <ListCard>
-        {confirmations.slice(0, visibleCount).map((confirmation) => (
+        {visibleItems.map((confirmation) => (
           <HeardRangeRow key={confirmation.id} learnerId={learnerId} confirmation={confirmation} />
         ))}
       </ListCard>
-      {confirmations.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('tutor.showEarlier')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {hasMore && <Button variant="text" label={t('tutor.showEarlier')} onPress={showNextPage} />}
     </Section>
   );
 }
