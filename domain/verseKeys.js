@@ -67,6 +67,10 @@ export function getVerseKeyOfWord(wordKey) {
   return formatVerseKey(parseWordKey(wordKey));
 }
 
+export function getFirstWordKey(verseKey) {
+  return formatWordKey({ ...parseVerseKey(verseKey), position: 1 });
+}
+
 export function compareVerseKeys(firstKey, secondKey) {
   const first = parseVerseKey(firstKey);
   const second = parseVerseKey(secondKey);

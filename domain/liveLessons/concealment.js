@@ -1,9 +1,8 @@
 import {
   compareWordKeys,
-  formatWordKey,
+  getFirstWordKey,
   getNextVerseKey,
   getVerseKeyOfWord,
-  parseVerseKey,
 } from '../verseKeys.js';
 
 // While `isHidden` is true, the student sees only the inclusive range of revealed words.
@@ -16,10 +15,6 @@ export function isWordHidden({ isHidden, firstRevealedKey, lastRevealedKey }, wo
   return (
     compareWordKeys(wordKey, firstRevealedKey) < 0 || compareWordKeys(wordKey, lastRevealedKey) > 0
   );
-}
-
-function getFirstWordKey(verseKey) {
-  return formatWordKey({ ...parseVerseKey(verseKey), position: 1 });
 }
 
 /** The word that `pointer` is on, or the first word of its verse. */

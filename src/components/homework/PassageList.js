@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { useFocusWordsQuery } from '../../data/focusWords';
 import { useVersesQuery } from '../../data/verses';
-import { useRecitedVerseScroll } from '../../hooks/homework/useRecitedVerseScroll';
+import { usePassageScroll } from '../../hooks/homework/usePassageScroll';
 import { useQuranTypography } from '../../hooks/useQuranTypography';
 import { usePlayerStore } from '../../store/player';
 import { SPACING, useTheme } from '../../theme';
@@ -39,18 +39,28 @@ function PassageWord({ word, highlight, isFocused, ...wordProps }) {
 
 /**
  * The text of `range` between `header` and `footer`, with the words of `focusRuleId` tinted.
- * `getWordProps(word)` returns further props for a QuranWord.
+ * `getWordProps(word)` returns further props for a QuranWord. It scrolls to `selectedWordKey`.
  */
-export function PassageList({ range, focusRuleId = null, getWordProps, header, footer }) {
+export function PassageList({
+  range,
+  focusRuleId = null,
+  selectedWordKey,
+  getWordProps,
+  header,
+  footer,
+}) {
   const typography = useQuranTypography();
   const versesQuery = useVersesQuery(range);
   const { data: focusWordKeys } = useFocusWordsQuery(range, focusRuleId);
   const verseGroups = groupVersesByPage(versesQuery.data ?? []);
-  const { listProps, groupRef, groupIndex, wordRef, verseKey } = useRecitedVerseScroll(verseGroups);
+  const { listProps, groupRef, groupIndex, wordRef, wordKey } = usePassageScroll(
+    verseGroups,
+    selectedWordKey,
+  );
 
   const renderWord = (word) => (
     <PassageWord
-      ref={word.verseKey === verseKey && word.position === 1 ? wordRef : undefined}
+      ref={word.wordKey === wordKey ? wordRef : undefined}
       word={word}
       typography={typography}
       isFocused={focusWordKeys?.has(word.wordKey)}

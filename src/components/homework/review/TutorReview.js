@@ -80,6 +80,7 @@ export function TutorReview({ recording }) {
         <PassageList
           range={range}
           focusRuleId={verdict ? null : focusRuleId}
+          selectedWordKey={selectedWord?.wordKey}
           getWordProps={({ wordKey }) => ({ highlight: highlights[wordKey], onPress: selectWord })}
           header={
             verdict ? (
