@@ -16,6 +16,7 @@ export function UnsentRecording({ upload }) {
   const discardMutation = useDiscardUploadMutation(upload);
   const { data: file } = useUploadFileQuery(upload);
   const { assignment, body, errorCode } = upload;
+  const isHomeworkRemoved = errorCode === 'not_found';
 
   const footer = file && (
     <>
@@ -31,7 +32,9 @@ export function UnsentRecording({ upload }) {
             label={t('upload.saveCopy')}
             onPress={() => sharing.shareFile(upload.file.path, 'audio/mp4').catch(showErrorToast)}
           />
-          <Button label={t('common:tryAgain')} onPress={() => retryUpload(upload)} />
+          {!isHomeworkRemoved && (
+            <Button label={t('common:tryAgain')} onPress={() => retryUpload(upload)} />
+          )}
         </>
       )}
     </>
@@ -41,7 +44,9 @@ export function UnsentRecording({ upload }) {
       tone="warning"
       icon="alert-circle"
       title={t('statuses.rejected')}
-      message={getErrorMessage({ code: errorCode })}
+      message={
+        isHomeworkRemoved ? t('upload.homeworkRemoved') : getErrorMessage({ code: errorCode })
+      }
     />
   ) : (
     <Notice
