@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useLearnersQuery } from '../../api/learners';
 import { useProgressQuery } from '../../api/reports';
 import { WeakPoints } from '../../components/homework/WeakPoints';
-import { EmptyState, Header, QueryScreen, Screen } from '../../components/kit';
+import { Button, EmptyState, Header, QueryScreen, Screen } from '../../components/kit';
 import { OpenCorrections } from '../../components/reports/OpenCorrections';
 import { ProgressFigures } from '../../components/reports/ProgressFigures';
 import { ProgressHistory } from '../../components/reports/ProgressHistory';
@@ -24,11 +25,21 @@ function NoProgress() {
 
 function Progress({ learnerId, progress }) {
   const { t } = useTranslation('reports');
+  const { navigate } = useNavigation();
   const { learnerName, lessons, openCorrectionCount, resolvedCorrectionCount } = progress;
   const hasCorrections = openCorrectionCount + resolvedCorrectionCount > 0;
+  const isOwnLearner = useLearnersQuery().data?.some(({ id }) => id === learnerId);
+  const footer = isOwnLearner && openCorrectionCount > 0 && (
+    <Button
+      icon="mic"
+      label={t('progress.practise')}
+      onPress={() => navigate('Practice', { learnerId })}
+    />
+  );
   return (
     <Screen
       header={<Header title={t('progress.title')} subtitle={learnerName} />}
+      footer={footer}
       onRefresh={useRefreshActiveQueries()}
     >
       {!hasCorrections && lessons.length === 0 && <NoProgress />}
