@@ -4,7 +4,7 @@ import { MilestoneDialog } from '../../components/hifz/MilestoneDialog';
 import { PassagePractice } from '../../components/hifz/practice/PassagePractice';
 import { Header } from '../../components/kit';
 import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
-import { useHifzSource } from '../../hooks/hifz/useHifzRecords';
+import { useHifzPlan, useHifzSource } from '../../hooks/hifz/useHifzRecords';
 import { useVerseMarking } from '../../hooks/hifz/useVerseMarking';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useCloseWhenSaved } from '../../hooks/useCloseWhenSaved';
@@ -20,8 +20,9 @@ export function HifzPracticeScreen({ route }) {
   const { gradeRange, milestone } = useVerseMarking(useHifzSource());
   const [{ index, retryCount }, setAttempt] = useState({ index: 0, retryCount: 0 });
   const [isFinished, setIsFinished] = useState(false);
+  const savedMessage = t(useHifzPlan() ? 'practice.saved' : 'practice.savedWithoutPlan');
   useKeepAwake();
-  useCloseWhenSaved(isFinished && !milestone.isOpen, t('practice.saved'));
+  useCloseWhenSaved(isFinished && !milestone.isOpen, savedMessage);
 
   function handleGrade(grade, hintedVerseKeys) {
     // The grade buttons stay on screen while it closes.

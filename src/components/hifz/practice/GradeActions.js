@@ -11,7 +11,7 @@ const GRADE_TILES = {
   easy: { icon: 'checkmark-done', tone: TONES.audio },
 };
 
-export function GradeActions({ hasUsedHint, onGrade }) {
+export function GradeActions({ isDisabled, hasUsedHint, onGrade }) {
   const { t } = useTranslation('hifz');
   const { colors } = useTheme();
   return (
@@ -30,6 +30,7 @@ export function GradeActions({ hasUsedHint, onGrade }) {
           return (
             <Touchable
               key={grade}
+              isDisabled={isDisabled}
               onPress={() => onGrade(grade)}
               style={[styles.grade, { backgroundColor: colors[tone.fill] }]}
             >

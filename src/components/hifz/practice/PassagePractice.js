@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTranslatedVersesQuery } from '../../../data/translatedVerses';
 import { usePracticePlayer } from '../../../hooks/hifz/usePracticePlayer';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { SPACING } from '../../../theme';
-import { Button, Column, QueryView, Screen, SegmentedControl } from '../../kit';
+import { Button, Column, FixedChrome, QueryView, Screen, SegmentedControl } from '../../kit';
 import { MiniPlayer } from '../../listen/MiniPlayer';
 import { GradeActions } from './GradeActions';
 import { PlaybackActions } from './PlaybackActions';
@@ -13,6 +14,8 @@ import { PracticeVerses } from './PracticeVerses';
 
 // "check" follows "recite", and shares its tab.
 const TAB_STEPS = ['listen', 'read', 'recite'];
+// The grades replace the button that reveals the text, so a double tap on it would choose one.
+const GRADE_DELAY_MS = 400;
 
 /** One attempt at `range`. `onGrade(grade, hintedVerseKeys)` ends it. */
 export function PassagePractice({ range, initialStep, header, onGrade }) {
@@ -20,6 +23,7 @@ export function PassagePractice({ range, initialStep, header, onGrade }) {
   const versesQuery = useTranslatedVersesQuery(range);
   const { playVerses, stopPlayback } = usePracticePlayer(range);
   const [step, setStep] = useState(initialStep);
+  const canGrade = useDebouncedValue(step, GRADE_DELAY_MS) === 'check';
   const [hintedWordKeys, setHintedWordKeys] = useState([]);
   const addHint = useCallback(({ wordKey }) => setHintedWordKeys((keys) => [...keys, wordKey]), []);
 
@@ -38,6 +42,7 @@ export function PassagePractice({ range, initialStep, header, onGrade }) {
     if (step === 'check') {
       return (
         <GradeActions
+          isDisabled={!canGrade}
           hasUsedHint={hintedWordKeys.length > 0}
           onGrade={(grade) => onGrade(grade, hintedWordKeys.map(getVerseKeyOfWord))}
         />
@@ -50,12 +55,14 @@ export function PassagePractice({ range, initialStep, header, onGrade }) {
   return (
     <Screen isScrollable={false} header={header} footer={renderFooter()}>
       <Column style={styles.tabs}>
-        <SegmentedControl
-          label={t('practice.steps')}
-          options={TAB_STEPS.map((value) => ({ value, label: t(`practice.${value}.title`) }))}
-          value={step === 'check' ? 'recite' : step}
-          onChange={startStep}
-        />
+        <FixedChrome>
+          <SegmentedControl
+            label={t('practice.steps')}
+            options={TAB_STEPS.map((value) => ({ value, label: t(`practice.${value}.title`) }))}
+            value={step === 'check' ? 'recite' : step}
+            onChange={startStep}
+          />
+        </FixedChrome>
       </Column>
       <QueryView query={versesQuery}>
         {(verses) => (
