@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
 import { HifzTool } from '../hifz/tutor/HifzTool';
 import { Row, ToolButton } from '../kit';
 import { BoardTool } from './BoardTool';
@@ -8,7 +10,7 @@ export function TutorTools({ call, learnerId, view, versePlayer }) {
   const { t } = useTranslation('call');
   const hasBoard = view.board.content !== null;
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.tools}>
       {hasBoard ? (
         <ToolButton
           icon="book-outline"
@@ -23,3 +25,7 @@ export function TutorTools({ call, learnerId, view, versePlayer }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { paddingHorizontal: SPACING.xs },
+});

@@ -1,6 +1,7 @@
 import { getIsoDate } from '@rehal/domain/hifz/days';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText, Card, Column, ProgressRing, Row } from '../kit';
 
 const RING_SIZE = { diameter: 84, strokeWidth: 8 };
@@ -12,6 +13,8 @@ export function PlanSummaryCard({
 }) {
   const { t } = useTranslation('hifz');
   const { formatDate, formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const Layout = hasLargeText ? Column : Row;
   const countText = t('summary.verses', {
     known: formatNumber(knownCount),
     total: formatNumber(verseCount),
@@ -26,20 +29,20 @@ export function PlanSummaryCard({
     : t('summary.complete');
   return (
     <Card>
-      <Row gap="lg">
+      <Layout gap="lg">
         <ProgressRing label={countText} fraction={fraction} {...RING_SIZE}>
           <AppText variant="title" allowFontScaling={false}>
             {formatNumber(fraction, { style: 'percent' })}
           </AppText>
         </ProgressRing>
-        <Column isFlexible gap="xs">
+        <Column isFlexible={!hasLargeText} gap="xs">
           <AppText variant="header">{countText}</AppText>
           <AppText variant="caption" color="mutedText">
             {paceText}
           </AppText>
           <Row>{children}</Row>
         </Column>
-      </Row>
+      </Layout>
     </Card>
   );
 }

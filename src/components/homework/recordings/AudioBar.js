@@ -3,7 +3,14 @@ import { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordingPlayer } from '../../../hooks/listen/useRecordingPlayer';
 import { useServices } from '../../../services/ServicesContext';
-import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../../../theme';
+import {
+  createStyleHook,
+  MAX_CHROME_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  useTheme,
+} from '../../../theme';
 import { formatTimer } from '../../../utils/formatters';
 import { AppText, DirectionView, IconButton } from '../../kit';
 
@@ -54,7 +61,12 @@ export function AudioBar({ ref, source, playLabel }) {
         thumbTintColor={colors.audio}
         style={styles.slider}
       />
-      <AppText variant="captionStrong" color="audio" style={styles.time}>
+      <AppText
+        variant="captionStrong"
+        color="audio"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.time}
+      >
         {player.isLoading
           ? t('common:loading')
           : `${formatTimer(drag?.positionMs ?? player.positionMs)} / ${formatTimer(source.durationMs)}`}
