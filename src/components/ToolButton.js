@@ -32,7 +32,9 @@ export function ToolButton({
 
 const styles = StyleSheet.create({
   tool: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     alignSelf: 'stretch',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HomeworkField } from '../../components/homework/editor/HomeworkField';
-import { Button, Column, Header, Row, Screen } from '../../components/kit';
+import { Button, ButtonRow, Header, Screen } from '../../components/kit';
 import { EditableCorrectionList } from '../../components/reports/EditableCorrectionList';
 import { ReportFields } from '../../components/reports/ReportFields';
 import { ReportLoader } from '../../components/reports/ReportLoader';
@@ -18,20 +18,13 @@ function ReportEditor({ lesson, report, subtitle }) {
   });
 
   const footer = (
-    <Row>
+    <ButtonRow>
+      <Button variant="text" label={t('editor.later')} onPress={() => navigation.goBack()} />
       <Button
-        isCompact
-        variant="text"
-        label={t('editor.later')}
-        onPress={() => navigation.goBack()}
+        label={t(report.submittedAt ? 'common:save' : 'editor.send')}
+        onPress={form.submitForm}
       />
-      <Column isFlexible>
-        <Button
-          label={t(report.submittedAt ? 'common:save' : 'editor.send')}
-          onPress={form.submitForm}
-        />
-      </Column>
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen header={<Header title={t('report.title')} subtitle={subtitle} />} footer={footer}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../theme';
-import { AppText, Chip, Column, IconButton, Row, Touchable } from '../../kit';
+import { AppText, Chip, Column, FixedChrome, IconButton, Row, Touchable } from '../../kit';
 import { STATUS_TEXT_COLORS, useStatusStyles } from './statusStyles';
 
 /** The actions on the selected verse `states`. */
@@ -24,7 +24,7 @@ export function SelectionActions({ states, onSetStatus, onClear }) {
   }
 
   return (
-    <>
+    <FixedChrome>
       <Row gap="xs">
         <Column isFlexible>
           <AppText aria-live="polite" variant="header">
@@ -47,7 +47,7 @@ export function SelectionActions({ states, onSetStatus, onClear }) {
           </Touchable>
         ))}
       </Row>
-    </>
+    </FixedChrome>
   );
 }
 

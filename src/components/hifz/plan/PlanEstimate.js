@@ -4,7 +4,7 @@ import { estimatePlan } from '@rehal/domain/hifz/progress';
 import { useTranslation } from 'react-i18next';
 import { useHifzProgress } from '../../../hooks/hifz/useHifzRecords';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { AppText, Column, IconTile, Row } from '../../kit';
+import { AppText, Column, FixedChrome, IconTile, Row } from '../../kit';
 
 const WHOLE_QURAN_PLAN = { ...DEFAULT_PLAN, scope: 'quran' };
 
@@ -16,21 +16,23 @@ export function PlanEstimate({ values, today }) {
   const { verseCount, remainingCount, finishDay } = estimatePlan(segments, values, today);
   if (verseCount === 0) return null;
   return (
-    <Row gap="md">
-      <IconTile icon="flag-outline" tone="accent" />
-      <Column isFlexible aria-live="polite">
-        <AppText variant="bodyStrong">
-          {finishDay
-            ? t('plan.finish', { date: formatDate(getIsoDate(finishDay), 'full', 'UTC') })
-            : t('summary.complete')}
-        </AppText>
-        <AppText variant="caption" color="mutedText">
-          {t('plan.remaining', {
-            remaining: formatNumber(remainingCount),
-            total: formatNumber(verseCount),
-          })}
-        </AppText>
-      </Column>
-    </Row>
+    <FixedChrome>
+      <Row gap="md">
+        <IconTile icon="flag-outline" tone="accent" />
+        <Column isFlexible aria-live="polite">
+          <AppText variant="bodyStrong">
+            {finishDay
+              ? t('plan.finish', { date: formatDate(getIsoDate(finishDay), 'full', 'UTC') })
+              : t('summary.complete')}
+          </AppText>
+          <AppText variant="caption" color="mutedText">
+            {t('plan.remaining', {
+              remaining: formatNumber(remainingCount),
+              total: formatNumber(verseCount),
+            })}
+          </AppText>
+        </Column>
+      </Row>
+    </FixedChrome>
   );
 }

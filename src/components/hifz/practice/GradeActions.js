@@ -2,7 +2,7 @@ import { GRADES } from '@rehal/domain/hifz/scheduling';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, TONES, useTheme } from '../../../theme';
-import { AppText, Icon, Row, Touchable } from '../../kit';
+import { AppText, FixedChrome, Icon, Row, Touchable } from '../../kit';
 
 const GRADE_TILES = {
   again: { icon: 'refresh', tone: TONES.warning },
@@ -15,7 +15,7 @@ export function GradeActions({ isDisabled, hasUsedHint, onGrade }) {
   const { t } = useTranslation('hifz');
   const { colors } = useTheme();
   return (
-    <>
+    <FixedChrome>
       <AppText isCentered role="heading" variant="header">
         {t('practice.gradeQuestion')}
       </AppText>
@@ -42,7 +42,7 @@ export function GradeActions({ isDisabled, hasUsedHint, onGrade }) {
           );
         })}
       </Row>
-    </>
+    </FixedChrome>
   );
 }
 

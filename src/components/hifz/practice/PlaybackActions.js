@@ -1,7 +1,7 @@
 import { REPEAT_COUNT_RANGE } from '@rehal/domain/playback/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, Stepper } from '../../kit';
+import { Button, ButtonRow, FixedChrome, Stepper } from '../../kit';
 
 const DEFAULT_REPEAT_COUNT = 3;
 // Listening repeats each verse in turn. Reading along repeats the passage, to join its verses up.
@@ -12,7 +12,7 @@ export function PlaybackActions({ step, onPlay, onNext }) {
   const { t } = useTranslation('hifz');
   const [repeatCount, setRepeatCount] = useState(DEFAULT_REPEAT_COUNT);
   return (
-    <>
+    <FixedChrome>
       <Stepper
         label={t('practice.repeats')}
         value={repeatCount}
@@ -20,18 +20,14 @@ export function PlaybackActions({ step, onPlay, onNext }) {
         {...REPEAT_COUNT_RANGE}
         onChange={setRepeatCount}
       />
-      <Row>
-        <Column isFlexible>
-          <Button
-            variant="outline"
-            label={t('practice.play')}
-            onPress={() => onPlay({ [REPEAT_PARAMETERS[step]]: repeatCount })}
-          />
-        </Column>
-        <Column isFlexible>
-          <Button label={t('common:continue')} onPress={onNext} />
-        </Column>
-      </Row>
-    </>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t('practice.play')}
+          onPress={() => onPlay({ [REPEAT_PARAMETERS[step]]: repeatCount })}
+        />
+        <Button label={t('common:continue')} onPress={onNext} />
+      </ButtonRow>
+    </FixedChrome>
   );
 }
