@@ -2,7 +2,7 @@ import { createIdField } from '@rehal/domain/schemas/fields';
 import { Op } from 'sequelize';
 import { createNotFoundError } from './errors.js';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 const idField = createIdField().required();
 

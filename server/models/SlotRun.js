@@ -6,5 +6,6 @@ export function defineModel(sequelize) {
     tutorId: DataTypes.UUID,
     firstStartMs: DataTypes.BIGINT,
     lastStartMs: DataTypes.BIGINT,
+    minNoticeMinutes: DataTypes.INTEGER,
   });
 }

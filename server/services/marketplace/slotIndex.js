@@ -2,7 +2,7 @@ import { getLessonInterval } from '@rehal/domain/marketplace/schedule';
 import { BOOKING_DAY_COUNT, groupSlotRuns, SLOT_STEP_MS } from '@rehal/domain/marketplace/slots';
 import { LESSON_DURATIONS } from '@rehal/domain/marketplace/tutors';
 import { addMinutes, MINUTE_MS, MINUTES_PER_DAY } from '@rehal/domain/time';
-import { literal, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import { listUpcomingLessonTimes, selectOpenSlots } from './slots.js';
 
 // Browsing sorts and filters every tutor by open slots, so they are stored in slot_runs.
@@ -12,14 +12,21 @@ const INDEXED_SLOTS = { durationMin: LESSON_DURATIONS[0], dayCount: BOOKING_DAY_
 const MAX_TUTORS_PER_JOB_RUN = 100;
 const ALL_TIME = { startMs: 0, endMs: Number.MAX_SAFE_INTEGER };
 
-/** Replaces the runs that touch `interval`. `lessons` include every upcoming one of the tutor. */
+/** Returns a tutor's rows of slot_runs. `lessons` include every upcoming one of the tutor. */
+export function buildSlotRuns(context, profile, lessons) {
+  const runs = groupSlotRuns(selectOpenSlots(context, profile, lessons, INDEXED_SLOTS));
+  const { userId: tutorId, minNoticeMinutes } = profile;
+  return runs.map((run) => ({ ...run, tutorId, minNoticeMinutes }));
+}
+
+/** Replaces the runs that touch `interval`. */
 async function writeSlotRuns(context, { profile, lessons, interval }, transaction) {
   const { SlotRun } = context.database.models;
   const { startMs, endMs } = interval;
   const tutorId = profile.userId;
-  const rows = groupSlotRuns(selectOpenSlots(context, profile, lessons, INDEXED_SLOTS))
-    .filter((run) => run.lastStartMs >= startMs && run.firstStartMs <= endMs)
-    .map((run) => ({ ...run, tutorId }));
+  const rows = buildSlotRuns(context, profile, lessons).filter(
+    (run) => run.lastStartMs >= startMs && run.firstStartMs <= endMs,
+  );
   const where = { tutorId, lastStartMs: { [Op.gte]: startMs }, firstStartMs: { [Op.lte]: endMs } };
   await SlotRun.destroy({ where, transaction });
   await SlotRun.bulkCreate(rows, { transaction });
@@ -66,40 +73,4 @@ export async function extendSlotIndex(context) {
     });
   }
   return profiles.length;
-}
-
-/** SQL for a run's first start at or after each of `bounds`, none of which is after its last. */
-function selectFirstStart(...bounds) {
-  const stepCount = `(last_start_ms - MAX(first_start_ms, ${bounds.join()})) / ${SLOT_STEP_MS}`;
-  return `last_start_ms - ${stepCount} * ${SLOT_STEP_MS}`;
-}
-
-/** SQL that rejects, by binary search, a run that lies in a gap before one of the sorted `intervals`. */
-function matchOverlappingRun(intervals) {
-  if (intervals.length === 1) return `last_start_ms >= ${intervals[0].startMs}`;
-  const middleIndex = Math.floor(intervals.length / 2);
-  return `CASE WHEN first_start_ms < ${intervals[middleIndex - 1].endMs}
-    THEN ${matchOverlappingRun(intervals.slice(0, middleIndex))}
-    ELSE ${matchOverlappingRun(intervals.slice(middleIndex))} END`;
-}
-
-/**
- * A subquery for a TutorProfile query: the tutor's first open start inside one of the ascending
- * `intervals`, in epoch milliseconds, or null. Only numbers computed on the server are interpolated.
- */
-export function selectNextSlotMs(intervals, now) {
-  const noticeEndMs = `${now.getTime()} + "TutorProfile".min_notice_minutes * ${MINUTE_MS}`;
-  // The first comparison is implied by the second, and is there because it is much cheaper.
-  const cases = intervals.map(
-    ({ startMs, endMs }) =>
-      `WHEN first_start_ms < ${endMs} AND ${selectFirstStart(noticeEndMs)} < ${endMs} THEN ${startMs}`,
-  );
-  // The start of the first interval that has not ended when the run becomes bookable.
-  const intervalStartMs = `CASE ${cases.join(' ')} END`;
-  return literal(`(
-    SELECT ${selectFirstStart(noticeEndMs, intervalStartMs)} FROM slot_runs
-    WHERE tutor_id = "TutorProfile".user_id AND ${matchOverlappingRun(intervals)}
-      AND last_start_ms >= ${noticeEndMs} AND last_start_ms >= ${intervalStartMs}
-    ORDER BY last_start_ms LIMIT 1
-  )`);
 }

@@ -7,8 +7,8 @@ import { queueNotices } from '../notices/outbox.js';
 import { cancelFutureLessons } from './cancellations.js';
 import { listPayouts, sumLedgerByMonth } from './earnings.js';
 import { settlePayments } from './paymentOperations.js';
+import { matchTutorName } from './tutorConditions.js';
 import { findTutorProfile } from './tutorProfiles.js';
-import { matchTutorName } from './tutorSearch.js';
 
 const STATUS_CONDITIONS = {
   pending: { certificateStatus: 'pending' },

@@ -1,9 +1,12 @@
 import { listSearchIntervals } from '@rehal/domain/marketplace/timesOfDay';
-import { normalizeSearchText } from '@rehal/domain/textInput';
-import { cast, col, literal, Op, where } from 'sequelize';
-import { findPage } from '../../queries.js';
+import { MAX_COUNTED_TUTORS } from '@rehal/domain/marketplace/tutors';
+import { literal, Op, where } from 'sequelize';
+import { findPage, PAGE_SIZE } from '../../queries.js';
 import { listBlockedUserIds } from './contacts.js';
-import { selectNextSlotMs } from './slotIndex.js';
+import { selectNextSlotMs, selectTutorIdsFreeBefore } from './nextSlotSql.js';
+import { listProfileConditions } from './tutorConditions.js';
+
+// `slotSearch` is `{ intervals, now }`: the times at which the viewer wants a lesson.
 
 const UNLISTED_ATTRIBUTES = ['rules', 'blockedDates'];
 const RATING_ORDER = [
@@ -11,9 +14,9 @@ const RATING_ORDER = [
   ['ratingCount', 'DESC'],
 ];
 
-function getSortOrder(sort, nextSlotMs) {
+function getSortOrder(sort, slotSearch) {
   const leadingOrders = {
-    soonest: [[nextSlotMs, 'ASC NULLS LAST']],
+    soonest: [[selectNextSlotMs(slotSearch), 'ASC NULLS LAST']],
     rating: [],
     // Amounts in different currencies are not comparable: free tutors, then each currency in turn.
     price: [literal('rate30_minor > 0'), 'currency', 'rate30Minor'],
@@ -21,36 +24,55 @@ function getSortOrder(sort, nextSlotMs) {
   return [...leadingOrders[sort], ...RATING_ORDER, 'userId'];
 }
 
-function matchListItem(columnName, item) {
-  return where(cast(col(columnName), 'text'), Op.like, `%"${item}"%`);
+function matchRows(rows) {
+  return { userId: rows.map(({ userId }) => userId) };
 }
 
-/** Each word must occur in the name. Normalizing removes the wildcards of LIKE. */
-export function matchTutorName(search) {
-  const words = normalizeSearchText(search).split(' ');
-  return { searchName: { [Op.and]: words.map((word) => ({ [Op.substring]: word })) } };
+async function listConditions(context, viewer, filters, slotSearch) {
+  const conditions = listProfileConditions(filters);
+  if (filters.weekday || filters.timeOfDay) {
+    conditions.push(where(selectNextSlotMs(slotSearch), Op.not, null));
+  }
+  if (viewer) {
+    conditions.push({ userId: { [Op.notIn]: await listBlockedUserIds(context, viewer.id) } });
+  }
+  return conditions;
 }
 
-function matchPrice({ currency, minPriceMinor = 0, maxPriceMinor = Number.MAX_SAFE_INTEGER }) {
-  return {
-    rate30Minor: { [Op.between]: [minPriceMinor, maxPriceMinor] },
-    // A free lesson is free in every currency.
-    [Op.or]: [{ currency }, { rate30Minor: 0 }],
-  };
+/**
+ * Matches every tutor who can be among the soonest up to the page at `cursor`, so that the others
+ * need not be sorted. Rating breaks ties, so only an earlier slot displaces one of `bestRatedRows`.
+ */
+function matchSoonestCandidates(bestRatedRows, slotSearch, cursor = 0) {
+  // One more row tells whether there is a next page.
+  const rowCount = cursor + PAGE_SIZE + 1;
+  const soonestRows = bestRatedRows
+    .filter(({ nextSlotMs }) => nextSlotMs !== null)
+    .sort((first, second) => first.nextSlotMs - second.nextSlotMs)
+    .slice(0, rowCount);
+  if (soonestRows.length < rowCount) return {};
+  const earlierIds = selectTutorIdsFreeBefore(slotSearch, soonestRows.at(-1).nextSlotMs);
+  return { [Op.or]: [matchRows(soonestRows), { userId: { [Op.in]: earlierIds } }] };
 }
 
-function listProfileConditions(filters) {
-  const { search, language, speciality = [], gender, verified, offersTrial, currency } = filters;
-  return [
-    { active: true, isSuspended: false },
-    search && matchTutorName(search),
-    language && { [Op.or]: language.map((code) => matchListItem('languages', code)) },
-    ...speciality.map((name) => matchListItem('specialities', name)),
-    gender && { gender },
-    verified && { isVerified: true },
-    offersTrial && { offersTrial },
-    currency && matchPrice(filters),
-  ].filter(Boolean);
+/** Returns conditions that give the same page as `conditions` from fewer rows. */
+function narrowConditions(conditions, bestRatedRows, { sort, cursor }, slotSearch) {
+  if (bestRatedRows.length < MAX_COUNTED_TUTORS) return [matchRows(bestRatedRows)];
+  // An index has each of the other orders.
+  if (sort !== 'soonest') return conditions;
+  return [...conditions, matchSoonestCandidates(bestRatedRows, slotSearch, cursor)];
+}
+
+async function loadTutors({ database }, rows, slotSearch) {
+  const include = [[selectNextSlotMs(slotSearch), 'nextSlotMs']];
+  const profiles = await database.models.TutorProfile.findAll({
+    attributes: { include, exclude: UNLISTED_ATTRIBUTES },
+    where: matchRows(rows),
+    include: { association: 'user', attributes: ['id', 'displayName'] },
+  });
+  return rows
+    .map((row) => profiles.find(({ userId }) => userId === row.userId))
+    .map((profile) => ({ profile, nextSlotMs: profile.get('nextSlotMs') }));
 }
 
 /** Returns `{ tutors: [{ profile, nextSlotMs }], totalCount, nextCursor }`. `viewer` can be null. */
@@ -58,29 +80,23 @@ export async function searchTutors(context, viewer, filters) {
   const { TutorProfile } = context.database.models;
   const { weekday: weekdays, timeOfDay: timesOfDay, tz = viewer?.tz ?? 'UTC' } = filters;
   const now = context.clock.getNow();
-  const nextSlotMs = selectNextSlotMs(listSearchIntervals({ weekdays, timesOfDay, tz, now }), now);
+  const slotSearch = { intervals: listSearchIntervals({ weekdays, timesOfDay, tz, now }), now };
+  const conditions = await listConditions(context, viewer, filters, slotSearch);
 
-  const conditions = listProfileConditions(filters);
-  if (weekdays || timesOfDay) conditions.push(where(nextSlotMs, Op.not, null));
-  if (viewer) {
-    conditions.push({ userId: { [Op.notIn]: await listBlockedUserIds(context, viewer.id) } });
-  }
-
-  // Whole profiles and their next slots are loaded afterwards, for one page only.
-  const { rows, nextCursor } = await findPage(TutorProfile, {
-    attributes: ['userId', [literal('COUNT(*) OVER ()'), 'totalCount']],
+  const bestRatedRows = await TutorProfile.findAll({
+    attributes: ['userId', [selectNextSlotMs(slotSearch), 'nextSlotMs']],
     where: { [Op.and]: conditions },
-    order: getSortOrder(filters.sort, nextSlotMs),
+    order: getSortOrder('rating', slotSearch),
+    limit: MAX_COUNTED_TUTORS,
+    raw: true,
+  });
+  const { rows, nextCursor } = await findPage(TutorProfile, {
+    attributes: ['userId'],
+    where: { [Op.and]: narrowConditions(conditions, bestRatedRows, filters, slotSearch) },
+    order: getSortOrder(filters.sort, slotSearch),
     cursor: filters.cursor,
     raw: true,
   });
-  const profiles = await TutorProfile.findAll({
-    attributes: { include: [[nextSlotMs, 'nextSlotMs']], exclude: UNLISTED_ATTRIBUTES },
-    where: { userId: rows.map((row) => row.userId) },
-    include: { association: 'user', attributes: ['id', 'displayName'] },
-  });
-  const tutors = rows
-    .map((row) => profiles.find(({ userId }) => userId === row.userId))
-    .map((profile) => ({ profile, nextSlotMs: profile.get('nextSlotMs') }));
-  return { tutors, totalCount: rows[0]?.totalCount ?? 0, nextCursor };
+  const tutors = await loadTutors(context, rows, slotSearch);
+  return { tutors, totalCount: bestRatedRows.length, nextCursor };
 }

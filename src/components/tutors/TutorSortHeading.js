@@ -1,4 +1,4 @@
-import { TUTOR_SORTS } from '@rehal/domain/marketplace/tutors';
+import { MAX_COUNTED_TUTORS, TUTOR_SORTS } from '@rehal/domain/marketplace/tutors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, OptionRow, Section, Sheet } from '../kit';
@@ -7,6 +7,7 @@ import { Column, OptionRow, Section, Sheet } from '../kit';
 export function TutorSortHeading({ tutorCount, sort, onChange }) {
   const { t } = useTranslation('tutors');
   const [isOpen, setIsOpen] = useState(false);
+  const countKey = tutorCount < MAX_COUNTED_TUTORS ? 'browse.tutorCount' : 'browse.manyTutors';
 
   function handleSelect(option) {
     onChange(option);
@@ -16,7 +17,7 @@ export function TutorSortHeading({ tutorCount, sort, onChange }) {
   return (
     <>
       <Section
-        title={t('browse.tutorCount', { count: tutorCount })}
+        title={t(countKey, { count: tutorCount })}
         actionLabel={t(`sorts.${sort}`)}
         onAction={() => setIsOpen(true)}
       />
