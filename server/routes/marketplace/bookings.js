@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { parseInput } from '../../parseInput.js';
 import { createBooking } from '../../services/marketplace/bookings.js';
+import { renderBookingCalendar } from '../../services/marketplace/calendar.js';
 import { confirmBooking, getOwnBookingDetails } from '../../services/marketplace/checkout.js';
 import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { serializeLessons } from './serializeLesson.js';
@@ -37,6 +38,11 @@ export function createBookingRouter(context) {
   router.post('/bookings/:id/confirm', requireUser, async ({ user, params }, response) => {
     const details = await confirmBooking(context, user.id, params.id);
     response.json({ booking: serializeBooking(details) });
+  });
+
+  router.get('/bookings/:id/calendar.ics', requireUser, async ({ user, params }, response) => {
+    const calendar = await renderBookingCalendar(context, user, params.id);
+    response.attachment('rehal-lessons.ics').send(calendar);
   });
 
   return router;

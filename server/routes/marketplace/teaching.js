@@ -49,5 +49,9 @@ export function createTeachingRouter(context) {
     response.json(await getEarnings(context, user.id));
   });
 
+  router.get('/platform-fee', (request, response) => {
+    response.json({ platformFeePercent: context.settings.platformFeePercent });
+  });
+
   return router;
 }

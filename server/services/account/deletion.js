@@ -6,7 +6,7 @@ import { cancelFutureLessons, previewFutureCancellations } from '../marketplace/
 import { matchParticipant } from '../marketplace/contacts.js';
 import { settlePayments } from '../marketplace/paymentOperations.js';
 import { listBalances } from '../marketplace/tutorAdministration.js';
-import { queueNotices } from '../notices/outbox.js';
+import { notifyAdministrators } from '../notices/notifyAdministrators.js';
 import { renderNotice } from '../notices/renderNotice.js';
 import { erasePersonalData } from './personalData/erasePersonalData.js';
 import { schedulePurge } from './purge.js';
@@ -38,14 +38,11 @@ export async function previewDeletion(context, userId, transaction) {
 /** The payout account is deleted with the profile, so this email is its only remaining copy. */
 async function reportUnpaidBalances(context, user, { balances, payoutAccountId }, transaction) {
   if (balances.length === 0) return;
-  const where = { email: context.settings.adminEmails };
-  const administrators = await context.database.models.User.findAll({ where, transaction });
   const amounts = balances.map(({ currency, balanceMinor }) => ({
     currency,
     amountMinor: balanceMinor,
   }));
-  const notices = administrators.map((recipient) => ({
-    recipient,
+  const notice = {
     namespace: 'account',
     kind: 'unpaidBalance',
     values: {
@@ -56,9 +53,8 @@ async function reportUnpaidBalances(context, user, { balances, payoutAccountId }
       tutorId: user.id,
     },
     data: { tutorId: user.id },
-    channels: ['email'],
-  }));
-  await queueNotices(context, notices, transaction);
+  };
+  await notifyAdministrators(context, notice, transaction);
 }
 
 /** Bypasses the outbox, which would have to keep the address. */

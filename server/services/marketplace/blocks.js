@@ -1,6 +1,7 @@
 import { cancelFutureLessons } from './cancellations.js';
 import { matchPair } from './contacts.js';
 import { settlePayments } from './paymentOperations.js';
+import { openProblemReport } from './problemReports.js';
 import { assertUserVisible } from './tutors.js';
 
 export function listBlocks({ database }, blockerId) {
@@ -9,19 +10,14 @@ export function listBlocks({ database }, blockerId) {
 }
 
 /** An administrator decides each refund that the cancellation rules denied. */
-function reportDeniedRefunds({ database, clock }, lessons, transaction) {
-  const reports = lessons
-    .filter(
-      (lesson) => lesson.state === 'cancelled_student' && lesson.refundedMinor < lesson.priceMinor,
-    )
-    .map((lesson) => ({
-      reporterId: lesson.studentId,
-      reportedUserId: lesson.tutorId,
-      lessonId: lesson.id,
-      reason: 'block_refund',
-      createdAt: clock.getNow(),
-    }));
-  return database.models.ProblemReport.bulkCreate(reports, { transaction });
+async function reportDeniedRefunds(context, lessons, transaction) {
+  const unrefundedLessons = lessons.filter(
+    (lesson) => lesson.state === 'cancelled_student' && lesson.refundedMinor < lesson.priceMinor,
+  );
+  for (const { id: lessonId, studentId, tutorId } of unrefundedLessons) {
+    const values = { lessonId, reporterId: studentId, reportedUserId: tutorId };
+    await openProblemReport(context, { ...values, reason: 'block_refund' }, transaction);
+  }
 }
 
 /** Returns the lessons that the block cancelled. */

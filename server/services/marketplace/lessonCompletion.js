@@ -2,12 +2,19 @@ import { CONFIRMED_STATES, getLessonDeadlines } from '@rehal/domain/marketplace/
 import { determineOutcome } from '@rehal/domain/marketplace/outcomes';
 import { Op } from 'sequelize';
 import { recordEarning, requestRefund } from './ledger.js';
+import { notifyParticipants } from './lessonNotices.js';
 import { listDetailedLessons } from './lessons.js';
 
 /** Changes a booked lesson only. */
 export async function markLessonLive({ database }, lessonId, transaction) {
   const where = { id: lessonId, state: 'booked' };
   await database.models.Lesson.update({ state: 'live' }, { where, transaction });
+}
+
+/** The student pays for this lesson, and has a limited time to dispute it. */
+function announceStudentAbsence(context, lesson, transaction) {
+  const values = { reportableUntil: getLessonDeadlines(lesson).reportableUntil };
+  return notifyParticipants(context, lesson, { kind: 'studentAbsent', values }, transaction);
 }
 
 /**
@@ -24,6 +31,7 @@ export async function completeLesson(context, { lessonId, attendance = {} }, tra
   await lesson.update({ ...attendance, state: 'completed', outcome, completedAt }, { transaction });
   if (outcome === 'missed') await requestRefund(context, lesson, transaction);
   else await recordEarning(context, lesson, transaction);
+  if (outcome === 'student_absent') await announceStudentAbsence(context, lesson, transaction);
   if (outcome === 'attended') await lesson.tutorProfile?.increment('lessonCount', { transaction });
   return lesson;
 }

@@ -1,5 +1,6 @@
 import { canReportLesson, PROBLEM_REPORT_HOURS } from '@rehal/domain/marketplace/lessons';
 import { ApiError } from '../../errors.js';
+import { notifyAdministrators } from '../notices/notifyAdministrators.js';
 import { findParticipantLesson } from './lessons.js';
 import { findParticipantThread } from './threads.js';
 import { assertUserVisible } from './tutors.js';
@@ -27,8 +28,16 @@ async function resolveSubject(context, user, { lessonId, threadId, userId }) {
   return { reportedUserId: userId };
 }
 
+export async function openProblemReport(context, values, transaction) {
+  const row = { ...values, createdAt: context.clock.getNow() };
+  const report = await context.database.models.ProblemReport.create(row, { transaction });
+  const notice = { namespace: 'marketplace', kind: 'problemReported' };
+  await notifyAdministrators(context, notice, transaction);
+  return report.reload({ transaction });
+}
+
 export async function createProblemReport(context, user, { reason, details, ...ids }) {
-  const { database, clock } = context;
+  const { database } = context;
   const { ProblemReport } = database.models;
   const subject = { lessonId: null, threadId: null, ...(await resolveSubject(context, user, ids)) };
   const where = { ...subject, reporterId: user.id, reason, status: 'open' };
@@ -36,9 +45,7 @@ export async function createProblemReport(context, user, { reason, details, ...i
     if ((await ProblemReport.count({ where, transaction })) > 0) {
       throw new ApiError(409, 'already_reported', `a report with reason ${reason} is still open`);
     }
-    const values = { ...where, details, createdAt: clock.getNow() };
-    const report = await ProblemReport.create(values, { transaction });
-    return report.reload({ transaction });
+    return openProblemReport(context, { ...where, details }, transaction);
   });
 }
 

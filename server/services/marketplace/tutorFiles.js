@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { deleteStoredFile, storeFile } from '../../fileStorage.js';
+import { notifyAdministrators } from '../notices/notifyAdministrators.js';
 import { findTutorProfile } from './tutorProfiles.js';
 
 const PHOTO_SIZE_PIXELS = 512;
@@ -25,6 +26,10 @@ async function convertPhoto(buffer) {
 async function swapFileKey(context, { tutorId, keyAttribute, changes }, transaction) {
   const profile = await findTutorProfile(context, tutorId, transaction);
   const previousKey = profile[keyAttribute];
+  if (changes.certificateStatus === 'pending' && profile.certificateStatus !== 'pending') {
+    const notice = { namespace: 'marketplace', kind: 'certificateSubmitted' };
+    await notifyAdministrators(context, notice, transaction);
+  }
   await profile.update(changes, { transaction });
   return previousKey;
 }

@@ -1,6 +1,5 @@
 import { APP_LANGUAGES } from '@rehal/domain/languages';
 import { convertToMajorUnits, markSymbolDirection } from '@rehal/domain/money';
-import { getZoneCityName } from '@rehal/domain/time';
 import { DateTime } from 'luxon';
 import { getTranslator } from '../../translations.js';
 
@@ -11,13 +10,18 @@ const INSTANT_STYLE = {
   ...DateTime.TIME_24_SIMPLE,
 };
 
+function formatInstant(instant, zone, locale) {
+  const dateTime = DateTime.fromJSDate(instant, { zone, locale });
+  const zonePart = dateTime
+    .toLocaleParts({ timeZoneName: 'shortGeneric' })
+    .find(({ type }) => type === 'timeZoneName');
+  return `${dateTime.toLocaleString(INSTANT_STYLE)} (${zonePart.value})`;
+}
+
 function formatValue(value, recipient) {
   const { locale } = APP_LANGUAGES[recipient.appLang];
   if (Array.isArray(value)) return value.map((item) => formatValue(item, recipient)).join('\n');
-  if (value instanceof Date) {
-    const dateTime = DateTime.fromJSDate(value, { zone: recipient.tz, locale });
-    return `${dateTime.toLocaleString(INSTANT_STYLE)} (${getZoneCityName(recipient.tz)})`;
-  }
+  if (value instanceof Date) return formatInstant(value, recipient.tz, locale);
   if (value?.currency) {
     const { amountMinor, currency } = value;
     const amount = convertToMajorUnits(amountMinor, currency);

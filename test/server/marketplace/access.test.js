@@ -38,6 +38,7 @@ function listTutorRows({ tutor, photo, photoUrl, lesson }) {
     { route: 'GET /tutors/:id/slots', params, expected: PUBLIC },
     { route: 'GET /tutors/:id/reviews', params, expected: PUBLIC },
     { route: 'GET /tutors/:id/photos/:fileName', params, expected: PUBLIC },
+    { route: 'GET /platform-fee', expected: PUBLIC },
     { route: 'GET /me/tutor-profile', expected: allowTutor() },
     { route: 'PUT /me/tutor-profile/photo', file: photo, expected: allowTutor() },
     { route: 'DELETE /me/tutor-profile/photo', expected: allowTutor() },
@@ -61,6 +62,7 @@ function listBookingRows({ server, tutor, lesson }) {
   return [
     { route: 'POST /bookings', body, expected: allowStudent(201) },
     { route: 'GET /bookings/:id', params, expected: allowStudent() },
+    { route: 'GET /bookings/:id/calendar.ics', params, expected: allowStudent() },
     { route: 'POST /bookings/:id/confirm', params, expected: allowStudent() },
   ];
 }

@@ -182,6 +182,15 @@ test('the calendar event of a moved lesson supersedes the earlier one', async (t
   ]);
 });
 
+test('the calendar of a weekly booking has an event for each week', async (t) => {
+  const { student, lesson } = await startWithLesson(t, { bookingFields: { weekCount: 2 } });
+  const { text } = await student.api.get(`/bookings/${lesson.bookingId}/calendar.ics`);
+  assert.deepEqual(text.match(/DTSTART:\w+/g), [
+    'DTSTART:20270303T080000Z',
+    'DTSTART:20270310T080000Z',
+  ]);
+});
+
 test('returns 404 for an id that is not a UUID', async (t) => {
   const { student } = await startMarketplace(t);
   await student.api.get("/lessons/%00'").expect(404);

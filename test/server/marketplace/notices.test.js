@@ -2,13 +2,18 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { APP_LANGUAGE_CODES } from '@rehal/domain/languages';
+import { MINUTE_MS } from '@rehal/domain/time';
+import { completeLesson } from '../../../server/services/marketplace/lessonCompletion.js';
 import {
   bookLesson,
   getStartAfterHours,
   openThread,
+  reportProblem,
   sendMessage,
+  signInAdministrator,
 } from '../../support/marketplace.js';
 import { startMarketplace, startWithLesson } from '../../support/marketplaceServer.js';
+import { uploadCertificate } from '../../support/teachingSteps.js';
 
 /** Oldest first, without the sign-in email. Waits for delivery, but runs no job. */
 async function listNoticeEmails(server, { user }) {
@@ -39,7 +44,7 @@ test("an email is in its recipient's language and zone", async (t) => {
   });
   assert.match(
     (await listNoticeEmails(server, tutor))[0].text,
-    /est confirmée\.\s+mercredi 3 mars.*10:00 \(Cairo\)/,
+    /est confirmée\.\s+mercredi 3 mars.*10:00 \(heure.+Égypte\)/,
   );
   assert.match(
     (await listNoticeEmails(server, student))[0].text,
@@ -65,6 +70,39 @@ test('unread messages cause one email, and a push notification each', async (t) 
   await sendMessage(student, thread, 'Are you free?');
   assert.equal((await listNoticeEmails(server, tutor)).length, 1);
   assert.equal(server.context.pushService.listNotifications(tutor.user.id).length, 2);
+});
+
+test('an absent student is told the deadline for reporting a problem', async (t) => {
+  const { server, student, lesson } = await startWithLesson(t);
+  const attendance = { tutorFirstJoinedAt: lesson.startAt, tutorPresentMs: 30 * MINUTE_MS };
+  await server.context.database.runTransaction((transaction) =>
+    completeLesson(server.context, { lessonId: lesson.id, attendance }, transaction),
+  );
+  const emails = await listNoticeEmails(server, student);
+  assert.match(emails.at(-1).text, /report a problem by Saturday,? 6 March.*08:30/);
+});
+
+test('an administrator is emailed about a problem report', async (t) => {
+  const { server, tutor, student } = await startMarketplace(t);
+  const administrator = await signInAdministrator(server);
+  await reportProblem(student, { userId: tutor.user.id }).expect(201);
+  const emails = await listNoticeEmails(server, administrator);
+  assert.deepEqual(
+    emails.map(({ subject }) => subject),
+    ['A problem report is waiting'],
+  );
+});
+
+test('an administrator is emailed once about a certificate that is uploaded twice', async (t) => {
+  const { server, tutor } = await startMarketplace(t);
+  const administrator = await signInAdministrator(server);
+  await uploadCertificate(tutor);
+  await uploadCertificate(tutor);
+  const emails = await listNoticeEmails(server, administrator);
+  assert.deepEqual(
+    emails.map(({ subject }) => subject),
+    ['A certificate is waiting for review'],
+  );
 });
 
 test('a device token belongs to the account that registered it last', async (t) => {
