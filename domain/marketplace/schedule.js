@@ -35,6 +35,11 @@ export const convertFromWallClockMs = cacheConversion((wallClockMs, zone) =>
     .toMillis(),
 );
 
+/** Returns the wall-clock value of the midnight that starts the local date of `instant`. */
+export function getWallClockDateMs(instant, tz) {
+  return Math.floor(convertToWallClockMs(instant, tz) / DAY_MS) * DAY_MS;
+}
+
 export function getLessonInterval({ startAt, durationMin }) {
   const startMs = getEpochMs(startAt);
   return { startMs, endMs: startMs + durationMin * MINUTE_MS };
@@ -66,7 +71,7 @@ function mergeIntervals(intervals) {
 export function expandWeeklyRules({ tz, rules, blockedDates = [] }, from, until) {
   const dayRules = rules.flatMap(splitRuleAtMidnight);
   const blockedDatesMs = blockedDates.map(getEpochMs);
-  const firstDateMs = Math.floor(convertToWallClockMs(from, tz) / DAY_MS) * DAY_MS;
+  const firstDateMs = getWallClockDateMs(from, tz);
   const lastWallClockMs = convertToWallClockMs(until, tz);
   const intervals = [];
   for (let dateMs = firstDateMs; dateMs <= lastWallClockMs; dateMs += DAY_MS) {

@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
-import { DAY_MS, DAYS_PER_WEEK, getEpochMs, HOUR_MS, MINUTE_MS, resolveZoneName } from '../time.js';
-import { convertToWallClockMs } from './schedule.js';
+import { DAY_MS, DAYS_PER_WEEK, getEpochMs, HOUR_MS, MINUTE_MS } from '../time.js';
+import { convertFromWallClockMs, convertToWallClockMs, getWallClockDateMs } from './schedule.js';
 import { TIME_OF_DAY_HOURS } from './timesOfDay.js';
 import { isMovedByClockChange, listWeeklyStarts, WEEK_MS } from './weeklyRepeats.js';
 
@@ -13,14 +12,17 @@ const MAX_CLOCK_CHANGE_MS = HOUR_MS;
 export function groupSlotsByDay(slots, now, tz) {
   const days = [];
   const slotTimesMs = slots.map(getEpochMs);
-  let dayStart = DateTime.fromMillis(getEpochMs(now), { zone: resolveZoneName(tz) }).startOf('day');
+  const todayMs = getWallClockDateMs(now, tz);
+  const getDayStartMs = (dayIndex) => convertFromWallClockMs(todayMs + dayIndex * DAY_MS, tz);
   let slotIndex = 0;
   while (slotIndex < slots.length || days.length % DAYS_PER_WEEK !== 0) {
-    const nextDayStart = dayStart.plus({ days: 1 }).startOf('day');
+    const dayEndMs = getDayStartMs(days.length + 1);
     const firstIndex = slotIndex;
-    while (slotTimesMs[slotIndex] < nextDayStart.toMillis()) slotIndex += 1;
-    days.push({ dayStartMs: dayStart.toMillis(), slots: slots.slice(firstIndex, slotIndex) });
-    dayStart = nextDayStart;
+    while (slotTimesMs[slotIndex] < dayEndMs) slotIndex += 1;
+    days.push({
+      dayStartMs: getDayStartMs(days.length),
+      slots: slots.slice(firstIndex, slotIndex),
+    });
   }
   return days;
 }
