@@ -4,6 +4,8 @@ import { BOOKING_DAY_COUNT } from './slots.js';
 
 // 0 is Sunday.
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+// Monday first, as in the month calendar.
+export const DISPLAYED_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 // endHour is exclusive.
 export const TIME_OF_DAY_HOURS = {

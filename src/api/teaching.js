@@ -2,7 +2,15 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { usePagedQuery } from './usePagedQuery';
 
-// Every key is under "lessons", so that whatever changes a lesson also refreshes these figures.
+export function usePlatformFeeQuery() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['platformFee'],
+    queryFn: async () => (await api.get('/platform-fee')).platformFeePercent,
+  });
+}
+
+// The keys below are under "lessons", so that whatever changes a lesson also refreshes them.
 
 export function useDashboardQuery(options) {
   const { api } = useServices();

@@ -60,7 +60,7 @@ const NIGHT = {
   background: '#1a1a2e',
   surface: '#23233a',
   subtleFill: '#2b2b45',
-  border: '#2e2e48',
+  border: '#393957',
   strongBorder: '#74768e',
   text: '#e8e8e8',
   mutedText: '#a6a9b8',

@@ -146,6 +146,20 @@ test('books a free trial without checkout, and schedules its reminder', async ({
   await expect.poll(readSchedule).toContain(lesson.id);
 });
 
+test('changes the length of a lesson on the booking form', async ({
+  openPhone,
+  tutor,
+  student,
+}) => {
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await chooseWednesdaySlot(page);
+  await getButton(page, /Change$/).click();
+  await page.getByRole('dialog').getByRole('radio', { name: '60 min' }).click();
+  await getButton(page, 'Use this time').click();
+  await payAndConfirm(page, 'Pay $14', 'Lesson booked');
+  expect(await listUpcomingLessons(student)).toMatchObject([{ durationMin: 60 }]);
+});
+
 test('books an unverified tutor for an adult only', async ({ openPhone, server, student }) => {
   const tutor = await createTutor(server, { isVerified: false });
   const page = await openPhone(getTutorPath(tutor), { email: student.user.email });

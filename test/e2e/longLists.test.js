@@ -24,9 +24,9 @@ test.beforeEach(async ({ server: { context }, tutor, student }) => {
 
 test("scrolling loads the second page of a tutor's week", async ({ openPhone, tutor }) => {
   const page = await openPhone('/lessons?role=tutor', { email: tutor.user.email });
-  const cancelButtons = getButton(page, 'Cancel');
+  const lessonRows = getButton(page, /Layla Noor/);
   await expect(async () => {
-    await cancelButtons.last().scrollIntoViewIfNeeded();
-    expect(await cancelButtons.count()).toBe(LESSON_COUNT);
+    await lessonRows.last().scrollIntoViewIfNeeded();
+    expect(await lessonRows.count()).toBe(LESSON_COUNT);
   }).toPass();
 });

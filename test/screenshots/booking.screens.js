@@ -27,8 +27,8 @@ test('finding a tutor as a guest', async ({ openPhone, server, captureScreen, t 
   await captureScreen(page, 'tutors-browse');
 
   await pressFirstButton(page, t('tutors:filters.title'));
-  await page.getByRole('checkbox', { name: t('tutors:specialities.tajweed') }).click();
   await captureScreen(page, 'tutors-filters');
+  await page.getByRole('checkbox', { name: t('tutors:specialities.tajweed') }).click();
   await closeSheet(page, t);
   await pressFirstButton(page, t('tutors:filters.groups.price'));
   await page.getByRole('checkbox', { name: 'USD' }).click();

@@ -1,6 +1,6 @@
 import { findOrCreateTestUser } from '../../dev/seed/testUsers.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { pressFirstButton } from '../support/pageControls.js';
+import { getButton, pressFirstButton } from '../support/pageControls.js';
 import { test } from '../support/screenshotFixtures.js';
 import { chooseRadio, toggleCheckbox } from '../support/teachingSteps.js';
 
@@ -8,7 +8,7 @@ const TYPED_RATES = { 30: '8', 45: '11,50', 60: '14' };
 
 test('dashboard', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/learn', { email: TEST_LOGINS.tutor.email });
-  await page.getByText(t('teaching:earnings.thisMonth')).waitFor();
+  await page.getByText(t('teaching:waiting.reports', { count: 1 })).waitFor();
   await captureScreen(page, 'teaching-today');
   await chooseRadio(page, t('teaching:earnings.title'));
   await page.getByText(t('teaching:earnings.byMonth')).waitFor();
@@ -21,7 +21,7 @@ test('dashboard', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'teaching-student');
 
   await page.goto('/teaching/reports');
-  await page.getByText(t('teaching:waiting.reportsTitle')).waitFor();
+  await getButton(page, /Zaynab/).waitFor();
   await captureScreen(page, 'teaching-unfinished-reports');
 });
 
@@ -90,7 +90,7 @@ test('becoming a tutor', async ({ openPhone, server, captureScreen, phonePrefere
 
   await captureScreen(page, 'teaching-start-preview');
   await pressFirstButton(page, t('teaching:steps.publish'));
-  await page.getByText(t('teaching:photo.add')).waitFor();
+  await page.getByText(t('teaching:photo.hint')).waitFor();
   await captureScreen(page, 'teaching-published');
   await pressFirstButton(page, t('teaching:published.action'));
   await captureScreen(page, 'teaching-today-empty');

@@ -71,7 +71,7 @@ export function planAminaLessons(profile, { maryam, yusuf, adults }, now) {
     {
       learner: yusuf,
       startAt: getLocalTime(profile, now, 3, 18),
-      speciality: 'children',
+      speciality: null,
       goalNote: 'Yusuf is six and knows about half of the letters.',
     },
     {

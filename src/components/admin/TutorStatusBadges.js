@@ -17,6 +17,7 @@ export function TutorStatusBadges({ tutor }) {
       ) : (
         <Badge label={t('statuses.unverified')} />
       )}
+      <Badge label={t(`tutors:genders.${tutor.gender}`)} />
       {!tutor.active && <Badge label={t('statuses.paused')} />}
       {payableBalances.map(({ currency, balanceMinor }) => (
         <Badge

@@ -9,11 +9,11 @@ import { BookingStatusHeading } from './BookingStatusHeading';
 import { LessonRow } from './LessonRow';
 import { ReminderPrompt } from './ReminderPrompt';
 
-export function BookingConfirmation({ booking: { lessons } }) {
+export function BookingConfirmation({ booking: { id, lessons } }) {
   const { t } = useTranslation('lessons');
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const addToCalendar = useAddToCalendar();
+  const addToCalendar = useAddToCalendar(`/bookings/${id}`);
   const [{ tutorId, endAt }] = lessons;
 
   useEffect(() => {
@@ -48,13 +48,7 @@ export function BookingConfirmation({ booking: { lessons } }) {
         {lessons.map((lesson) => (
           <LessonRow key={lesson.id} lesson={lesson} />
         ))}
-        {lessons.length === 1 && (
-          <ListRow
-            icon="calendar-outline"
-            title={t('addToCalendar')}
-            onPress={() => addToCalendar(lessons[0])}
-          />
-        )}
+        <ListRow icon="calendar-outline" title={t('addToCalendar')} onPress={addToCalendar} />
       </ListCard>
     </Screen>
   );

@@ -17,7 +17,7 @@ export function LessonActions({ lesson }) {
   const nowMs = useLessonNow();
   const { formatDateTime, getOtherAccount } = useLessonLabels();
   const { cancelLesson, isCancelling } = useCancelLesson(lesson);
-  const addToCalendar = useAddToCalendar();
+  const addToCalendar = useAddToCalendar(`/lessons/${lesson.id}`);
   const { id: lessonId, role, tutorId, studentId } = lesson;
   const formatDeadline = (instant) => t('detail.until', { deadline: formatDateTime(instant) });
   return (
@@ -30,11 +30,7 @@ export function LessonActions({ lesson }) {
         }
       />
       {lesson.state === 'booked' && (
-        <ListRow
-          icon="calendar-outline"
-          title={t('addToCalendar')}
-          onPress={() => addToCalendar(lesson)}
-        />
+        <ListRow icon="calendar-outline" title={t('addToCalendar')} onPress={addToCalendar} />
       )}
       {canRescheduleLesson(lesson, role, nowMs) && (
         <ListRow

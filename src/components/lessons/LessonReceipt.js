@@ -42,7 +42,14 @@ function TutorReceipt({ lesson: { priceMinor, feeMinor, refundedMinor, currency 
         />
       )}
       {!isRefunded && feeMinor > 0 && (
-        <AmountRow label={t('receipt.fee')} amountMinor={-feeMinor} currency={currency} />
+        <>
+          <AmountRow label={t('receipt.fee')} amountMinor={-feeMinor} currency={currency} />
+          <AmountRow
+            label={t('receipt.earning')}
+            amountMinor={priceMinor - feeMinor}
+            currency={currency}
+          />
+        </>
       )}
     </>
   );

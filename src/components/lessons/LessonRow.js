@@ -16,6 +16,7 @@ export function LessonRow({ lesson, showsTimeOnly }) {
     ? [
         lesson.speciality && t(`specialities.${lesson.speciality}`),
         formatDuration(lesson.durationMin),
+        lesson.isTrial && t('freeTrial'),
       ]
     : [formatLessonTime(lesson), lesson.role === 'student' && lesson.learnerLabel];
   const leading = (

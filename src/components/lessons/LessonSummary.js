@@ -1,34 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
-import { AppText, Avatar, Column, Icon, ListCard, ListRow, Row, Touchable } from '../kit';
-import { LessonStatusBadge } from './LessonStatusBadge';
-
-/** The lesson's title and status. For a student it opens the tutor's profile. */
-export function LessonHeading({ lesson }) {
-  const navigation = useNavigation();
-  const { getLessonTitle, getOtherPerson } = useLessonLabels();
-  const { name, photoUrl } = getOtherPerson(lesson);
-  const hasProfile = lesson.role === 'student' && lesson.tutor.displayName !== null;
-  const heading = (
-    <Row gap="md">
-      <Avatar size="large" name={name} photoUrl={photoUrl} />
-      <Column isFlexible gap="xs">
-        <AppText variant="header">{getLessonTitle(lesson)}</AppText>
-        <LessonStatusBadge lesson={lesson} />
-      </Column>
-      {hasProfile && <Icon name="chevron-forward" color="mutedText" />}
-    </Row>
-  );
-  if (!hasProfile) return heading;
-  return (
-    <Touchable onPress={() => navigation.navigate('TutorDetail', { tutorId: lesson.tutorId })}>
-      {heading}
-    </Touchable>
-  );
-}
+import { ListCard, ListRow } from '../kit';
 
 export function LessonSummary({ lesson }) {
   const { t } = useTranslation('lessons');

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { listSubjects } from '@rehal/domain/marketplace/tutors';
 import { MAX_GOAL_NOTE_LENGTH } from '@rehal/domain/schemas/bookings';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingForm } from '../../hooks/tutors/useBookingForm';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { getControlProps } from '../../utils/getControlProps';
 import { Field, FormTextField, Header, OptionalChoiceChips, Screen } from '../kit';
 import { BookingFooter } from './BookingFooter';
 import { BookingLearnerFields } from './BookingLearnerFields';
@@ -20,6 +22,7 @@ export function BookingForm({ tutor, learners, draft }) {
   const bookingForm = useBookingForm(tutor, learners, draft);
   const { form, booking } = bookingForm;
   const person = { id: tutor.id, name: getTutorName(tutor), tz: tutor.tz };
+  const subjects = listSubjects(tutor);
   const sectionProps = { tutor, bookingForm, onChangeTime: () => setIsChangingTime(true) };
   useDiscardGuard(Boolean(form.values.goalNote || form.values.learnerLabel) && !booking);
 
@@ -35,14 +38,15 @@ export function BookingForm({ tutor, learners, draft }) {
     >
       <BookingSchedule person={person} {...sectionProps} />
       <BookingLearnerFields form={form} learners={learners} />
-      <Field label={t('booking.speciality')}>
-        <OptionalChoiceChips
-          options={tutor.specialities}
-          getLabel={(speciality) => t(`specialities.${speciality}`)}
-          value={form.values.speciality}
-          onChange={(speciality) => form.setFieldValue('speciality', speciality)}
-        />
-      </Field>
+      {subjects.length > 0 && (
+        <Field label={t('booking.speciality')}>
+          <OptionalChoiceChips
+            options={subjects}
+            getLabel={(speciality) => t(`specialities.${speciality}`)}
+            {...getControlProps(form, 'speciality')}
+          />
+        </Field>
+      )}
       <FormTextField
         multiline
         form={form}
@@ -53,10 +57,9 @@ export function BookingForm({ tutor, learners, draft }) {
       />
       <ChangeTimeSheet
         isOpen={isChangingTime}
-        slotsQuery={bookingForm.slotsQuery}
-        tutor={person}
-        value={form.values.startAt}
-        onChange={(startAt) => form.setFieldValue('startAt', startAt)}
+        tutor={tutor}
+        person={person}
+        bookingForm={bookingForm}
         onClose={() => setIsChangingTime(false)}
       />
       <PaymentsUnavailableDialog

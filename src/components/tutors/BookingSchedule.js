@@ -1,4 +1,3 @@
-import { TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
 import { useTranslation } from 'react-i18next';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
@@ -13,9 +12,8 @@ export function BookingSchedule({ tutor, person, bookingForm, onChangeTime }) {
   const { formatDuration } = useFormatters();
   const { formatPrice } = useTutorLabels();
   const { formatDateTime, formatOtherLocalTime } = useLessonLabels();
-  const { form, weeks, priceMinor } = bookingForm;
+  const { form, weeks, priceMinor, isTrialOffered } = bookingForm;
   const { startAt, durationMin, isTrial } = form.values;
-  const canUseTrial = tutor.viewer.isTrialAvailable && durationMin === TRIAL_DURATION_MIN;
   const changeLabel = (
     <AppText variant="captionStrong" color="primary">
       {t('booking.changeTime')}
@@ -38,7 +36,7 @@ export function BookingSchedule({ tutor, person, bookingForm, onChangeTime }) {
         trailing={changeLabel}
         onPress={onChangeTime}
       />
-      {(canUseTrial || isTrial) && (
+      {(isTrialOffered || isTrial) && (
         <SwitchRow
           icon="gift-outline"
           title={t('booking.useTrial')}

@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findNearestSlot } from '@rehal/domain/marketplace/slotCalendar';
-import {
-  getLessonPrice,
-  LESSON_DURATIONS,
-  TRIAL_DURATION_MIN,
-} from '@rehal/domain/marketplace/tutors';
+import { LESSON_DURATIONS, TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
 import { useTranslation } from 'react-i18next';
 import { useTutorSlotsQuery } from '../../api/tutors';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
@@ -12,16 +8,13 @@ import { useBookingRefusal } from '../../hooks/tutors/useBookingRefusal';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 import { useRefreshActiveQueries } from '../../hooks/useRefreshActiveQueries';
 import { useUser } from '../../hooks/useSession';
-import { joinDetails } from '../../utils/joinDetails';
-import { Header, IconButton, Notice, QueryView, Screen, SegmentedControl } from '../kit';
+import { Header, IconButton, Notice, QueryView, Screen } from '../kit';
 import { SafetyMenu } from '../messages/SafetyMenu';
+import { DurationControl } from './DurationControl';
 import { ReviewsSection } from './ReviewsSection';
 import { SlotFooter } from './SlotFooter';
 import { SlotPicker } from './SlotPicker';
 import { TutorProfileHeader } from './TutorProfileHeader';
-
-// A third of a narrow phone's width.
-const MAX_ONE_LINE_LABEL_LENGTH = 10;
 
 function TutorDetailHeader({ person }) {
   const { t } = useTranslation('messages');
@@ -37,23 +30,6 @@ function TutorDetailHeader({ person }) {
       <SafetyMenu person={person} reportSubject={{ userId: person.id }} />
     </Header>
   );
-}
-
-function DurationControl({ tutor, ...controlProps }) {
-  const { t } = useTranslation('tutors');
-  const { formatPrice } = useTutorLabels();
-  const listDetails = (durationMin) => [
-    t('common:duration.minutes', { minutes: durationMin }),
-    formatPrice(getLessonPrice(tutor, { durationMin }), tutor.currency),
-  ];
-  const needsTwoLines = LESSON_DURATIONS.some(
-    (durationMin) => listDetails(durationMin).join('').length > MAX_ONE_LINE_LABEL_LENGTH,
-  );
-  const options = LESSON_DURATIONS.map((value) => ({
-    value,
-    label: needsTwoLines ? listDetails(value).join('\n') : joinDetails(listDetails(value)),
-  }));
-  return <SegmentedControl label={t('profile.duration')} options={options} {...controlProps} />;
 }
 
 /** `selection` is `{ durationMin, startAt }`, each optional, and `onSelect` receives a change to it. */

@@ -1,4 +1,4 @@
-import { TIMES_OF_DAY, WEEKDAYS } from '@rehal/domain/marketplace/timesOfDay';
+import { DISPLAYED_WEEKDAYS, TIMES_OF_DAY } from '@rehal/domain/marketplace/timesOfDay';
 import { parsePriceRange } from '@rehal/domain/marketplace/tutorFilters';
 import { GENDERS, SPECIALITIES } from '@rehal/domain/marketplace/tutors';
 import { CURRENCIES } from '@rehal/domain/money';
@@ -44,7 +44,7 @@ function PriceFields({ filters, onChange }) {
 export function TutorFilterGroup({ group, filters, onChange }) {
   const { t } = useTranslation('tutors');
   const city = useZoneCityName(useFormatters().viewerTz);
-  const { labelGetters } = useFilterLabels();
+  const { labelGetters, describeTimeOfDay } = useFilterLabels();
   const bindValue = (name) => ({
     value: filters[name],
     onChange: (value) => onChange({ ...filters, [name]: value }),
@@ -72,9 +72,13 @@ export function TutorFilterGroup({ group, filters, onChange }) {
     ),
     availability: (
       <>
-        <MultipleChoiceChips options={WEEKDAYS} {...bindChips('weekday')} />
+        <MultipleChoiceChips options={DISPLAYED_WEEKDAYS} {...bindChips('weekday')} />
         <Field label={t('filters.timeOfDay')} counter={t('zoneTime', { city })}>
-          <MultipleChoiceChips options={TIMES_OF_DAY} {...bindChips('timeOfDay')} />
+          <MultipleChoiceChips
+            options={TIMES_OF_DAY}
+            getLabel={describeTimeOfDay}
+            {...bindValue('timeOfDay')}
+          />
         </Field>
       </>
     ),

@@ -1,6 +1,7 @@
 import { EMPTY_TUTOR_FILTERS } from '@rehal/domain/marketplace/tutorFilters';
+import { MAX_COUNTED_TUTORS } from '@rehal/domain/marketplace/tutors';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, Section, Sheet } from '../kit';
+import { Button, ButtonRow, Section, Sheet } from '../kit';
 import { TutorFilterGroup } from './TutorFilterGroup';
 
 const FILTER_NAMES_BY_GROUP = {
@@ -25,8 +26,23 @@ export function TutorFilterSheet({ group, filters, onChange, tutorCount, ...shee
     onChange({ ...filters, ...Object.fromEntries(emptyEntries) });
   }
 
+  const countKey =
+    tutorCount < MAX_COUNTED_TUTORS ? 'filters.showTutors' : 'filters.showManyTutors';
+  const footer = (
+    <ButtonRow>
+      <Button variant="text" label={t('common:clear')} onPress={handleClear} />
+      <Button
+        label={tutorCount ? t(countKey, { count: tutorCount }) : t('common:done')}
+        onPress={sheetProps.onClose}
+      />
+    </ButtonRow>
+  );
   return (
-    <Sheet title={t(group ? `filters.groups.${group}` : 'filters.title')} {...sheetProps}>
+    <Sheet
+      footer={footer}
+      title={t(group ? `filters.groups.${group}` : 'filters.title')}
+      {...sheetProps}
+    >
       {group
         ? renderGroup(group)
         : Object.keys(FILTER_NAMES_BY_GROUP).map((name) => (
@@ -34,15 +50,6 @@ export function TutorFilterSheet({ group, filters, onChange, tutorCount, ...shee
               {renderGroup(name)}
             </Section>
           ))}
-      <Row>
-        <Button variant="text" label={t('common:clear')} onPress={handleClear} />
-        <Column isFlexible>
-          <Button
-            label={tutorCount ? t('filters.showTutors', { count: tutorCount }) : t('common:done')}
-            onPress={sheetProps.onClose}
-          />
-        </Column>
-      </Row>
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import { useShareServerFile } from '../../api/serverFiles';
 
-/** Returns `addToCalendar(lesson)`, which offers the lesson's iCalendar file to other apps. */
-export function useAddToCalendar() {
+/** Returns the function that shares the iCalendar file of the lesson or booking at `apiPath`. */
+export function useAddToCalendar(apiPath) {
   const shareFile = useShareServerFile();
-  return (lesson) =>
+  return () =>
     shareFile.mutate({
-      apiPath: `/lessons/${lesson.id}/calendar.ics`,
+      apiPath: `${apiPath}/calendar.ics`,
       fileName: 'rehal-lesson.ics',
       mimeType: 'text/calendar',
     });

@@ -1,5 +1,5 @@
 import { planWeeklyLessons } from '@rehal/domain/marketplace/slotCalendar';
-import { getLessonPrice, TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
+import { getLessonPrice, listSubjects, TRIAL_DURATION_MIN } from '@rehal/domain/marketplace/tutors';
 import { bookingFormSchema } from '@rehal/domain/schemas/bookings';
 import { useMemo } from 'react';
 import { NETWORK_ERROR_CODE } from '../../api/ApiError';
@@ -11,6 +11,10 @@ import { useFormatters } from '../useFormatters';
 // The form explains these errors itself, so they get no toast.
 const INLINE_ERROR_CODES = ['slot_unavailable', 'payments_unavailable'];
 
+function canUseTrial(tutor, durationMin) {
+  return tutor.viewer.isTrialAvailable && durationMin === TRIAL_DURATION_MIN;
+}
+
 function createInitialValues(tutor, { startAt, durationMin, learnerId, speciality }) {
   return {
     tutorId: tutor.id,
@@ -20,10 +24,10 @@ function createInitialValues(tutor, { startAt, durationMin, learnerId, specialit
     learnerId,
     learnerLabel: '',
     isChild: true,
-    speciality: tutor.specialities.includes(speciality) ? speciality : null,
+    speciality: listSubjects(tutor).includes(speciality) ? speciality : null,
     goalNote: '',
     weekCount: 1,
-    isTrial: tutor.viewer.isTrialAvailable && durationMin === TRIAL_DURATION_MIN,
+    isTrial: canUseTrial(tutor, durationMin),
   };
 }
 
@@ -64,9 +68,16 @@ export function useBookingForm(tutor, learners, draft) {
   const canCheckSlots = slotsQuery.isSuccess && !slotsQuery.isPlaceholderData && !mayHaveBooking;
   const { isChild } = learners.find(({ id }) => id === learnerId) ?? form.values;
 
+  function setDuration(minutes) {
+    const isTrial = weekCount === 1 && canUseTrial(tutor, minutes);
+    form.setValues({ ...form.values, durationMin: minutes, isTrial });
+  }
+
   return {
     form,
     slotsQuery,
+    setDuration,
+    isTrialOffered: canUseTrial(tutor, durationMin),
     weeks: weeks.map((week) => ({ ...week, isAvailable: week.isAvailable || !canCheckSlots })),
     priceMinor: getLessonPrice(tutor, form.values),
     isChildRefused: isChild && !tutor.isVerified,

@@ -1,3 +1,4 @@
+import { TIME_OF_DAY_HOURS } from '@rehal/domain/marketplace/timesOfDay';
 import { parsePriceRange } from '@rehal/domain/marketplace/tutorFilters';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
@@ -20,6 +21,12 @@ export function useFilterLabels() {
     timeOfDay: (timeOfDay) => t(`timesOfDay.${timeOfDay}`),
   };
 
+  /** "Evening 17 – 24". */
+  function describeTimeOfDay(timeOfDay) {
+    const { startHour, endHour } = TIME_OF_DAY_HOURS[timeOfDay];
+    return `${labelGetters.timeOfDay(timeOfDay)} ${startHour} – ${endHour}`;
+  }
+
   function formatPriceRange(filters) {
     const { minPrice, maxPrice } = parsePriceRange(filters);
     const formatBound = ({ amountMinor = 0 }) => formatMoney(amountMinor, filters.currency);
@@ -40,5 +47,5 @@ export function useFilterLabels() {
     };
   }
 
-  return { labelGetters, listSelectedLabels };
+  return { labelGetters, describeTimeOfDay, listSelectedLabels };
 }

@@ -8,7 +8,7 @@ import { AdminTutorCard } from '../../components/admin/AdminTutorCard';
 import { CertificateSection } from '../../components/admin/CertificateSection';
 import { DecisionButton } from '../../components/admin/DecisionButton';
 import { PayoutSection } from '../../components/admin/PayoutSection';
-import { Card, Column, Header, QueryView, Row, Screen, Section } from '../../components/kit';
+import { ButtonRow, Card, Header, QueryView, Screen, Section } from '../../components/kit';
 import { TutorBio } from '../../components/tutors/TutorBio';
 import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 
@@ -16,18 +16,16 @@ function VerificationButtons({ tutor }) {
   const mutation = useVerificationMutation(tutor.id);
   const textValues = { name: useTutorLabels().getTutorName(tutor) };
   return (
-    <Row>
+    <ButtonRow>
       <DecisionButton name="reject" mutation={mutation} textValues={textValues} />
-      <Column isFlexible>
-        <DecisionButton
-          key={tutor.ijazah}
-          name="approve"
-          fields={{ ijazah: tutor.ijazah }}
-          mutation={mutation}
-          textValues={textValues}
-        />
-      </Column>
-    </Row>
+      <DecisionButton
+        key={tutor.ijazah}
+        name="approve"
+        fields={{ ijazah: tutor.ijazah }}
+        mutation={mutation}
+        textValues={textValues}
+      />
+    </ButtonRow>
   );
 }
 

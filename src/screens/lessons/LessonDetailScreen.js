@@ -13,11 +13,12 @@ import {
 } from '../../components/kit';
 import { LessonActions } from '../../components/lessons/LessonActions';
 import { LessonFiles } from '../../components/lessons/LessonFiles';
+import { LessonHeading } from '../../components/lessons/LessonHeading';
 import { hasMainButton, LessonMainButton } from '../../components/lessons/LessonMainButton';
 import { LessonProblemReports } from '../../components/lessons/LessonProblemReports';
 import { LessonRating } from '../../components/lessons/LessonRating';
 import { LessonReceipt } from '../../components/lessons/LessonReceipt';
-import { LessonHeading, LessonSummary } from '../../components/lessons/LessonSummary';
+import { LessonSummary } from '../../components/lessons/LessonSummary';
 import { ReminderPrompt } from '../../components/lessons/ReminderPrompt';
 import { SafetyMenu } from '../../components/messages/SafetyMenu';
 import { LessonReportSection } from '../../components/reports/LessonReportSection';

@@ -13,6 +13,7 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components/kit';
+import { AgendaItem } from '../../components/lessons/AgendaItem';
 import { LearnerChips } from '../../components/lessons/LearnerChips';
 import { LessonCard } from '../../components/lessons/LessonCard';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -53,6 +54,11 @@ export function MyLessonsScreen({ navigation, route }) {
   );
   useRefetchOnFocus(query.refetch);
 
+  function renderLesson(lesson, index) {
+    if (role === 'student' || period === 'past') return <LessonCard lesson={lesson} />;
+    return <AgendaItem lesson={lesson} previousLesson={query.data.items[index - 1]} />;
+  }
+
   const title = t(`list.titles.${role}`);
   const periodOptions = PERIODS.map((value) => ({ value, label: t(`list.${value}.label`) }));
   const emptyState = (
@@ -75,11 +81,7 @@ export function MyLessonsScreen({ navigation, route }) {
         />
         {role === 'student' && <LearnerFilter learnerId={learnerId} onChange={setLearnerId} />}
       </Column>
-      <PagedList
-        query={query}
-        emptyState={emptyState}
-        renderItem={(lesson) => <LessonCard lesson={lesson} />}
-      />
+      <PagedList query={query} emptyState={emptyState} renderItem={renderLesson} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
+import { DISPLAYED_WEEKDAYS } from '@rehal/domain/marketplace/timesOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DISPLAYED_WEEKDAYS, useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
+import { useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
 import { AppText, Button, MultipleChoiceChips } from '../../kit';
 
 export function CopyDayEditor({ sourceWeekday, onCopy }) {

@@ -22,7 +22,7 @@ import {
   Sheet,
 } from '../../kit';
 import { CopyDayEditor } from './CopyDayEditor';
-import { RuleEditor } from './RuleEditor';
+import { RuleSheet } from './RuleSheet';
 
 /** One weekday's ranges. `rules` and the argument of `onChange` are the whole week's. */
 export function DayHours({ weekday, rules, onChange }) {
@@ -30,6 +30,7 @@ export function DayHours({ weekday, rules, onChange }) {
   const { formatTimeRange, formatWeekday } = useScheduleLabels();
   const [openSheetName, setOpenSheetName] = useState(null);
   const [editedRule, setEditedRule] = useState(null);
+  const [draftRule, setDraftRule] = useState(() => suggestRule(rules, weekday));
   const hasLargeText = useHasLargeText();
   const day = formatWeekday(weekday);
   const dayRules = listDayRules(rules, weekday);
@@ -39,6 +40,7 @@ export function DayHours({ weekday, rules, onChange }) {
   /** `rule` is null for a new range. */
   function openRuleSheet(rule) {
     setEditedRule(rule);
+    setDraftRule(rule ?? suggestRule(rules, weekday));
     setOpenSheetName('rule');
   }
 
@@ -84,14 +86,15 @@ export function DayHours({ weekday, rules, onChange }) {
           />
         ))}
       </ChipGroup>
-      <Sheet title={day} isOpen={openSheetName === 'rule'} onClose={closeSheet}>
-        <RuleEditor
-          key={editedRule?.startMin}
-          initialRule={editedRule ?? suggestRule(rules, weekday)}
-          onSave={(rule) => applyRules(addRule(otherRules, rule))}
-          onRemove={editedRule && (() => applyRules(otherRules))}
-        />
-      </Sheet>
+      <RuleSheet
+        title={day}
+        isOpen={openSheetName === 'rule'}
+        rule={draftRule}
+        onChange={setDraftRule}
+        onSave={() => applyRules(addRule(otherRules, draftRule))}
+        onRemove={editedRule && (() => applyRules(otherRules))}
+        onClose={closeSheet}
+      />
       <Sheet
         title={t('hours.copy', { day })}
         isOpen={openSheetName === 'copy'}

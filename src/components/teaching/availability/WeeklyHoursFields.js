@@ -1,6 +1,6 @@
 import { countWeeklyMinutes } from '@rehal/domain/marketplace/scheduleEditing';
+import { DISPLAYED_WEEKDAYS } from '@rehal/domain/marketplace/timesOfDay';
 import { useTranslation } from 'react-i18next';
-import { DISPLAYED_WEEKDAYS } from '../../../hooks/teaching/useScheduleLabels';
 import { getFormFieldError } from '../../../hooks/useForm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getControlProps } from '../../../utils/getControlProps';

@@ -10,17 +10,15 @@ import { useTranslation } from 'react-i18next';
 import { useScheduleLabels } from '../../../hooks/teaching/useScheduleLabels';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
-import { AppText, Button, Column, Row, SegmentedControl } from '../../kit';
+import { AppText, Button, ButtonRow, SegmentedControl, Sheet } from '../../kit';
 import { TimePicker } from './TimePicker';
 
 const BOUND_SETTERS = { startMin: setRangeStart, endMin: setRangeEnd };
 
-/** `onRemove` is absent for a new rule. */
-export function RuleEditor({ initialRule, onSave, onRemove }) {
+function RangeFields({ rule, onChange }) {
   const { t } = useTranslation('teaching');
   const { formatDuration } = useFormatters();
   const { formatMinuteOfDay } = useScheduleLabels();
-  const [rule, setRule] = useState(initialRule);
   const [bound, setBound] = useState('startMin');
   const durationMin = getRangeDuration(rule);
   const isEmpty = durationMin === 0;
@@ -38,7 +36,7 @@ export function RuleEditor({ initialRule, onSave, onRemove }) {
       />
       <TimePicker
         value={rule[bound] % MINUTES_PER_DAY}
-        onChange={(minutes) => setRule(BOUND_SETTERS[bound](rule, minutes))}
+        onChange={(minutes) => onChange(BOUND_SETTERS[bound](rule, minutes))}
       />
       <AppText
         isCentered
@@ -53,12 +51,22 @@ export function RuleEditor({ initialRule, onSave, onRemove }) {
               isOvernightRange(rule) && t('hours.overnight'),
             ])}
       </AppText>
-      <Row>
-        {onRemove && <Button variant="dangerText" label={t('common:remove')} onPress={onRemove} />}
-        <Column isFlexible>
-          <Button label={t('common:done')} isDisabled={isEmpty} onPress={() => onSave(rule)} />
-        </Column>
-      </Row>
     </>
+  );
+}
+
+/** `onRemove` is absent for a new rule. */
+export function RuleSheet({ rule, onChange, onSave, onRemove, ...sheetProps }) {
+  const { t } = useTranslation();
+  const footer = (
+    <ButtonRow>
+      {onRemove && <Button variant="dangerText" label={t('remove')} onPress={onRemove} />}
+      <Button label={t('done')} isDisabled={getRangeDuration(rule) === 0} onPress={onSave} />
+    </ButtonRow>
+  );
+  return (
+    <Sheet footer={footer} {...sheetProps}>
+      <RangeFields rule={rule} onChange={onChange} />
+    </Sheet>
   );
 }
