@@ -18,7 +18,7 @@ function AttendanceBar({ label, minutes, durationMin }) {
         </Column>
         <AppText variant="bodyStrong">{formatDuration(minutes)}</AppText>
       </Row>
-      <ProgressBar label={label} fraction={Math.min(1, minutes / durationMin)} />
+      <ProgressBar label={label} fraction={minutes / durationMin} />
     </Column>
   );
 }
@@ -41,7 +41,7 @@ export function ReportedLesson({ lesson }) {
           <AttendanceBar
             key={field}
             label={t(`reports.attendance.${field}`)}
-            minutes={Math.round(lesson[field] / MINUTE_MS)}
+            minutes={Math.min(durationMin, Math.round(lesson[field] / MINUTE_MS))}
             durationMin={durationMin}
           />
         ))}

@@ -3,6 +3,7 @@ import { useBookingRefusal } from '../../hooks/tutors/useBookingRefusal';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button, Notice } from '../kit';
 import { CancellationPolicy } from '../lessons/CancellationPolicy';
+import { RefusalNotice } from './RefusalNotice';
 
 /** The total and its terms or, when the booking would be refused, the reason. */
 export function BookingFooter({ tutor, bookingForm, onChangeTime }) {
@@ -15,8 +16,8 @@ export function BookingFooter({ tutor, bookingForm, onChangeTime }) {
     onPress: form.submitForm,
   };
 
-  if (refusal && !booking) return <Notice tone="warning" message={refusal} />;
-  if (isChildRefused) return <Notice tone="warning" message={t('errors.tutor_not_verified')} />;
+  if (refusal && !booking) return <RefusalNotice code={refusal} />;
+  if (isChildRefused) return <RefusalNotice code="tutor_not_verified" />;
   if (weeks.some(({ isAvailable }) => !isAvailable)) {
     return (
       <>

@@ -11,6 +11,7 @@ import { useUser } from '../../hooks/useSession';
 import { Header, IconButton, Notice, QueryView, Screen } from '../kit';
 import { SafetyMenu } from '../messages/SafetyMenu';
 import { DurationControl } from './DurationControl';
+import { RefusalNotice } from './RefusalNotice';
 import { ReviewsSection } from './ReviewsSection';
 import { SlotFooter } from './SlotFooter';
 import { SlotPicker } from './SlotPicker';
@@ -65,7 +66,7 @@ export function TutorDetail({ tutor, selection, onSelect }) {
         <Notice tone={isChild ? 'warning' : 'neutral'} message={t('errors.tutor_not_verified')} />
       )}
       {refusal ? (
-        <Notice tone="warning" message={refusal} />
+        <RefusalNotice code={refusal} />
       ) : (
         <>
           {tutor.viewer.isTrialAvailable && (

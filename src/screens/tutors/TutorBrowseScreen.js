@@ -24,7 +24,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme';
 
-/** The optional parameter `offersTrial` turns that filter on. */
+/** The optional parameters `verified` and `offersTrial` turn those filters on. */
 export function TutorBrowseScreen({ navigation, route }) {
   const { t } = useTranslation('tutors');
   const { viewerTz } = useFormatters();
@@ -32,7 +32,7 @@ export function TutorBrowseScreen({ navigation, route }) {
   // Only a verified tutor can teach a child.
   const [filters, setFilters] = useState({
     ...EMPTY_TUTOR_FILTERS,
-    verified: learner.isChild,
+    verified: learner.isChild || Boolean(route.params?.verified),
     offersTrial: Boolean(route.params?.offersTrial),
   });
   const [searchText, setSearchText] = useState('');
