@@ -23,6 +23,7 @@ const INDEXES = {
   tutor_profiles: {
     by_rating: [...RATING_ORDER, ...FILTER_FIELDS],
     by_price: [literal('(rate30_minor > 0)'), 'currency', 'rate30_minor', ...RATING_ORDER],
+    by_certificate_status: ['certificate_status', 'search_name', 'user_id'],
   },
   slot_runs: {
     by_tutor: ['tutor_id', 'last_start_ms', 'first_start_ms', 'min_notice_minutes'],

@@ -67,8 +67,8 @@ test('booking and paying', async ({ openPhone, captureScreen, t }) => {
   await page.getByRole('switch').click();
   await captureScreen(page, 'booking-weekly');
   await pressFirstButton(page, t('tutors:booking.changeTime'));
-  await page.getByRole('dialog').getByRole('radio').last().click();
   await captureScreen(page, 'booking-change-time');
+  await page.getByRole('dialog').getByRole('radio').last().click();
   await pressFirstButton(page, t('tutors:booking.useTime'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 

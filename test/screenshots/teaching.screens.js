@@ -83,8 +83,8 @@ test('becoming a tutor', async ({ openPhone, server, captureScreen, phonePrefere
   await captureScreen(page, 'teaching-range');
   await pressFirstButton(page.getByRole('dialog'), t('done'));
   await pressFirstButton(page, t('teaching:hours.copy', { day }));
-  for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
   await captureScreen(page, 'teaching-copy-day');
+  for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
   await pressFirstButton(page, t('teaching:hours.copyAction'));
   await finishStep('hours');
 
