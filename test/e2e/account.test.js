@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { pullPlaylists, pushPlaylist } from '../support/accountSteps.js';
 import { readSignInCode } from '../support/apiClient.js';
+import { expect, test } from '../support/browserFixtures.js';
 import { createPlaylist, playSurah } from '../support/listenSteps.js';
 import { bookLesson, createStudent, createTutor } from '../support/marketplace.js';
 import {
@@ -11,18 +12,31 @@ import {
   pressDialogButton,
 } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
-import { expect, test } from '../support/screenshotFixtures.js';
 import { completeSignIn } from '../support/signInSteps.js';
 import { postSync } from '../support/syncDevice.js';
 
+const EMAIL = 'khadija@example.com';
 const MERGE_QUESTION = 'Add what you saved as a guest?';
 
-test.use({ serverOptions: { shouldSeed: false }, phonePreferences: { appLang: 'en' } });
+test.use({ serverOptions: { shouldSeed: false } });
 
 async function exportData(page, buttonName = 'Export my data') {
   const download = page.waitForEvent('download');
   await pressButton(page, buttonName);
   return JSON.parse(await readFile(await (await download).path(), 'utf8'));
+}
+
+async function openOfflineSettings(openPhone) {
+  const page = await openPhone('/settings', { email: EMAIL });
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await setPhoneOffline(page, true);
+  return page;
+}
+
+async function signOut(page) {
+  await pressButton(page, 'Sign out');
+  await pressDialogButton(page, 'Sign out');
+  await expect(page.getByText('You are signed out')).toBeVisible();
 }
 
 test('a declined guest merge can be made later', async ({ openPhone, server, t }) => {
@@ -49,7 +63,7 @@ test('the merge question waits until the task that needed the account is left', 
   const page = await openPhone('/listen');
   await createPlaylist(page, t, 'Evening');
   await page.goto('/blocked');
-  await completeSignIn(page, server, 'khadija@example.com', 'Khadija');
+  await completeSignIn(page, server, EMAIL, 'Khadija');
   await expect(page.getByRole('heading', { name: 'Blocked people' })).toBeVisible();
   await expect(page.getByText(MERGE_QUESTION)).toBeHidden();
   await pressBack(page, t);
@@ -79,38 +93,37 @@ test('a playlist that is deleted while another phone is offline stays deleted on
   expect(await pullPlaylists(account)).toEqual([null]);
 });
 
-test('signing out offline warns of unsynced changes, and is completed on reconnect', async ({
-  openPhone,
-  server,
-  t,
-}) => {
-  const page = await openPhone('/settings', { email: 'khadija@example.com' });
-  await expect(page.getByText('Everything is synced')).toBeVisible();
-  await setPhoneOffline(page, true);
+test('signing out warns of unsynced changes', async ({ openPhone, t }) => {
+  const page = await openOfflineSettings(openPhone);
   await pressButton(page, 'Script, layout and text size');
   for (const index of [0, 1, 2]) await page.getByRole('switch').nth(index).click();
   await pressBack(page, t);
   await pressButton(page, 'Sign out');
   await expect(page.getByText('3 changes have not been synced')).toBeVisible();
+});
 
-  await pressDialogButton(page, 'Sign out anyway');
-  await expect(page.getByText('You are signed out')).toBeVisible();
-  const { Session, User } = server.context.database.models;
+test('signing out offline removes the account from the phone', async ({ openPhone, server }) => {
+  const page = await openOfflineSettings(openPhone);
+  await signOut(page);
+  const user = await server.context.database.models.User.findOne();
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
-  expect(storedText).not.toMatch(new RegExp(`khadija|${(await User.findOne()).id}`));
+  expect(storedText).not.toMatch(new RegExp(`${user.email}|${user.id}`));
+});
+
+test('signing out offline revokes the session on reconnect', async ({ openPhone, server }) => {
+  const page = await openOfflineSettings(openPhone);
+  await signOut(page);
   await setPhoneOffline(page, false);
-  await expect.poll(() => Session.count()).toBe(0);
+  await expect.poll(() => server.context.database.models.Session.count()).toBe(0);
 });
 
 test('signing out stops playback', async ({ openPhone }) => {
-  const page = await openPhone('/listen', { email: 'khadija@example.com' });
+  const page = await openPhone('/listen', { email: EMAIL });
   await playSurah(page, 78);
   await expect(getButton(page, 'Pause').first()).toBeVisible();
   await page.getByRole('tab', { name: 'Read' }).click();
   await getButton(page, 'Settings').click();
-  await pressButton(page, 'Sign out');
-  await pressDialogButton(page, 'Sign out');
-  await expect(page.getByText('You are signed out')).toBeVisible();
+  await signOut(page);
   await expect(getButton(page, 'Pause')).toHaveCount(0);
 });
 
@@ -156,13 +169,10 @@ test("a guest exports the phone's data", async ({ openPhone, t }) => {
 });
 
 test("offline, an account can still export the phone's data", async ({ openPhone }) => {
-  const email = 'khadija@example.com';
-  const page = await openPhone('/settings', { email });
-  await expect(page.getByText('Everything is synced')).toBeVisible();
-  await setPhoneOffline(page, true);
+  const page = await openOfflineSettings(openPhone);
   await pressButton(page, 'Export my data');
   expect(await exportData(page, 'Export from this phone')).toMatchObject({
-    phone: { user: { user: { email } } },
+    phone: { user: { user: { email: EMAIL } } },
     server: null,
   });
 });

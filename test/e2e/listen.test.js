@@ -1,13 +1,19 @@
 import { createToneTimings, TEST_TONES_RECITER } from '../../dev/audio/testTones.js';
-import { addPlaylistVerse, createPlaylist, findRecitationRow } from '../support/listenSteps.js';
+import { expect, test } from '../support/browserFixtures.js';
+import {
+  addPlaylistVerse,
+  createPlaylist,
+  findRecitationRow,
+  playSurah,
+} from '../support/listenSteps.js';
 import {
   installMediaProbe,
   isAudioPlaying,
   listAudioStarts,
   setAudioPosition,
 } from '../support/mediaProbe.js';
+import { getButton, getButtonContaining } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
-import { expect, test } from '../support/screenshotFixtures.js';
 
 const WORDS = createToneTimings(112).map(([verse, position, startMs, endMs]) => ({
   wordKey: `112:${verse}:${position}`,
@@ -16,10 +22,10 @@ const WORDS = createToneTimings(112).map(([verse, position, startMs, endMs]) => 
 }));
 const DRAG_STEP_COUNT = 12;
 
-test.use({ phonePreferences: { appLang: 'en', reciterId: TEST_TONES_RECITER.id } });
+test.use({ phonePreferences: { reciterId: TEST_TONES_RECITER.id } });
 
 function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getButton(page, name).last().click();
 }
 
 async function dragElement(locator, { x = 0, y = 0 }) {
@@ -62,6 +68,12 @@ test('with verse repeat set to 3, a verse plays three times and stops', async ({
   const starts = await listAudioStarts(page);
   expect(starts.filter(({ positionMs }) => positionMs === WORDS[0].startMs)).toHaveLength(3);
   expect(await isAudioPlaying(page)).toBe(false);
+});
+
+test('offers the next surah once a surah has ended', async ({ openPhone }) => {
+  const page = await openPhone('/listen');
+  await playSurah(page, 108);
+  await expect(getButtonContaining(page, /^Continue listening Al-Kafirun/)).toBeVisible();
 });
 
 test('in airplane mode, a tapped word shows the offline message', async ({ openPhone }) => {

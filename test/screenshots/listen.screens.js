@@ -15,8 +15,8 @@ test('the Listen tab and the player', async ({ openPhone, captureScreen, t }) =>
 
   await playSurah(page, 113);
   await page.getByRole('searchbox').clear();
-  await pressLastButton(page, t('listen:player.next'));
   await pressLastButton(page, t('listen:player.open'));
+  await pressLastButton(page, t('listen:player.next'));
   await pressLastButton(page, t('listen:repeat.title'));
   await page.getByRole('radio', { name: t('listen:repeat.modes.range') }).click();
   await page.getByRole('radio', { name: '20' }).first().click();

@@ -1,7 +1,8 @@
-import { pressLastButton } from '../support/pageControls.js';
+import { TEST_LOGINS } from '../../dev/testLogins.js';
+import { getButton, pressLastButton } from '../support/pageControls.js';
 import { LONDON, TROMSO, ZURICH } from '../support/prayerLocations.js';
 import { openPrayerPhone } from '../support/prayerSteps.js';
-import { test } from '../support/screenshotFixtures.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const ON_TIME = { on: true, offsetMin: 0 };
 const LONDON_PHONE = {
@@ -18,6 +19,11 @@ const LONDON_PHONE = {
   },
 };
 
+async function openSheet(page, t, buttonName) {
+  await pressLastButton(page, buttonName);
+  await expect(getButton(page, t('close'))).toBeInViewport();
+}
+
 async function closeSheet(page, t) {
   await pressLastButton(page, t('close'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
@@ -28,11 +34,11 @@ test('prayer times', async ({ openPhone, captureScreen, t }) => {
   await page.getByText(t('prayer:names.lastThird')).waitFor();
   await captureScreen(page, 'prayer');
 
-  await pressLastButton(page, t('prayer:names.fajr'));
+  await openSheet(page, t, t('prayer:names.fajr'));
   await captureScreen(page, 'prayer-reminder');
   await closeSheet(page, t);
 
-  await pressLastButton(page, t('prayer:hijri.months.7'));
+  await openSheet(page, t, t('prayer:hijri.months.7'));
   await captureScreen(page, 'prayer-calendar');
   await closeSheet(page, t);
 
@@ -41,7 +47,10 @@ test('prayer times', async ({ openPhone, captureScreen, t }) => {
 });
 
 test('prayer settings', async ({ openPhone, captureScreen, t }) => {
-  const page = await openPrayerPhone(openPhone, '/prayer/settings', LONDON_PHONE);
+  const page = await openPrayerPhone(openPhone, '/prayer/settings', {
+    ...LONDON_PHONE,
+    email: TEST_LOGINS.parent.email,
+  });
   await page.getByText(t('prayer:asr.title')).waitFor();
   await captureScreen(page, 'prayer-settings');
 
@@ -50,7 +59,7 @@ test('prayer settings', async ({ openPhone, captureScreen, t }) => {
     ['corrections', 'prayer-corrections'],
     ['timeZone', 'prayer-time-zone'],
   ]) {
-    await pressLastButton(page, t(`prayer:${textKey}.title`));
+    await openSheet(page, t, t(`prayer:${textKey}.title`));
     await captureScreen(page, name);
     await closeSheet(page, t);
   }

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { startDevServer } from '../../dev/api/startDevServer.js';
 import { createPhonePage, startPreviewServer } from './preview.js';
 import { createTemporaryDirectory, removeDirectory } from './temporaryDirectory.js';
+import { createTranslator } from './translations.js';
 
 export { expect };
 
@@ -37,6 +38,11 @@ export const test = baseTest.extend({
     await provideFixture(server);
     await server.stopServer();
     await removeDirectory(options.dataDirectory);
+  },
+
+  /** The app's translations in the phone's language, for finding controls by name. */
+  async t({ phonePreferences }, provideFixture) {
+    await provideFixture(await createTranslator(phonePreferences.appLang ?? 'en'));
   },
 
   /** `openPhone(path, { email, preferences })` returns a page. An uncaught error fails the test. */

@@ -1,7 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { createInstance } from 'i18next';
 import { test as browserTest, expect } from './browserFixtures.js';
 
 // Long enough for a sheet or a dialog to finish opening.
@@ -19,17 +16,6 @@ const ACCESSIBILITY_RULES = [
   'role-img-alt',
 ];
 
-function readLocale(language) {
-  const directory = path.join('src/i18n/locales', language);
-  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
-  return Object.fromEntries(
-    fileNames.map((fileName) => [
-      path.parse(fileName).name,
-      JSON.parse(readFileSync(path.join(directory, fileName))),
-    ]),
-  );
-}
-
 async function listAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -43,19 +29,6 @@ async function listAccessibilityViolations(page) {
 export { expect };
 
 export const test = browserTest.extend({
-  /** The app's translations in the project's language, for finding controls by name. */
-  async t({ phonePreferences: { appLang } }, provideFixture) {
-    const resources = { en: readLocale('en'), [appLang]: readLocale(appLang) };
-    const options = {
-      resources,
-      lng: appLang,
-      fallbackLng: 'en',
-      defaultNS: 'common',
-      interpolation: { escapeValue: false },
-    };
-    await provideFixture(await createInstance().init(options));
-  },
-
   /** `captureScreen(page, name)` saves screenshots/<project>/<name>.png and checks accessibility. */
   // eslint-disable-next-line no-empty-pattern
   async captureScreen({}, provideFixture, { project }) {
