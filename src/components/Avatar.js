@@ -9,10 +9,13 @@ const FONT_SIZE_RATIO = 0.34;
 const MAX_INITIAL_COUNT = 2;
 // Keeps two Arabic initials from joining into a word.
 const ZERO_WIDTH_NON_JOINER = '\u200c';
+// The Arabic definite article, which would give most surnames the same initial.
+const ARTICLE_PATTERN = /^(ال|al-)(?=.{3})/i;
 
 function getInitials(name) {
   const words = name.split(' ').slice(0, MAX_INITIAL_COUNT);
   return words
+    .map((word) => word.replace(ARTICLE_PATTERN, ''))
     .map(([firstCharacter]) => firstCharacter)
     .join(ZERO_WIDTH_NON_JOINER)
     .toUpperCase();

@@ -2,6 +2,10 @@
 const ISOLATE_START = '\u2068';
 const ISOLATE_END = '\u2069';
 
+export function isolateText(text) {
+  return ISOLATE_START + text + ISOLATE_END;
+}
+
 /** Joins the truthy `labels` into one line, such as "Tajweed · 30 min". */
 export function joinLabels(labels) {
   return labels.filter(Boolean).join(' · ');
@@ -9,5 +13,5 @@ export function joinLabels(labels) {
 
 /** Like `joinLabels`, for `details` that may differ in direction, such as a name and a date. */
 export function joinDetails(details) {
-  return joinLabels(details.filter(Boolean).map((detail) => ISOLATE_START + detail + ISOLATE_END));
+  return joinLabels(details.filter(Boolean).map(isolateText));
 }

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { CREDIT_GROUPS } from '../../components/account/credits';
 import { Header, ListCard, ListRow, Notice, Screen, Section } from '../../components/kit';
-import { joinDetails } from '../../utils/joinDetails';
+import { isolateText } from '../../utils/joinDetails';
 import { addLineBreakOpportunities } from '../../utils/lineBreaks';
+
+// One per line, because a wrapped list of Latin names is unreadable from right to left.
+function formatSources(sources) {
+  return sources.map(addLineBreakOpportunities).map(isolateText).join('\n');
+}
 
 export function CreditsScreen() {
   const { t } = useTranslation('account');
@@ -16,7 +21,7 @@ export function CreditsScreen() {
               <ListRow
                 key={name}
                 title={t(`credits.items.${name}`)}
-                subtitle={joinDetails(sources.map(addLineBreakOpportunities))}
+                subtitle={formatSources(sources)}
               />
             ))}
           </ListCard>
