@@ -4,4 +4,4 @@ passages:
   - '2:158'
   - '2:201'
 books: [bukhari, muslim, abu-dawud]
-keywords: [Omra, Mecca, Makkah]
+keywords: [Omra, Mecca, Makkah, Kabah, Kaabah]
