@@ -44,7 +44,7 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} color={color} />}
       <AppText
         isCentered
         variant={isCompact ? 'bodyStrong' : 'button'}

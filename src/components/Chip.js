@@ -44,7 +44,12 @@ export function Chip({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: MIN_TARGET_SIZE,

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDirection } from '../hooks/useDirection';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createStyleHook, MAX_FONT_SCALE, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { MaxFontScaleContext } from './FixedChrome';
@@ -12,6 +13,8 @@ export function Dialog({ title, message, isOpen, onClose, children }) {
   const styles = useStyles();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
+  const padding = hasLargeText ? SPACING.md : SPACING.xl;
   return (
     <Modal
       transparent
@@ -22,11 +25,17 @@ export function Dialog({ title, message, isOpen, onClose, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <DirectionView direction={direction} style={styles.dialog}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { padding, paddingBottom: padding + insets.bottom },
+          ]}
+        >
+          <DirectionView direction={direction} style={[styles.dialog, { padding }]}>
             {/* A dialog scrolls, so it does not inherit the limit of a FixedChrome ancestor. */}
             <MaxFontScaleContext value={MAX_FONT_SCALE}>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant={hasLargeText ? 'header' : 'title'}>
                 {title}
               </AppText>
               {message && <AppText color="mutedText">{message}</AppText>}
@@ -41,10 +50,9 @@ export function Dialog({ title, message, isOpen, onClose, children }) {
 
 const useStyles = createStyleHook((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
+  content: { flexGrow: 1, justifyContent: 'center' },
   dialog: {
     gap: SPACING.md,
-    padding: SPACING.xl,
     borderRadius: RADIUS.hero,
     backgroundColor: colors.surface,
   },

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -6,9 +7,10 @@ import { IconTile } from './IconTile';
 import { Column } from './Layout';
 
 export function EmptyState({ icon, tone, title, message, actionLabel, onAction }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="lg" style={styles.container}>
-      <IconTile isLarge icon={icon} tone={tone} />
+      {!hasLargeText && <IconTile isLarge icon={icon} tone={tone} />}
       <Column gap="xs">
         <AppText isCentered role="heading" variant="header">
           {title}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { RADIUS, SPACING, TONES, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,11 +17,12 @@ export function Notice({
   onAction,
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { fill, text } = TONES[tone];
   return (
     <Column gap="sm" aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Row gap="md" style={styles.content}>
-        <Icon name={icon} color={text} />
+        {!hasLargeText && <Icon name={icon} color={text} />}
         <Column isFlexible>
           {title && (
             <AppText variant="bodyStrong" color={text}>

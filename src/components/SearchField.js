@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createStyleHook, RADIUS, SPACING } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -10,13 +11,14 @@ const MAX_QUERY_LENGTH = 100;
 export function SearchField({ placeholder, value, onChangeText, ...inputProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Row style={styles.field}>
       <Icon name="search-outline" color="mutedText" />
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={hasLargeText ? t('search') : placeholder}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlayerControls } from '../../hooks/listen/usePlayerControls';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { useLastPlayedStore } from '../../store/listen/listenSettings';
 import { usePlayerStore } from '../../store/player';
@@ -27,6 +28,7 @@ function findStartVerseKey({ surahs }, lastVerseKey) {
 export function ContinueListeningCard({ reciter }) {
   const { t } = useTranslation('listen');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { getSurahName } = useVerseLabels();
   const { playFromVerse, togglePlayback } = usePlayerControls();
   const isPlaying = usePlayerStore((state) => state.isPlaying);
@@ -44,7 +46,7 @@ export function ContinueListeningCard({ reciter }) {
           <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
             {isPlaying ? t('player.title') : idleCaption}
           </AppText>
-          <AppText variant="title" color="onHero">
+          <AppText variant={hasLargeText ? 'header' : 'title'} color="onHero">
             {getSurahName(surah)}
           </AppText>
           <AppText variant="caption" color="onHeroMuted">

@@ -33,7 +33,7 @@ export function PlayerBanner({ surah }) {
       >
         <Row>
           <Column isFlexible gap="xs">
-            <AppText variant="title" color="onHero" numberOfLines={1}>
+            <AppText variant={hasLargeText ? 'header' : 'title'} color="onHero" numberOfLines={1}>
               {getSurahName(surah)}
             </AppText>
             {reciter && (

@@ -7,6 +7,7 @@ import { usePlayerControls } from '../../hooks/listen/usePlayerControls';
 import { useReciterNameFormatter } from '../../hooks/listen/useReciters';
 import { useDirection } from '../../hooks/useDirection';
 import { useFileSizeFormatter } from '../../hooks/useFileSizeFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { getRecitationKey } from '../../store/listen/library';
 import { useTransferStore } from '../../store/listen/transfers';
@@ -35,7 +36,8 @@ export const RecitationRow = memo(function RecitationRow({ item }) {
   const formatFileSize = useFileSizeFormatter();
   const getReciterName = useReciterNameFormatter();
   const title = useVerseLabels().getSurahName(surah);
-  const hasLatinTitle = useDirection() === 'ltr';
+  const hasLargeText = useHasLargeText();
+  const showsArabicName = useDirection() === 'ltr' && !hasLargeText;
   const transfer = useTransferStore((state) => state.transfers[getRecitationKey(item)]);
   const isCurrent = usePlayback((playback) => isSurahInProgress(playback, surah));
   const detail = isSubstitute
@@ -57,7 +59,7 @@ export const RecitationRow = memo(function RecitationRow({ item }) {
             title={title}
             subtitle={joinLabels([detail, formatFileSize(sizeBytes)])}
             trailing={
-              hasLatinTitle && <SurahName aria-hidden surah={surah} fontSize={NAME_FONT_SIZE} />
+              showsArabicName && <SurahName aria-hidden surah={surah} fontSize={NAME_FONT_SIZE} />
             }
             onPress={isCurrent ? togglePlayback : () => playSurah(item)}
           />

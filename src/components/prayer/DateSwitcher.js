@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { AppText, Icon, IconButton, Row, Touchable } from '../kit';
@@ -12,6 +13,7 @@ import { HijriDateText } from './HijriDateText';
 export function DateSwitcher({ date, today, onChange }) {
   const { t } = useTranslation('prayer');
   const { formatDate } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const selectDate = useSelectionFeedback((newDate) => {
     setIsCalendarOpen(false);
@@ -33,7 +35,7 @@ export function DateSwitcher({ date, today, onChange }) {
       >
         <Row gap="xs">
           <AppText isCentered variant="bodyStrong" style={styles.dateText}>
-            {formatDate(date, 'long', 'UTC')}
+            {formatDate(date, hasLargeText ? 'short' : 'long', 'UTC')}
           </AppText>
           <Icon name="chevron-down" size="tiny" color="mutedText" />
         </Row>

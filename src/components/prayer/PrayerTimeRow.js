@@ -2,9 +2,19 @@ import { DAILY_PRAYER_KEYS } from '@rehal/domain/prayerTimes';
 import { useTranslation } from 'react-i18next';
 import { useOffsetFormatter } from '../../hooks/reminders/useOffsetFormatter';
 import { usePrayerReminder } from '../../hooks/reminders/usePrayerReminder';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
 import { createStyleHook, RADIUS, SPACING } from '../../theme';
-import { AppText, Badge, Icon, IconButton, Row, Touchable } from '../kit';
+import {
+  AdaptiveColumn,
+  AdaptiveRow,
+  AppText,
+  Badge,
+  Icon,
+  IconButton,
+  Row,
+  Touchable,
+} from '../kit';
 import { PRAYER_ICONS } from './prayerIcons';
 
 function ReminderBell({ label, reminder }) {
@@ -26,6 +36,7 @@ function ReminderBell({ label, reminder }) {
 export function PrayerTimeRow({ prayerKey, timeText, isNext, isEstimated, onPress }) {
   const { t } = useTranslation('prayer');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const formatOffset = useOffsetFormatter();
   const reminder = usePrayerReminder(prayerKey);
   const name = t(`names.${prayerKey}`);
@@ -37,19 +48,23 @@ export function PrayerTimeRow({ prayerKey, timeText, isNext, isEstimated, onPres
   return (
     <Row style={[styles.row, isNext && styles.next]}>
       <Touchable accessibilityHint={t('reminder.hint')} onPress={onPress} style={styles.details}>
-        <Icon name={PRAYER_ICONS[prayerKey]} color={color} />
-        <Row isFlexible isWrapping gap="xs">
-          <AppText variant={variant} color={color} style={styles.name}>
-            {name}
+        <AdaptiveRow gap="md">
+          {!hasLargeText && <Icon name={PRAYER_ICONS[prayerKey]} color={color} />}
+          <AdaptiveColumn>
+            <Row isWrapping gap="xs">
+              <AppText variant={variant} color={color} style={styles.name}>
+                {name}
+              </AppText>
+              {isEstimated && <Badge tone="accent" label={t('estimated')} />}
+              {reminder.isOn && reminder.offsetMin !== 0 && (
+                <Badge label={formatOffset(reminder.offsetMin)} />
+              )}
+            </Row>
+          </AdaptiveColumn>
+          <AppText variant={variant} color={color} style={styles.time}>
+            {timeText}
           </AppText>
-          {isEstimated && <Badge tone="accent" label={t('estimated')} />}
-          {reminder.isOn && reminder.offsetMin !== 0 && (
-            <Badge label={formatOffset(reminder.offsetMin)} />
-          )}
-        </Row>
-        <AppText variant={variant} color={color} style={styles.time}>
-          {timeText}
-        </AppText>
+        </AdaptiveRow>
       </Touchable>
       <ReminderBell label={t('reminder.title', { prayer: name })} reminder={reminder} />
     </Row>
@@ -62,9 +77,7 @@ const useStyles = createStyleHook((colors) => ({
   details: {
     flex: 1,
     minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'center',
     paddingStart: SPACING.md,
     paddingVertical: SPACING.xs,
   },

@@ -3,6 +3,7 @@ import { getReadFraction, hasProgress } from '@rehal/domain/shelf/progress';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReadingPosition } from '../../hooks/shelf/useReadingPositions';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme';
 import { AppText, Badge, Card, Column, ProgressBar, Row } from '../kit';
 import { ContentText } from '../quran/ContentText';
@@ -27,9 +28,12 @@ function ReadingStatus({ article }) {
 
 /** `description` replaces the article's summary. */
 export function ArticleCard({ article, description = article.summary, onPress }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card} onPress={onPress}>
-      <Illustration illustrationId={getIllustrationId(article.id)} style={styles.cover} />
+      {!hasLargeText && (
+        <Illustration illustrationId={getIllustrationId(article.id)} style={styles.cover} />
+      )}
       <Column isFlexible gap="xs">
         <ContentText language={article.language} style={TYPOGRAPHY.bodyStrong}>
           {article.title}

@@ -7,8 +7,8 @@ import {
 } from '../../store/shelfPreferences';
 import { AppText, Header, IconButton, Sheet, Stepper } from '../kit';
 
-// In points. A fixed line height keeps the stepper still while the sample grows.
-const SAMPLE_LINE_HEIGHT = 48;
+// In points. A fixed line height keeps the sheet's height constant while the sample grows.
+const SAMPLE_LINE_HEIGHT = 36;
 
 function TextSizeControls() {
   const { t } = useTranslation('shelf');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../utils/joinDetails';
-import { AppText, Badge, Card, Column, Row } from '../../kit';
+import { AdaptiveColumn, AdaptiveRow, AppText, Badge, Card } from '../../kit';
 import { ArticleText } from '../ArticleText';
 
 /** `text` is the translation. An Arabic article has neither it nor `transliteration`. */
@@ -15,12 +15,12 @@ export function SupplicationBlock({
   const { t } = useTranslation('shelf');
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
+      <AdaptiveRow>
+        <AdaptiveColumn>
           <ArticleText role="heading" kind="strong" color="primary">
             {title}
           </ArticleText>
-        </Column>
+        </AdaptiveColumn>
         {repeatCount > 1 && (
           <Badge
             tone="primary"
@@ -28,7 +28,7 @@ export function SupplicationBlock({
             label={t('article.repeatCount', { count: repeatCount })}
           />
         )}
-      </Row>
+      </AdaptiveRow>
       <ArticleText selectable kind="vowelled" language="ar">
         {arabic}
       </ArticleText>

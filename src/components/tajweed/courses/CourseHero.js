@@ -2,6 +2,7 @@ import { locateUnit } from '@rehal/domain/courses/catalog';
 import { summarizeCourse } from '@rehal/domain/courses/progress';
 import { useTranslation } from 'react-i18next';
 import { useUnitsQuery } from '../../../data/courses';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { AppText, Button, Column, HeroCard, ProgressBar, Row } from '../../kit';
 import { Glyphs } from '../study/Glyphs';
 
@@ -11,6 +12,7 @@ const EMBLEM_FONT_SIZE = 36;
 /** The learner's next unit in a course, or its completion. */
 export function CourseHero({ courseId, progressByUnitId, onOpenUnit }) {
   const { t } = useTranslation('courses');
+  const hasLargeText = useHasLargeText();
   const units = useUnitsQuery().data;
   const { unitCount, completedCount, isStarted, nextUnitId } = summarizeCourse(
     courseId,
@@ -33,7 +35,9 @@ export function CourseHero({ courseId, progressByUnitId, onOpenUnit }) {
             {isStarted ? progressLabel : t(`${courseId}.description`)}
           </AppText>
         </Column>
-        <Glyphs aria-hidden text={EMBLEMS[courseId]} fontSize={EMBLEM_FONT_SIZE} color="gold" />
+        {!hasLargeText && (
+          <Glyphs aria-hidden text={EMBLEMS[courseId]} fontSize={EMBLEM_FONT_SIZE} color="gold" />
+        )}
       </Row>
       {isStarted && (
         <ProgressBar

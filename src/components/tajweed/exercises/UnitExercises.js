@@ -65,7 +65,7 @@ function ExerciseFooter({
   }
   return (
     <>
-      <ScrollView style={styles.feedback}>
+      <ScrollView nestedScrollEnabled persistentScrollbar style={styles.feedback}>
         <Notice
           tone={isCorrect ? 'primary' : 'warning'}
           icon={isCorrect ? 'checkmark-circle' : 'bulb'}
