@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { getPackPath, setInstalledPack, useInstalledPacksStore } from '../store/packs';
 import { CONTENT_QUERY_ROOT, useContentQuery } from './useContentQuery';
@@ -32,15 +32,22 @@ export function usePackQuery(
   const services = useServices();
   const queryClient = useQueryClient();
   const isInstalled = useInstalledPacksStore((packs) => Boolean(packs[packId]));
+
+  // What is on screen stays there while it is read again from a pack that was just installed.
+  function keepPreviousData(previousData, previousQuery) {
+    const keyPrefix = [CONTENT_QUERY_ROOT, packId, ...queryKey];
+    return partialMatchKey(previousQuery?.queryKey, keyPrefix) ? previousData : undefined;
+  }
+
   return useContentQuery(
     databaseAsset,
-    [packId, isInstalled, ...queryKey],
+    [packId, ...queryKey, isInstalled],
     async (database) =>
       readData(
         database,
         isInstalled ? await openPackDatabase(services, queryClient, packId) : null,
       ),
-    options,
+    { placeholderData: keepPreviousData, ...options },
   );
 }
 

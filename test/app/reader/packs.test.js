@@ -84,6 +84,15 @@ test('replaces the English once a retried download succeeds', async () => {
   await waitForListLayout();
 });
 
+test('keeps the open list while a newly installed pack is read', async () => {
+  const services = createPackServices();
+  await renderReader('112:1', { services });
+  const card = screen.getByTestId('verse-112:1');
+  await act(() => installPack(services, FRENCH_PACK.id));
+  await findText(/Il est Allah/);
+  expect(card).toBeOnTheScreen();
+});
+
 test("falls back to English when an installed pack's file has gone", async () => {
   const services = createPackServices({ findFile: async () => null });
   await installPack(services, FRENCH_PACK.id);

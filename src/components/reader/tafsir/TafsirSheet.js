@@ -35,7 +35,12 @@ export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
   }
 
   return (
-    <Sheet isTall title={t('tafsir.title')} isOpen={isOpen} onClose={onClose}>
+    <Sheet
+      isTall
+      title={joinLabels([t('tafsir.title'), currentWork.title])}
+      isOpen={isOpen}
+      onClose={onClose}
+    >
       <ChipGroup isScrollable>{works.map(renderChip)}</ChipGroup>
       {currentWork.language !== language && (
         <Notice
