@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDirection } from '../../hooks/useDirection';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocationLabels } from '../../hooks/useLocationLabels';
 import { ListRow } from '../kit';
 import { NumberStar } from '../quran/NumberStar';
@@ -12,8 +13,9 @@ const NAME_FONT_SIZE = 22;
 export const LocationRow = memo(function LocationRow({ location, ...rowProps }) {
   const navigation = useNavigation();
   const { verseKey, surah, title, subtitle } = useLocationLabels().describeLocation(location);
+  const hasLargeText = useHasLargeText();
   // In Arabic and Urdu the row's text already has the Arabic name.
-  const showsArabicName = useDirection() === 'ltr';
+  const showsArabicName = useDirection() === 'ltr' && !hasLargeText;
   return (
     <ListRow
       title={title}

@@ -1,5 +1,6 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useTranslatedVersesQuery } from '../../../data/translatedVerses';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useQuranTypography } from '../../../hooks/useQuranTypography';
 import { createStyleHook, SPACING } from '../../../theme';
 import { Card, QueryView } from '../../kit';
@@ -11,10 +12,12 @@ import { VerseCaptions, WordCaptions } from '../layouts/VerseCaptions';
 const SAMPLE_VERSE_KEY = '113:2';
 // A fixed share of the window, so that the sliders stay still while the text grows.
 const HEIGHT_FRACTION = 0.21;
+const LARGE_TEXT_HEIGHT_FRACTION = 0.32;
 
 export function ReaderPreview({ settings }) {
   const styles = useStyles();
-  const height = useWindowDimensions().height * HEIGHT_FRACTION;
+  const heightFraction = useHasLargeText() ? LARGE_TEXT_HEIGHT_FRACTION : HEIGHT_FRACTION;
+  const height = useWindowDimensions().height * heightFraction;
   const typography = useQuranTypography();
   const query = useTranslatedVersesQuery({ firstVerseKey: SAMPLE_VERSE_KEY });
   const { layout } = settings;
