@@ -59,8 +59,10 @@ export function createFormatters({ t, language, viewerTz, uses24HourClock }) {
   function formatDuration(totalMinutes) {
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
-    if (hours === 0) return t('common:duration.minutes', { minutes });
-    return t(`common:duration.${minutes === 0 ? 'hours' : 'hoursAndMinutes'}`, { hours, minutes });
+    const minutesText = t('common:duration.minutes', { minutes });
+    if (hours === 0) return minutesText;
+    const hoursText = t('common:duration.hours', { count: hours });
+    return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
   }
 
   /** Omits the fraction of a whole amount, unless `showsFraction` is true. */

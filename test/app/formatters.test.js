@@ -43,6 +43,10 @@ test.each([
   expect(getFormatters().formatDuration(minutes)).toBe(expectedText);
 });
 
+test('gives hours their plural form in Urdu', () => {
+  expect(getFormatters({ language: 'ur' }).formatDuration(120)).toBe('2 گھنٹے');
+});
+
 test.each([
   [1, '0:01'],
   [-5000, '0:00'],
