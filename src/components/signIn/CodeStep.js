@@ -5,9 +5,10 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
 import { useForm } from '../../hooks/useForm';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { showToast } from '../../store/toast';
+import { SPACING } from '../../theme';
 import { showErrorToast } from '../../utils/errorMessages';
 import { addLineBreakOpportunities } from '../../utils/lineBreaks';
-import { Button, Column, FormTextField } from '../kit';
+import { AppText, Button, Column, FormTextField } from '../kit';
 import { SignInStep } from './SignInStep';
 
 const CODE_ERROR_CODES = ['code_incorrect', 'code_expired'];
@@ -41,13 +42,15 @@ export function CodeStep({ email, onChangeEmail }) {
     <SignInStep
       title={t('code.title')}
       message={t('code.message', {
-        email: addLineBreakOpportunities(email),
         minutes: SIGN_IN_CODE_LIFETIME_MINUTES,
       })}
       form={form}
       submitLabel={t('code.submit')}
       onBack={onChangeEmail}
     >
+      <AppText isCentered variant="bodyStrong" style={styles.email}>
+        {addLineBreakOpportunities(email)}
+      </AppText>
       <FormTextField
         autoFocus
         form={form}
@@ -73,6 +76,7 @@ export function CodeStep({ email, onChangeEmail }) {
 }
 
 const styles = StyleSheet.create({
+  email: { marginTop: -SPACING.sm, writingDirection: 'ltr' },
   code: {
     fontSize: 26,
     fontWeight: '700',
