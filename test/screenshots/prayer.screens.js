@@ -81,8 +81,8 @@ test('choosing a location', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'prayer-location-no-results');
 
   await pressLastButton(page, t('prayer:coordinates.title'));
-  await page.getByLabel(t('prayer:coordinates.lat.label')).fill('121.42');
-  await page.getByLabel(t('prayer:coordinates.lng.label')).fill('39.83');
+  await page.getByRole('textbox', { name: t('prayer:coordinates.lat.label') }).fill('121.42');
+  await page.getByRole('textbox', { name: t('prayer:coordinates.lng.label') }).fill('39.83');
   await pressLastButton(page, t('prayer:coordinates.submit'));
   await captureScreen(page, 'prayer-coordinates');
 });

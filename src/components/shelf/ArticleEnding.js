@@ -6,9 +6,9 @@ import { useArticlesQuery } from '../../data/shelf';
 import { useArticle } from '../../hooks/shelf/useArticle';
 import { useVerseLabels } from '../../hooks/useVerseLabels';
 import { SPACING } from '../../theme';
-import { joinDetails } from '../../utils/joinDetails';
-import { AppText, Chip, ChipGroup, Column, DiamondDivider, Section } from '../kit';
+import { Chip, ChipGroup, Column, DiamondDivider, Section } from '../kit';
 import { ArticleCard } from './ArticleCard';
+import { BookTitles } from './BookTitles';
 import { AuthorshipNotice } from './ShelfNotices';
 
 function Sources({ passages, bookTitles }) {
@@ -27,7 +27,7 @@ function Sources({ passages, bookTitles }) {
           />
         ))}
       </ChipGroup>
-      {bookTitles.length > 0 && <AppText color="mutedText">{joinDetails(bookTitles)}</AppText>}
+      {bookTitles.length > 0 && <BookTitles titles={bookTitles} />}
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import { getLetterForms } from '@rehal/domain/courses/letterForms';
 import { spellSyllable, NO_SIGN } from '@rehal/domain/courses/readingSigns';
 import { LETTER_CHARACTERS } from '@rehal/domain/tajweed/alphabet';
 import { useTranslation } from 'react-i18next';
+import { isolateText } from '../../utils/joinDetails';
 import { useRuleLabels } from './useRuleLabels';
 
 const describeLetter = (letterId) => ({ glyphs: LETTER_CHARACTERS[letterId] });
@@ -17,12 +18,12 @@ const DESCRIBERS_BY_TYPE = {
   }),
   nameRule: ({ span }, { t, getRuleName, explainSpan }) => ({
     prompt: t('exercise.nameRule'),
-    explanation: `${getRuleName(span.ruleId)}. ${explainSpan(span)}`,
+    explanation: `${getRuleName(span.ruleId)}: ${explainSpan(span)}`,
     describeOption: (ruleId) => ({ label: getRuleName(ruleId) }),
   }),
   countMadd: ({ span }, { t, getRuleName, explainSpan, formatCounts }) => ({
     prompt: t('exercise.countMadd'),
-    explanation: `${getRuleName(span.ruleId)}. ${explainSpan(span)}`,
+    explanation: `${getRuleName(span.ruleId)}: ${explainSpan(span)}`,
     describeOption: (counts) => ({ label: formatCounts(counts) }),
   }),
   findLetter: ({ answer }, { t, getLetterName, formatLetter }) => ({
@@ -52,7 +53,7 @@ const DESCRIBERS_BY_TYPE = {
   quiz: ({ question, explanation }) => ({
     prompt: question,
     explanation,
-    describeOption: (label) => ({ label }),
+    describeOption: (label) => ({ label: isolateText(label) }),
   }),
 };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../../utils/joinDetails';
-import { AdaptiveColumn, AdaptiveRow, AppText, Badge, Card } from '../../kit';
+import { AdaptiveColumn, AdaptiveRow, Badge, Card } from '../../kit';
 import { ArticleText } from '../ArticleText';
+import { BookTitles } from '../BookTitles';
 
 /** `text` is the translation. An Arabic article has neither it nor `transliteration`. */
 export function SupplicationBlock({
@@ -38,9 +38,7 @@ export function SupplicationBlock({
         </ArticleText>
       )}
       {text && <ArticleText kind="secondary">{text}</ArticleText>}
-      <AppText variant="caption" color="mutedText">
-        {joinDetails(bookTitles)}
-      </AppText>
+      <BookTitles titles={bookTitles} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useArticle } from '../../../hooks/shelf/useArticle';
 import { SPACING } from '../../../theme';
+import { Column } from '../../kit';
 import { ArticleBlock } from '../blocks/ArticleBlock';
 import { LanguageNotice } from '../ShelfNotices';
 
@@ -9,8 +10,10 @@ export function SectionPage({ section, header, footer }) {
   const article = useArticle();
   return (
     <ScrollView key={section.blockIndex} contentContainerStyle={styles.content}>
-      {section.blockIndex === 0 && <LanguageNotice articles={[article]} />}
-      {header}
+      <Column gap="sm">
+        {section.blockIndex === 0 && <LanguageNotice articles={[article]} />}
+        {header}
+      </Column>
       {section.blocks.map((block, index) => (
         <ArticleBlock key={index} block={block} />
       ))}

@@ -5,5 +5,5 @@ import { Notice } from '../../kit';
 export function LanguageNotice() {
   const { t, i18n } = useTranslation('courses');
   if (useCourseLanguage() === i18n.language) return null;
-  return <Notice tone="neutral" icon="language" message={t('englishOnly')} />;
+  return <Notice tone="accent" icon="language" message={t('englishOnly')} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnitsQuery } from '../../../data/courses';
 import { createStyleHook, RADIUS } from '../../../theme';
+import { isolateText } from '../../../utils/joinDetails';
 import { AppText, Icon, ListCard, ListRow, QueryView } from '../../kit';
 
 function UnitRow({ unit, unitNumber, unitProgress, onPress }) {
@@ -23,7 +24,7 @@ function UnitRow({ unit, unitNumber, unitProgress, onPress }) {
   );
   const subtitle = isCompleted
     ? t('unit.completed', { score: unitProgress.bestScore, total: EXERCISE_COUNT })
-    : unit.summary;
+    : isolateText(unit.summary);
   return <ListRow title={unit.title} subtitle={subtitle} leading={marker} onPress={onPress} />;
 }
 

@@ -2,6 +2,7 @@ import { gradeWord, isSearch } from '@rehal/domain/courses/exercises';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCourseTypography } from '../../../hooks/tajweed/useCourseTypography';
+import { useHasSpareHeight } from '../../../hooks/useHasSpareHeight';
 import { MIN_TARGET_SIZE, TONES, useTheme } from '../../../theme';
 import { Badge } from '../../kit';
 import { QuranWord } from '../../quran/QuranWord';
@@ -9,6 +10,8 @@ import { WordFlow } from '../../quran/WordFlow';
 import { GRADES } from './grades';
 
 const FONT_SIZE = 38;
+// Leaves room for the options on a short screen.
+const COMPACT_FONT_SIZE = 30;
 
 function SearchedWord({
   word,
@@ -36,7 +39,8 @@ function SearchedWord({
 
 /** The verse of an exercise, without Tajweed colours, which would give the answer away. */
 export function ExerciseVerse({ attempt }) {
-  const typography = useCourseTypography(FONT_SIZE, { showTajweed: false });
+  const fontSize = useHasSpareHeight() ? FONT_SIZE : COMPACT_FONT_SIZE;
+  const typography = useCourseTypography(fontSize, { showTajweed: false });
   const { exercise } = attempt;
 
   function renderWord(word) {
@@ -57,5 +61,5 @@ export function ExerciseVerse({ attempt }) {
 }
 
 const styles = StyleSheet.create({
-  searchedWord: { minWidth: MIN_TARGET_SIZE, marginHorizontal: 2 },
+  searchedWord: { minWidth: MIN_TARGET_SIZE, margin: 2 },
 });

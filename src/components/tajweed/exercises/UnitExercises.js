@@ -49,7 +49,7 @@ function QuestionCard({ attempt, prompt, glyphs, sound }) {
 }
 
 function ExerciseFooter({
-  attempt: { response, isCorrect, checkResponse, advanceExercise },
+  attempt: { exercise, response, isCorrect, checkResponse, advanceExercise },
   explanation,
 }) {
   const { t } = useTranslation('courses');
@@ -71,6 +71,7 @@ function ExerciseFooter({
           icon={isCorrect ? 'checkmark-circle' : 'bulb'}
           title={t(isCorrect ? 'exercise.correct' : 'exercise.incorrect')}
           message={explanation}
+          MessageText={exercise.type === 'quiz' ? CourseText : AppText}
         />
       </ScrollView>
       <Button label={t('common:continue')} isDisabled={!canAdvance} onPress={advanceExercise} />
