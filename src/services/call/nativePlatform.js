@@ -50,5 +50,6 @@ export const NATIVE_PLATFORM = {
   // "video" routes to a headset when there is one, and otherwise to the loudspeaker.
   startAudioSession: () => InCallManager.start({ media: 'video' }),
   stopAudioSession: () => InCallManager.stop(),
-  setSpeakerEnabled: (isEnabled) => InCallManager.setForceSpeakerphoneOn(isEnabled),
+  // null restores that route. true would force the loudspeaker, with no way back to a headset.
+  setSpeakerEnabled: (isEnabled) => InCallManager.setForceSpeakerphoneOn(isEnabled ? null : false),
 };

@@ -23,6 +23,13 @@ test('switches to the earpiece', async () => {
   expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledWith(false);
 });
 
+test('restores the default route, which prefers a headset, when the loudspeaker is turned on', async () => {
+  const { call } = await startPreview();
+  call.setSpeakerEnabled(false);
+  call.setSpeakerEnabled(true);
+  expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(null);
+});
+
 test('captures audio without noise suppression', async () => {
   await startPreview();
   const [{ audio }] = mediaDevices.getUserMedia.mock.lastCall;
