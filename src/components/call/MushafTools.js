@@ -14,13 +14,13 @@ export function MushafTools({ call, view: { pointer, concealment }, versePlayer 
     <>
       <ToolButton
         icon="chevron-up"
-        label={t('common:previous')}
+        label={t('tools.previous')}
         aria-label={t('tools.previousVerse')}
         {...getStepProps(getPreviousVerseKey(pointer.verseKey))}
       />
       <ToolButton
         icon="chevron-down"
-        label={t('common:next')}
+        label={t('tools.next')}
         aria-label={t('tools.nextVerse')}
         {...getStepProps(getNextVerseKey(pointer.verseKey))}
       />
