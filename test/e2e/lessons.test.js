@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
-import { attendLesson, bookLesson, findPayment, getLesson } from '../support/marketplace.js';
+import {
+  attendLesson,
+  bookLesson,
+  findPayment,
+  getLesson,
+  suspendTutor,
+} from '../support/marketplace.js';
 import { getButton, getVisibleText } from '../support/pageControls.js';
 
 // 30 hours after the server's time.
@@ -71,6 +77,17 @@ lessonTest(
     const page = await openLesson();
     await getButton(page, 'Book again').click();
     await expect(getButton(page, /^Tue,? 21 Mar, 15:00/)).toBeVisible();
+  },
+);
+
+lessonTest(
+  'offers other tutors when the tutor cannot be booked again',
+  async ({ openLesson, server, tutor }) => {
+    await suspendTutor(server, tutor);
+    const page = await openLesson();
+    await getButton(page, 'Book again').click();
+    await getButton(page, 'Find a tutor').click();
+    await expect(page.getByRole('searchbox', { name: 'Search by name' })).toBeVisible();
   },
 );
 

@@ -45,3 +45,12 @@ test('a lesson that nobody joined', async ({ openPhone, server, captureScreen, t
   await getVisibleText(page, t('lessons:detail.outcomes.missed')).waitFor();
   await captureScreen(page, 'lesson-missed');
 });
+
+test('a child and an unverified tutor', async ({ openPhone, captureScreen, t }) => {
+  const page = await openPhone('/tutors', AS_PARENT);
+  await page.getByRole('searchbox').fill('Hamza');
+  await getButton(page, /Hamza El Idrissi/).click();
+  await getButton(page, t('tutors:bookLesson')).click();
+  await page.getByRole('radio', { name: 'Maryam' }).click();
+  await captureScreen(page, 'booking-child-refused');
+});

@@ -6,7 +6,7 @@ import { useCancelLesson } from '../../hooks/lessons/useCancelLesson';
 import { useLessonNow } from '../../hooks/lessons/useLessonNow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme';
-import { Badge, Button, Card, Row } from '../kit';
+import { Badge, Button, ButtonRow, Card, Column, Row } from '../kit';
 import { RatingStars } from '../tutors/RatingStars';
 import { hasMainButton, LessonMainButton } from './LessonMainButton';
 import { LessonRow } from './LessonRow';
@@ -18,28 +18,27 @@ function LessonCardActions({ lesson }) {
   const nowMs = useLessonNow();
   const { cancelLesson, isCancelling } = useCancelLesson(lesson);
   const isUrgent = lesson.state === 'pending_payment' || canJoinLesson(lesson, nowMs);
-  const buttonProps = { isCompact: true, style: styles.button };
   return (
-    <Row isWrapping style={styles.actions}>
+    <ButtonRow>
       {canCancelLesson(lesson, lesson.role, nowMs) && (
         <Button
+          isCompact
           variant="outline"
           label={t('common:cancel')}
           isLoading={isCancelling}
           onPress={cancelLesson}
-          {...buttonProps}
         />
       )}
       {canRateLesson(lesson, lesson.role) && (
         <Button
+          isCompact
           variant="outline"
           label={t('rating.action')}
           onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}
-          {...buttonProps}
         />
       )}
-      <LessonMainButton lesson={lesson} variant={isUrgent ? 'primary' : 'tonal'} {...buttonProps} />
-    </Row>
+      <LessonMainButton isCompact lesson={lesson} variant={isUrgent ? 'primary' : 'tonal'} />
+    </ButtonRow>
   );
 }
 
@@ -64,7 +63,11 @@ export function LessonCard({ lesson }) {
         )}
         {lesson.rating && <RatingStars rating={lesson.rating} />}
       </Row>
-      {hasMainButton(lesson) && <LessonCardActions lesson={lesson} />}
+      {hasMainButton(lesson) && (
+        <Column style={styles.actions}>
+          <LessonCardActions lesson={lesson} />
+        </Column>
+      )}
     </Card>
   );
 }
@@ -72,5 +75,4 @@ export function LessonCard({ lesson }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.xs, paddingHorizontal: 14, paddingBottom: 14 },
   actions: { marginTop: SPACING.md },
-  button: { flexGrow: 1, minWidth: '40%' },
 });

@@ -4,7 +4,6 @@ import { MAX_GOAL_NOTE_LENGTH } from '@rehal/domain/schemas/bookings';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingForm } from '../../hooks/tutors/useBookingForm';
-import { useTutorLabels } from '../../hooks/tutors/useTutorLabels';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getControlProps } from '../../utils/getControlProps';
 import { Field, FormTextField, Header, OptionalChoiceChips, Screen } from '../kit';
@@ -17,11 +16,9 @@ import { PaymentsUnavailableDialog } from './PaymentsUnavailableDialog';
 export function BookingForm({ tutor, learners, draft }) {
   const { t } = useTranslation('tutors');
   const navigation = useNavigation();
-  const { getTutorName } = useTutorLabels();
   const [isChangingTime, setIsChangingTime] = useState(false);
   const bookingForm = useBookingForm(tutor, learners, draft);
   const { form, booking } = bookingForm;
-  const person = { id: tutor.id, name: getTutorName(tutor), tz: tutor.tz };
   const subjects = listSubjects(tutor);
   const sectionProps = { tutor, bookingForm, onChangeTime: () => setIsChangingTime(true) };
   useDiscardGuard(Boolean(form.values.goalNote || form.values.learnerLabel) && !booking);
@@ -36,7 +33,7 @@ export function BookingForm({ tutor, learners, draft }) {
       header={<Header title={t('booking.title')} />}
       footer={<BookingFooter {...sectionProps} />}
     >
-      <BookingSchedule person={person} {...sectionProps} />
+      <BookingSchedule {...sectionProps} />
       <BookingLearnerFields form={form} learners={learners} />
       {subjects.length > 0 && (
         <Field label={t('booking.speciality')}>
@@ -58,7 +55,6 @@ export function BookingForm({ tutor, learners, draft }) {
       <ChangeTimeSheet
         isOpen={isChangingTime}
         tutor={tutor}
-        person={person}
         bookingForm={bookingForm}
         onClose={() => setIsChangingTime(false)}
       />

@@ -7,13 +7,14 @@ import { AppText, Avatar, ListCard, ListRow, SwitchRow } from '../kit';
 import { WeeklyRepeatFields } from './WeeklyRepeatFields';
 
 /** The tutor, the time, the trial and the weekly repeat of the booking form. */
-export function BookingSchedule({ tutor, person, bookingForm, onChangeTime }) {
+export function BookingSchedule({ tutor, bookingForm, onChangeTime }) {
   const { t } = useTranslation('tutors');
   const { formatDuration } = useFormatters();
-  const { formatPrice } = useTutorLabels();
+  const { formatPrice, getTutorPerson } = useTutorLabels();
   const { formatDateTime, formatOtherLocalTime } = useLessonLabels();
   const { form, weeks, priceMinor, isTrialOffered } = bookingForm;
   const { startAt, durationMin, isTrial } = form.values;
+  const person = getTutorPerson(tutor);
   const changeLabel = (
     <AppText variant="captionStrong" color="primary">
       {t('booking.changeTime')}

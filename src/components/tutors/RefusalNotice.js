@@ -19,7 +19,7 @@ export function RefusalNotice({ code }) {
   const { labelKey, routeName, params } = NEXT_STEPS[code];
   return (
     <Notice
-      tone="warning"
+      tone={code === 'own_profile' ? 'neutral' : 'warning'}
       message={getErrorMessage({ code })}
       actionLabel={t(labelKey)}
       onAction={() => navigate(routeName, params)}

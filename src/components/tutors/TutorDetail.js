@@ -37,7 +37,6 @@ function TutorDetailHeader({ person }) {
 export function TutorDetail({ tutor, selection, onSelect }) {
   const { t } = useTranslation('tutors');
   const navigation = useNavigation();
-  const { getTutorName } = useTutorLabels();
   const { isChild } = useSelectedLearner();
   const refusal = useBookingRefusal(tutor);
   const durationMin =
@@ -45,7 +44,7 @@ export function TutorDetail({ tutor, selection, onSelect }) {
   const slotsQuery = useTutorSlotsQuery(tutor.id, { durationMin });
   const slots = slotsQuery.data?.slots ?? [];
   const startAt = findNearestSlot(slots, selection.startAt) ?? slots[0];
-  const person = { id: tutor.id, name: getTutorName(tutor), tz: tutor.tz };
+  const person = useTutorLabels().getTutorPerson(tutor);
 
   const footer = startAt && !refusal && (
     <SlotFooter

@@ -26,9 +26,12 @@ export function useTutorLabels() {
   const { t } = useTranslation('tutors');
   const { formatMoney, formatNumber } = useFormatters();
   const getLanguageName = (code) => t(`languages.${code}`, code.toUpperCase());
+  const getTutorName = (tutor) => tutor.displayName ?? t('unnamedTutor');
   return {
     getLanguageName,
-    getTutorName: (tutor) => tutor.displayName ?? t('unnamedTutor'),
+    getTutorName,
+    /** The same shape as a lesson's other person. */
+    getTutorPerson: (tutor) => ({ id: tutor.id, name: getTutorName(tutor), tz: tutor.tz }),
     formatLanguages: (codes) => codes.map(getLanguageName).join(t('listSeparator')),
     formatPrice: (amountMinor, currency) =>
       amountMinor === 0 ? t('free') : formatMoney(amountMinor, currency),

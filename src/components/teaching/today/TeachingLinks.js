@@ -5,7 +5,6 @@ import { ListCard, ListRow } from '../../kit';
 export function TeachingLinks({ dashboard: { tutor, upcomingLessonCount } }) {
   const { t } = useTranslation('teaching');
   const { navigate } = useNavigation();
-  const hasPublicReviews = tutor.active && !tutor.isSuspended && tutor.ratingCount > 0;
   return (
     <ListCard>
       <ListRow
@@ -26,7 +25,12 @@ export function TeachingLinks({ dashboard: { tutor, upcomingLessonCount } }) {
         subtitle={t('profile.hint')}
         onPress={() => navigate('TutorProfileEditor')}
       />
-      {hasPublicReviews && (
+      <ListRow
+        icon="eye-outline"
+        title={t('today.publicProfile')}
+        onPress={() => navigate('TutorDetail', { tutorId: tutor.id })}
+      />
+      {tutor.ratingCount > 0 && (
         <ListRow
           icon="star-outline"
           tone="accent"
