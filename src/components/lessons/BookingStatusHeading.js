@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
 import { AppText, Column, IconTile } from '../kit';
 
 export function BookingStatusHeading({ icon, tone, title, message, children }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="sm" aria-live="polite" style={styles.heading}>
-      <IconTile isLarge icon={icon} tone={tone} />
+      {!hasLargeText && <IconTile isLarge icon={icon} tone={tone} />}
       <AppText isCentered role="heading" variant="title">
         {title}
       </AppText>

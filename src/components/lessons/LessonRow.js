@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Avatar, ListRow, Row } from '../kit';
 
@@ -9,11 +10,13 @@ import { AppText, Avatar, ListRow, Row } from '../kit';
 export function LessonRow({ lesson, showsTimeOnly }) {
   const { t } = useTranslation('tutors');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { formatDuration, formatTime } = useFormatters();
   const { formatLessonTime, getLessonTitle, getOtherPerson } = useLessonLabels();
   const { name, photoUrl } = getOtherPerson(lesson);
   const details = showsTimeOnly
     ? [
+        hasLargeText && formatTime(lesson.startAt),
         lesson.speciality && t(`specialities.${lesson.speciality}`),
         formatDuration(lesson.durationMin),
         lesson.isTrial && t('freeTrial'),
@@ -31,7 +34,7 @@ export function LessonRow({ lesson, showsTimeOnly }) {
   );
   return (
     <ListRow
-      leading={leading}
+      leading={!hasLargeText && leading}
       title={getLessonTitle(lesson)}
       subtitle={joinDetails(details)}
       onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}

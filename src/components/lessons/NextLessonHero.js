@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useLessonLabels } from '../../hooks/lessons/useLessonLabels';
 import { useLessonNow } from '../../hooks/lessons/useLessonNow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Avatar, Button, Column, HeroCard, Row, Touchable } from '../kit';
 import { JoinButton } from './JoinButton';
@@ -14,6 +15,7 @@ import { JoinButton } from './JoinButton';
 export function NextLessonHero({ lesson, children }) {
   const { t } = useTranslation('lessons');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { formatDuration } = useFormatters();
   const { formatLessonTime, getLessonTitle, getOtherPerson } = useLessonLabels();
   const nowMs = useLessonNow();
@@ -34,7 +36,7 @@ export function NextLessonHero({ lesson, children }) {
       </AppText>
       <Touchable onPress={openLesson}>
         <Row gap="md">
-          <Avatar name={name} photoUrl={photoUrl} />
+          {!hasLargeText && <Avatar name={name} photoUrl={photoUrl} />}
           <Column isFlexible>
             <AppText variant="header" color="onHero">
               {getLessonTitle(lesson)}

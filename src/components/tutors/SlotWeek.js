@@ -2,20 +2,22 @@ import { DAYS_PER_WEEK } from '@rehal/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { SPACING } from '../../theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { MAX_FONT_SCALE, SPACING } from '../../theme';
 import { AppText, Column, IconButton, Row } from '../kit';
 import { SlotButton } from './SlotButton';
 
-// Seven days fit a narrow phone only at this text scale or less.
+// Seven days fit one row of a narrow phone only at this text scale or less.
 const MAX_DAY_FONT_SCALE = 1.2;
 
 function DayButton({ day, isSelected, onPress }) {
   const { formatDate } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const textProps = {
     isCentered: true,
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: MAX_DAY_FONT_SCALE,
+    maxFontSizeMultiplier: hasLargeText ? MAX_FONT_SCALE : MAX_DAY_FONT_SCALE,
   };
   return (
     <SlotButton
@@ -23,7 +25,7 @@ function DayButton({ day, isSelected, onPress }) {
       isSelected={isSelected}
       isDisabled={day.slots.length === 0}
       onPress={onPress}
-      style={styles.day}
+      style={[styles.day, hasLargeText && styles.wideDay]}
     >
       <AppText
         variant="small"
@@ -78,7 +80,7 @@ export function SlotWeek({ days, selectedDay, onSelect }) {
         )}
         {renderArrow('chevron-forward', 'slots.nextWeek', days.slice(endIndex).find(hasSlots))}
       </Row>
-      <Row role="radiogroup" style={styles.days}>
+      <Row isWrapping role="radiogroup" style={styles.days}>
         {weekDays.map((day) => (
           <DayButton
             key={day.dayStartMs}
@@ -97,4 +99,5 @@ const styles = StyleSheet.create({
   days: { gap: 3 },
   weekday: { fontSize: 11 },
   day: { flex: 1, minHeight: 56 },
+  wideDay: { minWidth: '30%', maxWidth: '33%' },
 });
