@@ -17,6 +17,7 @@ const MINOR_UNIT_DIGITS = {
   MYR: 2,
 };
 const AMOUNT_PATTERN = /^(\d+)(?:\.(\d*))?$/;
+const LEADING_SYMBOL_PATTERN = /^[$£€₹A-Z]/;
 const TRAILING_SYMBOL_PATTERN = /[A-Z][$£]$/;
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -32,8 +33,12 @@ export function convertToMajorUnits(amountMinor, currency) {
   return amountMinor / 10 ** getMinorUnitDigits(currency);
 }
 
-/** Arabic amounts end in a symbol such as "US$", which a right-to-left line shows as "$US". */
-export function markSymbolDirection(amountText) {
+/** Without marks, a right-to-left line shows Urdu's "$8" as "8$", and Arabic's "US$" as "$US". */
+export function markSymbolDirection(amountText, direction) {
+  if (direction === 'ltr') return amountText;
+  if (LEADING_SYMBOL_PATTERN.test(amountText)) {
+    return RIGHT_TO_LEFT_MARK + LEFT_TO_RIGHT_MARK + amountText + RIGHT_TO_LEFT_MARK;
+  }
   const hasTrailingSymbol = TRAILING_SYMBOL_PATTERN.test(amountText);
   return hasTrailingSymbol ? amountText + LEFT_TO_RIGHT_MARK + RIGHT_TO_LEFT_MARK : amountText;
 }

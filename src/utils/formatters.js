@@ -38,7 +38,7 @@ export function formatTimer(durationMs) {
 
 /** An `instant` is a Date, an ISO string or epoch milliseconds. `tz` defaults to `viewerTz`. */
 export function createFormatters({ t, language, viewerTz, uses24HourClock }) {
-  const { locale } = APP_LANGUAGES[language];
+  const { locale, direction } = APP_LANGUAGES[language];
   const timeStyle = uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
@@ -77,7 +77,7 @@ export function createFormatters({ t, language, viewerTz, uses24HourClock }) {
       minimumFractionDigits: digitCount,
       maximumFractionDigits: digitCount,
     });
-    return markSymbolDirection(formatter.format(amount));
+    return markSymbolDirection(formatter.format(amount), direction);
   }
 
   return {

@@ -30,6 +30,7 @@ test.each([
   ['en', 800, 'USD', '$8'],
   ['en', 1250, 'GBP', '£12.50'],
   ['ar', 800, 'USD', '\u200f8\u00a0US$\u200e\u200f'],
+  ['ur', 800, 'USD', '\u200f\u200e$8\u200f'],
   ['fr', 1250, 'EUR', '12,50\u00a0€'],
 ])('in %s, formats %d minor units of %s as %s', (language, amountMinor, currency, expectedText) => {
   expect(getFormatters({ language }).formatMoney(amountMinor, currency)).toBe(expectedText);

@@ -19,13 +19,14 @@ function formatInstant(instant, zone, locale) {
 }
 
 function formatValue(value, recipient) {
-  const { locale } = APP_LANGUAGES[recipient.appLang];
+  const { locale, direction } = APP_LANGUAGES[recipient.appLang];
   if (Array.isArray(value)) return value.map((item) => formatValue(item, recipient)).join('\n');
   if (value instanceof Date) return formatInstant(value, recipient.tz, locale);
   if (value?.currency) {
     const { amountMinor, currency } = value;
     const amount = convertToMajorUnits(amountMinor, currency);
-    return markSymbolDirection(amount.toLocaleString(locale, { style: 'currency', currency }));
+    const amountText = amount.toLocaleString(locale, { style: 'currency', currency });
+    return markSymbolDirection(amountText, direction);
   }
   return value;
 }
