@@ -5,18 +5,18 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { QURAN_FONTS } from '../../assets/generated/fonts';
 import { useDatabaseOpener } from '../data/useContentQuery';
 import { QURAN_DATABASE } from '../data/verses';
-import { followLanguagePreference } from '../i18n';
+import { applyLanguagePreference, followLanguagePreference } from '../i18n/languagePreference';
 import { useServices } from '../services/ServicesContext';
 import { loadStoredData } from '../store/session';
 
-/** Returns true once the fonts and the stored data are loaded. The splash screen covers the wait. */
+/** Returns true once the fonts, the stored data and the language are loaded, behind the splash screen. */
 export function useStartup() {
   const services = useServices();
   const { showBoundary } = useErrorBoundary();
   const [isReady, setIsReady] = useState(false);
   const openQuranDatabase = useDatabaseOpener(QURAN_DATABASE);
 
-  useEffect(() => followLanguagePreference(services.locale), [services]);
+  useEffect(() => followLanguagePreference(services), [services]);
 
   // The first launch copies this database, which can overlap the rest of the startup. After a
   // failure, the first query opens it again and reports the error.
@@ -25,7 +25,10 @@ export function useStartup() {
   }, [openQuranDatabase]);
 
   useEffect(() => {
-    Promise.all([loadFonts({ ...Ionicons.font, ...QURAN_FONTS }), loadStoredData(services)])
+    Promise.all([
+      loadFonts({ ...Ionicons.font, ...QURAN_FONTS }),
+      loadStoredData(services).then(() => applyLanguagePreference(services)),
+    ])
       .then(() => setIsReady(true), showBoundary)
       .finally(services.splashScreen.hideSplashScreen);
   }, [services, showBoundary]);

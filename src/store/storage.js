@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { t } from 'i18next';
 import { repairItem } from './repairItem';
-import { showToast } from './toast';
+import { showTranslatedToast } from './toast';
 
 export const DEVICE_SCOPE = 'device';
 export const GUEST_SCOPE = 'guest';
@@ -55,7 +54,7 @@ export async function readStoredItem(key, onDamage) {
     return { item: null, isDamaged: true };
   });
   if (isDamaged) {
-    showToast(t('errors:storage_damaged'));
+    showTranslatedToast('errors:storage_damaged');
     onDamage?.();
   }
   return item;
@@ -68,14 +67,14 @@ export function hasUnreadableItem(prefix) {
 /** Returns whether the item was saved. A failure is reported. */
 export async function writeStoredItem(key, value) {
   if (unreadableKeys.has(key)) {
-    showToast(t('errors:storage_unreadable'));
+    showTranslatedToast('errors:storage_unreadable');
     return false;
   }
   try {
     await AsyncStorage.setItem(key, JSON.stringify(value));
     return true;
   } catch {
-    showToast(t('errors:storage_full'));
+    showTranslatedToast('errors:storage_full');
     return false;
   }
 }

@@ -1,6 +1,7 @@
-import '../../src/i18n';
+import { APP_LANGUAGE_CODES } from '@rehal/domain/languages';
 import { getFixedT } from 'i18next';
 import { createFormatters, formatTimer } from '../../src/utils/formatters';
+import { changeLanguage } from './support/languages';
 
 function getFormatters({ language = 'en', uses24HourClock = true } = {}) {
   return createFormatters({
@@ -10,6 +11,10 @@ function getFormatters({ language = 'en', uses24HourClock = true } = {}) {
     uses24HourClock,
   });
 }
+
+beforeAll(async () => {
+  for (const language of APP_LANGUAGE_CODES) await changeLanguage(language);
+});
 
 test("formats a time in the viewer's zone", () => {
   expect(getFormatters().formatTime('2027-06-21T16:00:00Z')).toBe('17:00');

@@ -4,6 +4,7 @@ import { Path } from 'react-native-svg';
 import { ArticleScreen } from '../../src/screens/shelf/ArticleScreen';
 import { saveValues, selectRecord, useRecordStore } from '../../src/store/records';
 import { setArticleFontSize } from '../../src/store/shelfPreferences';
+import { changeLanguage } from './support/languages';
 import { renderScreen } from './support/renderScreen';
 
 async function renderArticle(articleId) {
@@ -21,7 +22,7 @@ function pressButton(name) {
 
 beforeEach(async () => {
   useRecordStore.setState({ collections: {} });
-  await i18next.changeLanguage('en');
+  await changeLanguage('en');
 });
 
 test('a guide shows one step at a time', async () => {
@@ -75,7 +76,7 @@ test('paragraphs follow the chosen text size', async () => {
 });
 
 test('an untranslated article appears in English with a notice', async () => {
-  await i18next.changeLanguage('fr');
+  await changeLanguage('fr');
   await renderArticle('ablution');
   expect(screen.getByText('Intend, and begin')).toBeOnTheScreen();
   expect(screen.getByText(/s’affichent en anglais/)).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToastStore } from '../../store/toast';
@@ -11,16 +12,18 @@ const TOAST_DURATION_MS = 5000;
 const TOP_OFFSET = 56;
 
 export function Toast() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const message = toast?.messageKey ? t(toast.messageKey) : toast?.message;
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, message]);
 
   function handleAction() {
     hideToast();
@@ -31,7 +34,7 @@ export function Toast() {
   return (
     <View role="status" style={[styles.toast, { top: insets.top + TOP_OFFSET }]}>
       <AppText color="onInverse" style={styles.message}>
-        {toast.message}
+        {message}
       </AppText>
       {toast.action && (
         <Touchable onPress={handleAction} style={styles.action}>

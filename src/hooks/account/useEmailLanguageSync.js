@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateUserMutation } from '../../api/me';
+import { usePreferencesStore } from '../../store/preferences';
 import { useLastSyncStore } from '../../store/sync';
 import { useHasCompletedSignIn, useUser } from '../useSession';
 
@@ -11,9 +12,9 @@ export function useEmailLanguageSync() {
   const hasCompletedSignIn = useHasCompletedSignIn();
   const updateUser = useUpdateUserMutation();
   const sendLanguage = useEffectEvent(() => {
-    if (hasCompletedSignIn && user.appLang !== i18n.language) {
-      updateUser.mutate({ appLang: i18n.language });
-    }
+    // A language that this sync delivered can still be loading.
+    const appLang = usePreferencesStore.getState().appLang ?? i18n.language;
+    if (hasCompletedSignIn && user.appLang !== appLang) updateUser.mutate({ appLang });
   });
   useEffect(
     () =>

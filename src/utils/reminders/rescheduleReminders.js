@@ -1,5 +1,5 @@
 import { planReminders } from '@rehal/domain/reminders';
-import { applyLanguagePreference } from '../../i18n';
+import { applyLanguagePreference } from '../../i18n/languagePreference';
 import { useLessonRemindersStore } from '../../store/lessonReminders';
 import {
   useNotificationPermissionStore,
@@ -55,6 +55,6 @@ export function rescheduleReminders(services) {
 /** For the background task, which can run before the app has loaded its stores. */
 export async function rescheduleStoredReminders(services) {
   await loadStoredData(services);
-  applyLanguagePreference(services.locale);
+  await applyLanguagePreference(services);
   await rescheduleReminders(services);
 }

@@ -4,6 +4,7 @@ import { createApiClient } from '../../../src/api/client';
 import { cancelPackDownload, installPack } from '../../../src/api/packs';
 import { useInstalledPacksStore, usePackDownloadsStore } from '../../../src/store/packs';
 import { createFakeServices } from '../support/fakeServices';
+import { changeLanguage } from '../support/languages';
 import {
   LOAD_OPTIONS,
   mockServerReply,
@@ -35,7 +36,7 @@ beforeEach(async () => {
   useInstalledPacksStore.setState({}, true);
   usePackDownloadsStore.setState({}, true);
   mockServerReply({ packs: [FRENCH_PACK, ARABIC_PACK] });
-  await i18next.changeLanguage('fr');
+  await changeLanguage('fr');
 });
 
 test("downloads a pack once, with its catalog's checksum", async () => {
@@ -102,7 +103,7 @@ test("falls back to English when an installed pack's file has gone", async () =>
 
 test('Arabic, which has no word meanings, shows them in English with a notice', async () => {
   const services = createPackServices();
-  await i18next.changeLanguage('ar');
+  await changeLanguage('ar');
   await installPack(services, ARABIC_PACK.id);
   await renderReader('112:1', { preferences: { layout: 'word' }, services });
   expect(await findText(i18next.t('reader:fallback.meanings'))).toBeOnTheScreen();

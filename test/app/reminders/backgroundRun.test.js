@@ -1,3 +1,4 @@
+import '../../../src/i18n';
 import { getStorageKey, writeStoredItem } from '../../../src/store/storage';
 import { rescheduleStoredReminders } from '../../../src/utils/reminders/rescheduleReminders';
 import { createFakeNotifications } from '../../fakes/fakeNotifications';

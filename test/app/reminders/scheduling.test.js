@@ -1,6 +1,5 @@
 import { addMinutes } from '@rehal/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import i18next from 'i18next';
 import { AppState } from 'react-native';
 import { useReminderScheduler } from '../../../src/hooks/reminders/useReminderScheduler';
 import { PrayerScreen } from '../../../src/screens/prayer/PrayerScreen';
@@ -10,6 +9,7 @@ import { setPrayerLocation, updatePrayerReminder } from '../../../src/store/pray
 import { GUEST_SCOPE } from '../../../src/store/storage';
 import { createFakeNotifications } from '../../fakes/fakeNotifications';
 import { CAIRO, MAKKAH } from '../../support/prayerLocations';
+import { changeLanguage } from '../support/languages';
 import { renderScreen } from '../support/renderScreen';
 
 const LESSON = { lessonId: 'first', startAt: '2070-01-08T17:00:00Z', otherPersonName: 'Maryam' };
@@ -43,7 +43,7 @@ function returnToForeground() {
 beforeEach(async () => {
   AppState.addEventListener.mockClear();
   await Promise.all([loadDeviceStores(), loadAccountStores('student')]);
-  await i18next.changeLanguage('en');
+  await changeLanguage('en');
   setPrayerLocation(MAKKAH);
 });
 
@@ -70,7 +70,7 @@ test('reschedules for a new location', async () => {
 test('reschedules in a new language, with its plural form', async () => {
   updatePrayerReminder('fajr', { on: true, offsetMin: -10 });
   const { notifications } = await renderScheduler();
-  await applyAndSettle(() => i18next.changeLanguage('ar'));
+  await applyAndSettle(() => changeLanguage('ar'));
   expect(notifications.listPending()[0].title).toBe('الفجر بعد 10 دقائق');
 });
 

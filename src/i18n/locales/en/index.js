@@ -1,21 +1,45 @@
-export { default as account } from './account.json';
-export { default as admin } from './admin.json';
-export { default as call } from './call.json';
-export { default as common } from './common.json';
-export { default as courses } from './courses.json';
-export { default as errors } from './errors.json';
-export { default as hifz } from './hifz.json';
-export { default as homework } from './homework.json';
-export { default as lessons } from './lessons.json';
-export { default as listen } from './listen.json';
-export { default as messages } from './messages.json';
-export { default as onboarding } from './onboarding.json';
-export { default as prayer } from './prayer.json';
-export { default as reader } from './reader.json';
-export { default as reports } from './reports.json';
-export { default as shelf } from './shelf.json';
-export { default as signIn } from './signIn.json';
-export { default as tajweed } from './tajweed.json';
-export { default as teaching } from './teaching.json';
-export { default as tutors } from './tutors.json';
-export { default as validation } from './validation.json';
+import account from './account.json';
+import admin from './admin.json';
+import call from './call.json';
+import common from './common.json';
+import courses from './courses.json';
+import errors from './errors.json';
+import hifz from './hifz.json';
+import homework from './homework.json';
+import lessons from './lessons.json';
+import listen from './listen.json';
+import messages from './messages.json';
+import onboarding from './onboarding.json';
+import prayer from './prayer.json';
+import reader from './reader.json';
+import reports from './reports.json';
+import shelf from './shelf.json';
+import signIn from './signIn.json';
+import tajweed from './tajweed.json';
+import teaching from './teaching.json';
+import tutors from './tutors.json';
+import validation from './validation.json';
+
+export const ENGLISH_MESSAGES = {
+  account,
+  admin,
+  call,
+  common,
+  courses,
+  errors,
+  hifz,
+  homework,
+  lessons,
+  listen,
+  messages,
+  onboarding,
+  prayer,
+  reader,
+  reports,
+  shelf,
+  signIn,
+  tajweed,
+  teaching,
+  tutors,
+  validation,
+};
