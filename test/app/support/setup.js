@@ -1,9 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
+import './failOnConsole';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // A `findBy` query can wait for a content database, which takes seconds on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// A content query runs on another thread, so its result can arrive between two steps of a test.
+notifyManager.setNotifyFunction(act);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -33,3 +38,6 @@ beforeEach(() => AsyncStorage.clear());
 // React Native defines these, and its Jest preset does not.
 globalThis.requestIdleCallback = (callback) => setTimeout(callback);
 globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);
+
+// The library's own cleanup first yields to the event loop, where a timer could update the tree.
+afterEach(cleanupAsync);
