@@ -64,18 +64,22 @@ async function importReciter(reciter, options) {
   return report.presentCount + report.downloadedCount === files.length;
 }
 
+async function importWordClips(options) {
+  const files = listWordClips(options.wordUrlPattern, options.surahs);
+  const { failures, missingUrls } = await importGroup('Word clips', files, options);
+  // The source lacks a few clips, and the app plays those words from a recitation. When it lacks
+  // them all, its address has changed.
+  return failures.length === 0 && missingUrls.length < files.length;
+}
+
 /**
  * `options` is `{ libraryDirectory, reciters, surahs, wordUrlPattern, readSource, printLine }`. A
  * null `wordUrlPattern` skips the word clips. Returns whether the import is complete.
  */
 export async function importLibrary(options) {
-  const { reciters, surahs, wordUrlPattern } = options;
+  const { reciters, wordUrlPattern } = options;
   const results = [];
   for (const reciter of reciters) results.push(await importReciter(reciter, options));
-  if (wordUrlPattern) {
-    const report = await importGroup('Word clips', listWordClips(wordUrlPattern, surahs), options);
-    // The source lacks a few clips. The app plays those words from a recitation.
-    results.push(report.failures.length === 0);
-  }
+  if (wordUrlPattern) results.push(await importWordClips(options));
   return results.every(Boolean);
 }

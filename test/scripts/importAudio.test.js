@@ -15,6 +15,7 @@ import { createTemporaryDirectory, removeDirectory } from '../support/temporaryD
 
 const RECORDING = '0123456789';
 const RECORDING_PATH = 'reciters/husary/112.mp3';
+const WORD_CLIP_FILES = { '112_001_002.mp3': 'clip' };
 const ENVIRONMENT = { DATA_DIRECTORY: 'data' };
 
 /** Serves `files` on loopback, behind `middleware`, and prepares an import from there. */
@@ -60,6 +61,10 @@ async function prepareImport(
 async function writePartialFile({ libraryDirectory }, contents, validator) {
   await writeLibraryFile(libraryDirectory, `${RECORDING_PATH}.partial`, contents);
   await writeLibraryFile(libraryDirectory, `${RECORDING_PATH}.validator`, validator);
+}
+
+function importWordClips({ url, runImport }) {
+  return runImport({ reciters: [], wordUrlPattern: `${url}/{SSS}_{VVV}_{WWW}.mp3` });
 }
 
 test('imports a recitation that the catalog then lists', async (t) => {
@@ -133,11 +138,18 @@ test('stops early when the host keeps failing', async (t) => {
   assert.ok(responses.length < 50, `sent ${responses.length} requests`);
 });
 
-test('is complete although some word clips do not exist', async (t) => {
-  const setup = await prepareImport(t, { files: { '112_001_002.mp3': 'clip' } });
-  const wordUrlPattern = `${setup.url}/{SSS}_{VVV}_{WWW}.mp3`;
-  assert.equal(await setup.runImport({ reciters: [], wordUrlPattern }), true);
+test('stores a word clip by its verse and position', async (t) => {
+  const setup = await prepareImport(t, { files: WORD_CLIP_FILES });
+  await importWordClips(setup);
   assert.equal(await setup.readLibraryFile('words/112/001_002.mp3'), 'clip');
+});
+
+test('is complete although some word clips do not exist', async (t) => {
+  assert.equal(await importWordClips(await prepareImport(t, { files: WORD_CLIP_FILES })), true);
+});
+
+test('is incomplete when no word clip exists', async (t) => {
+  assert.equal(await importWordClips(await prepareImport(t)), false);
 });
 
 test('names a recording with a variable bit rate', async (t) => {
