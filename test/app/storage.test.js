@@ -63,14 +63,17 @@ describe('storage from version 1', () => {
     expect(getPersistedStates()).toMatchObject(Object.fromEntries(states));
   });
 
-  test('restores every record of the account, and its cursor', () => {
+  test('restores every record of the account', () => {
     const collections = Object.entries(VERSION_1_ITEMS)
       .filter(([key]) => key.startsWith(`${ACCOUNT_PREFIX}records/`))
       .map(([, { collection, partition, records }]) => [collection, { [partition]: records }]);
-    expect(useRecordStore.getState()).toMatchObject({
-      collections: Object.fromEntries(collections),
-      cursor: VERSION_1_ITEMS[`${ACCOUNT_PREFIX}syncCursor`],
-    });
+    expect(useRecordStore.getState().collections).toMatchObject(Object.fromEntries(collections));
+  });
+
+  test('restores the sync cursor', () => {
+    expect(useRecordStore.getState().cursor).toEqual(
+      VERSION_1_ITEMS[`${ACCOUNT_PREFIX}syncCursor`],
+    );
   });
 });
 
@@ -88,16 +91,21 @@ test('each field of each persisted store has a schema', async () => {
 describe.each(['{"version":', 'null', '[]', '"text"', '{"version":1,"state":7,"records":7}'])(
   'an item replaced by %s',
   (text) => {
-    test.each([QUEUE_KEY, BOOKMARKS_KEY, `${ACCOUNT_PREFIX}syncCursor`])(
-      'is reported, and the other items load (%s)',
-      async (key) => {
+    describe.each([QUEUE_KEY, BOOKMARKS_KEY, `${ACCOUNT_PREFIX}syncCursor`])('under %s', (key) => {
+      beforeEach(async () => {
         await AsyncStorage.setItem(key, text);
         await restartApp();
+      });
+
+      test('is reported', () => {
         expect(getMessage()).toMatch('could not be read');
+      });
+
+      test('lets the other items load', () => {
         expect(getPersistedStates().reading.lastVerseKey).toBe('18:10');
         expect(useRecordStore.getState().collections).toHaveProperty('playlists');
-      },
-    );
+      });
+    });
   },
 );
 

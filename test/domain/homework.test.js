@@ -55,8 +55,11 @@ test('an assignment on verses requires a range', () => {
   assert.equal(getRangeErrorCode(null), 'homework_range_required');
 });
 
-test('a range can be the last juz, but not the whole Quran', () => {
+test('a range can be the last juz', () => {
   assert.equal(getRangeErrorCode({ firstVerseKey: '78:1', lastVerseKey: '114:6' }), undefined);
+});
+
+test('a range cannot be the whole Quran', () => {
   assert.equal(getRangeErrorCode(QURAN_RANGE), 'homework_range_too_long');
 });
 

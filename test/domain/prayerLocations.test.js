@@ -18,10 +18,13 @@ for (const [point, expectedLabel, isOutsideCity] of [
   });
 }
 
-test("a point keeps its own zone, and otherwise takes the nearest city's", () => {
-  const point = { lat: 50.95, lng: 1.85 };
-  assert.equal(createPointLocation({ ...point, tz: 'Europe/Paris' }, CITY).tz, 'Europe/Paris');
-  assert.equal(createPointLocation(point, CITY).tz, 'Europe/London');
+test('a point keeps its own zone', () => {
+  const point = { lat: 50.95, lng: 1.85, tz: 'Europe/Paris' };
+  assert.equal(createPointLocation(point, CITY).tz, 'Europe/Paris');
+});
+
+test("a point without a zone takes the nearest city's", () => {
+  assert.equal(createPointLocation({ lat: 50.95, lng: 1.85 }, CITY).tz, 'Europe/London');
 });
 
 for (const [countryCode, method, asrSchool] of [

@@ -111,10 +111,14 @@ test('marks as estimated only the times that the high-latitude rule moves', () =
   assert.deepEqual(winterDay.estimatedKeys, []);
 });
 
-test('keeps the angles below 48 degrees, and lists Isha after Midnight when it falls there', () => {
+test('keeps the angles below 48 degrees', () => {
+  const [day] = listPrayerDays({ ...SEATTLE, method: 'Karachi' }, '2027-06-21', 1);
+  assert.deepEqual(day.estimatedKeys, []);
+});
+
+test('lists Isha after Midnight when it falls there', () => {
   const days = listPrayerDays({ ...SEATTLE, method: 'Karachi' }, '2027-06-21', 1);
   const keys = listPrayerEvents(days).map(({ prayerKey }) => prayerKey);
-  assert.deepEqual(days[0].estimatedKeys, []);
   assert.deepEqual(keys.slice(-4), ['maghrib', 'midnight', 'isha', 'lastThird']);
 });
 

@@ -177,22 +177,27 @@ test("offline, an account can still export the phone's data", async ({ openPhone
   });
 });
 
-test('a student sees the refund, exports, and deletes the account', async ({
-  openPhone,
-  server,
-}) => {
+test("a student's account deletion", async ({ openPhone, server }) => {
   const student = await createStudent(server);
   const lesson = await bookLesson(server, student, await createTutor(server));
   const page = await openPhone('/settings', { email: student.user.email });
   await pressButton(page, 'Delete account');
-  await expect(page.getByText('You get $8 back')).toBeVisible();
-  expect((await exportData(page)).server.lessons).toMatchObject([{ id: lesson.id }]);
 
-  await pressButton(page, 'Delete my account');
-  await pressDialogButton(page, 'Delete for good');
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Read' })).toBeVisible();
-  await student.api.get('/me').expect(401);
+  await test.step('shows the refund', async () => {
+    await expect(page.getByText('You get $8 back')).toBeVisible();
+  });
+
+  await test.step('offers an export', async () => {
+    expect((await exportData(page)).server.lessons).toMatchObject([{ id: lesson.id }]);
+  });
+
+  await test.step('ends the session', async () => {
+    await pressButton(page, 'Delete my account');
+    await pressDialogButton(page, 'Delete for good');
+    await expect(page.getByText('Your account has been deleted')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Read' })).toBeVisible();
+    await student.api.get('/me').expect(401);
+  });
 });
 
 test.describe('without JavaScript', () => {

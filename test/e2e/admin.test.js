@@ -60,21 +60,21 @@ test('rejects a certificate with a note', async ({ openAdminItem, applicant }) =
   });
 });
 
-test('suspends a tutor, which refunds a future lesson, and reinstates the tutor', async ({
-  openAdminItem,
-  server,
-  student,
-  tutor,
-}) => {
+test("a tutor's suspension", async ({ openAdminItem, server, student, tutor }) => {
   const lesson = await bookLesson(server, student, tutor, WEDNESDAY_LESSON);
   const page = await openAdminItem(/^All tutors/, /^Fatima Zahra/);
-  await getButton(page, 'Suspend tutor').click();
-  await confirmDialog(page, 'Tutor suspended');
-  expect((await getLesson(student, lesson.id)).refundedMinor).toBe(lesson.priceMinor);
 
-  await getButton(page, 'Reinstate tutor').click();
-  await confirmDialog(page, 'Tutor reinstated');
-  expect((await getOwnProfile(tutor)).isSuspended).toBe(false);
+  await test.step('refunds a future lesson', async () => {
+    await getButton(page, 'Suspend tutor').click();
+    await confirmDialog(page, 'Tutor suspended');
+    expect((await getLesson(student, lesson.id)).refundedMinor).toBe(lesson.priceMinor);
+  });
+
+  await test.step('can be lifted', async () => {
+    await getButton(page, 'Reinstate tutor').click();
+    await confirmDialog(page, 'Tutor reinstated');
+    expect((await getOwnProfile(tutor)).isSuspended).toBe(false);
+  });
 });
 
 test('settles a report with a refund', async ({ openAdminItem, student, reportedLesson }) => {

@@ -35,19 +35,23 @@ function listCapturedAmounts(server) {
   return server.context.paymentService.listPayments().map(({ capturedMinor }) => capturedMinor);
 }
 
-test('asks a guest to sign in, books nothing, and returns to the same slot', async ({
-  openPhone,
-  server,
-  tutor,
-}) => {
+test('a guest who chooses a slot', async ({ openPhone, server, tutor }) => {
   const page = await openPhone(getTutorPath(tutor));
   await chooseWednesdaySlot(page);
-  await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
 
-  await completeSignIn(page, server, 'khadija@example.com', 'Khadija Ali');
-  await expect(getButton(page, /^Wed,? 15 Mar, 17:00/)).toBeVisible();
-  await expect(getVisibleText(page, /Free cancellation until Tue,? 14 Mar, 17:00/)).toBeVisible();
-  expect(await server.context.database.models.Booking.count()).toBe(0);
+  await test.step('is asked to sign in', async () => {
+    await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
+  });
+
+  await test.step('returns to the same slot', async () => {
+    await completeSignIn(page, server, 'khadija@example.com', 'Khadija Ali');
+    await expect(getButton(page, /^Wed,? 15 Mar, 17:00/)).toBeVisible();
+    await expect(getVisibleText(page, /Free cancellation until Tue,? 14 Mar, 17:00/)).toBeVisible();
+  });
+
+  await test.step('has booked nothing', async () => {
+    expect(await server.context.database.models.Booking.count()).toBe(0);
+  });
 });
 
 test('books and charges only the first of two students who pay for one slot', async ({
@@ -125,10 +129,7 @@ test('a parent in London books two children with a female tutor in Cairo', async
   ]);
 });
 
-test('books a free trial without checkout, and schedules its reminder', async ({
-  openPhone,
-  server,
-}) => {
+test('a free trial', async ({ openPhone, server }) => {
   const tutor = await createTutor(server, {
     profile: { offersTrial: true },
     availability: { minNoticeMinutes: 180 },
@@ -140,10 +141,16 @@ test('books a free trial without checkout, and schedules its reminder', async ({
   await getButton(page, 'Turn on reminders').click();
 
   const [lesson] = await listUpcomingLessons(student);
-  expect(lesson).toMatchObject({ state: 'booked', isTrial: true, priceMinor: 0 });
-  const readSchedule = () =>
-    page.evaluate((key) => localStorage.getItem(key) ?? '', SCHEDULED_NOTIFICATIONS_KEY);
-  await expect.poll(readSchedule).toContain(lesson.id);
+
+  await test.step('is booked without checkout', async () => {
+    expect(lesson).toMatchObject({ state: 'booked', isTrial: true, priceMinor: 0 });
+  });
+
+  await test.step('gets its reminder', async () => {
+    const readSchedule = () =>
+      page.evaluate((key) => localStorage.getItem(key) ?? '', SCHEDULED_NOTIFICATIONS_KEY);
+    await expect.poll(readSchedule).toContain(lesson.id);
+  });
 });
 
 test('changes the length of a lesson on the booking form', async ({
@@ -187,11 +194,7 @@ test('explains that card payments are unavailable without a processor', async ({
   ).toBeVisible();
 });
 
-test('says that the server cannot be reached, and recovers on a retry', async ({
-  openPhone,
-  server,
-  tutor,
-}) => {
+test('recovers from an unreachable server on a retry', async ({ openPhone, server, tutor }) => {
   const page = await openPhone('/learn');
   await server.stopServer();
   await getButton(page, 'Find a tutor').click();

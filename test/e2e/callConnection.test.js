@@ -83,14 +83,9 @@ test('audio, the pointer and a queued correction arrive after a 5 s outage', asy
   expect((await getLesson(student, lesson.id)).state).toBe('live');
 });
 
-test('a call continues across a server restart, and another phone can take over', async ({
-  server,
-  openPhone,
-}) => {
-  const { openCall, tutorPage, studentPage } = await startCall({ server, openPhone });
-  await getMushafWord(tutorPage, '1:2:1').click();
-  await getButton(tutorPage, 'Vowel').click();
-  await expect(getButton(studentPage, '1 note')).toBeVisible();
+test('a call continues across a server restart', async ({ server, openPhone }) => {
+  const { tutorPage, studentPage } = await startCall({ server, openPhone });
+  await getMushafWord(tutorPage, '1:2:3').waitFor();
   await expectIncomingAudio(tutorPage, studentPage);
 
   await server.stopServer();
@@ -98,6 +93,18 @@ test('a call continues across a server restart, and another phone can take over'
   await expectIncomingAudio(tutorPage, studentPage);
   await getMushafWord(tutorPage, '1:2:3').click();
   await server.restartServer();
+  await expectPointer(studentPage, '1:2:3');
+});
+
+test('another phone takes over a call with its pointer and notes', async ({
+  server,
+  openPhone,
+}) => {
+  const { openCall, tutorPage, studentPage } = await startCall({ server, openPhone });
+  await getMushafWord(tutorPage, '1:2:1').click();
+  await getButton(tutorPage, 'Vowel').click();
+  await expect(getButton(studentPage, '1 note')).toBeVisible();
+  await getMushafWord(tutorPage, '1:2:3').click();
   await expectPointer(studentPage, '1:2:3');
 
   const secondPage = await openCall('student');

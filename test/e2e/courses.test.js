@@ -19,29 +19,31 @@ async function submitCorrectResponse(page) {
   await getButton(page, 'Continue').click();
 }
 
-test('a guest completes a unit without the server, and the result survives a restart', async ({
-  openPhone,
-  server,
-}) => {
+test("a guest's unit", async ({ openPhone, server }) => {
   const page = await openPhone('/courses/ghunnah');
   await server.stopServer();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Your turn').click();
-  for (const quizAnswer of [null, 'About two counts', null, 'Nun and mim', null]) {
-    if (quizAnswer) await page.getByRole('radio', { name: quizAnswer }).click();
-    else await tapWordsWithRule(page, 'ghunnah');
-    await submitCorrectResponse(page);
-  }
-  await getButton(page, 'Next unit').click();
-  await expect(page.getByText('Tajweed · Unit 6 of 12')).toBeVisible();
 
-  await page.goto('/courses');
-  await expect(page.getByRole('button', { name: 'Ghunnah Complete · 5 of 5 right' })).toBeVisible();
+  await test.step('is completed without the server', async () => {
+    await getButton(page, 'Continue').click();
+    await getButton(page, 'Your turn').click();
+    for (const quizAnswer of [null, 'About two counts', null, 'Nun and mim', null]) {
+      if (quizAnswer) await page.getByRole('radio', { name: quizAnswer }).click();
+      else await tapWordsWithRule(page, 'ghunnah');
+      await submitCorrectResponse(page);
+    }
+    await getButton(page, 'Next unit').click();
+    await expect(page.getByText('Tajweed · Unit 6 of 12')).toBeVisible();
+  });
+
+  await test.step('keeps its result across a restart', async () => {
+    await page.goto('/courses');
+    await expect(
+      page.getByRole('button', { name: 'Ghunnah Complete · 5 of 5 right' }),
+    ).toBeVisible();
+  });
 });
 
-test('a learner records an example, then hears the reciter and the recording in turn', async ({
-  openPhone,
-}) => {
+test("comparing plays the reciter and the learner's recording in turn", async ({ openPhone }) => {
   const page = await openPhone('/courses/madd');
   await getButton(page, 'Record mine').first().click();
   const sheet = page.getByRole('dialog');

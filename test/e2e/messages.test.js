@@ -41,21 +41,22 @@ test('clears the unread badge when the thread is read', async ({ openPhone, stud
   await expect(getButton(page, 'Messages')).toBeVisible();
 });
 
-test('closes a thread with a block, and opens it again from the list of blocked people', async ({
-  openPhone,
-  student,
-  tutor,
-}) => {
+test('a block', async ({ openPhone, student, tutor }) => {
   await sendMessage(student, tutor);
   const page = await openPhone('/messages', { email: student.user.email });
   await getButton(page, /^Fatima Zahra/).click();
-  await getButton(page, 'Report or block').click();
-  await getButton(page, 'Block Fatima Zahra').click();
-  await getButton(page, 'Block').click();
-  await expect(getVisibleText(page, 'This conversation is closed.')).toBeVisible();
 
-  await page.goto('/blocked');
-  await getButton(page, 'Unblock Fatima Zahra').click();
-  await expect(getVisibleText(page, 'You have not blocked anyone')).toBeVisible();
-  expect((await student.api.get('/threads')).body.threads).toMatchObject([{ isClosed: false }]);
+  await test.step('closes the thread', async () => {
+    await getButton(page, 'Report or block').click();
+    await getButton(page, 'Block Fatima Zahra').click();
+    await getButton(page, 'Block').click();
+    await expect(getVisibleText(page, 'This conversation is closed.')).toBeVisible();
+  });
+
+  await test.step('is lifted from the list of blocked people', async () => {
+    await page.goto('/blocked');
+    await getButton(page, 'Unblock Fatima Zahra').click();
+    await expect(getVisibleText(page, 'You have not blocked anyone')).toBeVisible();
+    expect((await student.api.get('/threads')).body.threads).toMatchObject([{ isClosed: false }]);
+  });
 });

@@ -23,11 +23,15 @@ test('a guest chooses a city and finds its countdown on Home after a restart', a
   await expect(page.getByRole('button', { name: /at \d\d:\d\d Makkah in \d/ })).toBeVisible();
 });
 
-test("preselects the phone's language, and mirrors at once for Urdu", async ({ openPhone }) => {
+test("preselects the phone's language", async ({ openPhone }) => {
   const page = await openPhone('/', { locale: 'fr-FR' });
   await pressButtons(page, ['Commencer']);
   await expect(page.getByRole('radio', { name: 'Français' })).toBeChecked();
+});
 
+test('mirrors the layout as soon as Urdu is chosen', async ({ openPhone }) => {
+  const page = await openPhone('/');
+  await pressButtons(page, ['Get started']);
   await page.getByRole('radio', { name: 'اردو' }).click();
   const backButtonBox = await page.getByRole('button', { name: 'واپس' }).boundingBox();
   expect(backButtonBox.x).toBeGreaterThan(page.viewportSize().width / 2);

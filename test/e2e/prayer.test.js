@@ -15,17 +15,19 @@ function openPrayerTab(openPhone, settings, options) {
   return openPrayerPhone(openPhone, '/prayer', { settings, now: NOW, ...options });
 }
 
-test('typed coordinates in Makkah select its method, and Hanafi delays Asr', async ({
-  openPhone,
-}) => {
+test('typed coordinates in Makkah select its method', async ({ openPhone }) => {
   const page = await openPrayerTab(openPhone, {});
   await getButtonContaining(page, 'Choose your location').click();
   await getButtonContaining(page, 'Enter coordinates').click();
   await page.getByLabel('Latitude').fill('21,42');
   await page.getByLabel('Longitude').fill('٣٩٫٨٣');
   await getButtonContaining(page, 'Use these coordinates').click();
-  await expect(getTimeRow(page, 'Asr')).toContainText(/15:\d\d/);
+  await expect(getButtonContaining(page, 'Umm al-Qura, Makkah · Standard Asr')).toBeVisible();
+});
 
+test('the Hanafi school delays Asr', async ({ openPhone }) => {
+  const page = await openPrayerTab(openPhone, { location: MAKKAH });
+  await expect(getTimeRow(page, 'Asr')).toContainText(/15:\d\d/);
   await getButtonContaining(page, 'Umm al-Qura, Makkah · Standard Asr').click();
   await page.getByRole('radio', { name: 'Hanafi Asr' }).click();
   await getButtonContaining(page, 'Back').click();
@@ -93,12 +95,18 @@ test("moving to the phone's location removes the mosque corrections", async ({ o
   await expect(page.getByText('Adjusted to your mosque')).toBeHidden();
 });
 
-test('the calendar opens a day of Ramadan, and Today returns', async ({ openPhone }) => {
+test('the calendar', async ({ openPhone }) => {
   const page = await openPrayerTab(openPhone, { location: MAKKAH });
-  await getButtonContaining(page, '30 Rajab 1448 AH').click();
-  await getButtonContaining(page, 'Next month').click();
-  await page.getByRole('radio', { name: '20 February 2027' }).click();
-  await expect(page.getByText('13 Ramadan 1448 AH')).toBeVisible();
-  await getButtonContaining(page, 'Today').click();
-  await expect(page.getByText('Friday 8 January')).toBeVisible();
+
+  await test.step('opens a day of Ramadan', async () => {
+    await getButtonContaining(page, '30 Rajab 1448 AH').click();
+    await getButtonContaining(page, 'Next month').click();
+    await page.getByRole('radio', { name: '20 February 2027' }).click();
+    await expect(page.getByText('13 Ramadan 1448 AH')).toBeVisible();
+  });
+
+  await test.step('returns to today', async () => {
+    await getButtonContaining(page, 'Today').click();
+    await expect(page.getByText('Friday 8 January')).toBeVisible();
+  });
 });

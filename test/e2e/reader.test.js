@@ -87,7 +87,7 @@ test('a link renders the tabs only after going back to them', async ({ openPhone
   await expect(listenTab).toBeVisible();
 });
 
-test('a long press bookmarks a verse, and a swipe deletes it', async ({ openPhone }) => {
+test('a swipe deletes a bookmark that a long press created', async ({ openPhone }) => {
   const page = await openPhone('/reader/67:12');
   await longPressWord(page, '67:12:1');
   await getButton(page, 'Bookmark here').click();

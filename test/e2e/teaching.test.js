@@ -82,21 +82,21 @@ test('stays on a step that has an invalid field', async ({ openPhone, student })
   await expect(page.getByText('Step 1 of 5')).toBeVisible();
 });
 
-test('lists a lesson that falls outside edited hours, and keeps it booked', async ({
-  openPhone,
-  server,
-  tutor,
-  student,
-}) => {
+test('a lesson that falls outside edited hours', async ({ openPhone, server, tutor, student }) => {
   const lesson = await bookLesson(server, student, tutor, WEDNESDAY_LESSON);
   const page = await openPhone('/teaching/availability', { email: tutor.user.email });
   await getButton(page, 'Wednesday, 17:00 – 21:00').click();
   await enterRange(page, '22:00', '02:00');
   await getButton(page, 'Save').click();
 
-  await expect(page.getByText('1 lesson is outside your new hours')).toBeVisible();
-  await expect(getButton(page, /^Maryam/)).toBeVisible();
-  expect((await getLesson(student, lesson.id)).state).toBe('booked');
+  await test.step('is listed', async () => {
+    await expect(page.getByText('1 lesson is outside your new hours')).toBeVisible();
+    await expect(getButton(page, /^Maryam/)).toBeVisible();
+  });
+
+  await test.step('stays booked', async () => {
+    expect((await getLesson(student, lesson.id)).state).toBe('booked');
+  });
 });
 
 test('saves a blocked date, the buffer and the minimum notice', async ({ openPhone, tutor }) => {

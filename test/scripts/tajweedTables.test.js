@@ -16,7 +16,7 @@ test('every rule occurs in the stored spans', () => {
   assert.deepEqual(listDistinctValues('rule_id'), TAJWEED_RULE_IDS.toSorted());
 });
 
-test('every stored cause has an explanation, and no explanation is unused', () => {
+test('the stored causes are exactly those that have an explanation', () => {
   assert.deepEqual(listDistinctValues('cause'), Object.keys(MESSAGES.causes).sort());
 });
 

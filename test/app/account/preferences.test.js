@@ -26,7 +26,7 @@ test("a guest's preferences are not records", async () => {
   expect(await readStoredEntries('guest')).toEqual([]);
 });
 
-test('a reader preference is queued, and the theme is not', async () => {
+test('queues only the reader preferences of a change that includes the theme', async () => {
   await signIn();
   await runSender();
   updatePreferences({ fontSize: 40, theme: 'night' });

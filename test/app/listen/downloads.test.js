@@ -51,11 +51,24 @@ test('a retry replaces the failure', async () => {
   expect([listSavedSurahs(), listTransfers()]).toEqual([[112], []]);
 });
 
-test('a cancelled download leaves no file and no failure, and the next one runs', async () => {
-  const completion = queue.startDownloads([ITEM, { ...ITEM, surah: 113 }]);
-  queue.cancelDownload(ITEM);
-  await completion;
-  expect([listSavedSurahs(), listTransfers(), await findRecording()]).toEqual([[113], [], null]);
+describe('a cancelled download', () => {
+  beforeEach(async () => {
+    const completion = queue.startDownloads([ITEM, { ...ITEM, surah: 113 }]);
+    queue.cancelDownload(ITEM);
+    await completion;
+  });
+
+  test('leaves no file', async () => {
+    expect(await findRecording()).toBeNull();
+  });
+
+  test('is not listed as failed', () => {
+    expect(listTransfers()).toEqual([]);
+  });
+
+  test('lets the next one run', () => {
+    expect(listSavedSurahs()).toEqual([113]);
+  });
 });
 
 test('a second request for a running download saves it once', async () => {

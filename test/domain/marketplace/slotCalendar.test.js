@@ -38,12 +38,14 @@ test('groups slots by local time of day', () => {
   );
 });
 
-test('spaces slots by 30 minutes, and keeps the first slot after a gap', () => {
-  const slots = createSlots('01-11T09:00', '01-11T09:15', '01-11T09:30', '01-11T14:45');
-  assert.deepEqual(
-    listSpacedSlots(slots),
-    createSlots('01-11T09:00', '01-11T09:30', '01-11T14:45'),
-  );
+test('spaces slots by 30 minutes', () => {
+  const slots = createSlots('01-11T09:00', '01-11T09:15', '01-11T09:30');
+  assert.deepEqual(listSpacedSlots(slots), createSlots('01-11T09:00', '01-11T09:30'));
+});
+
+test('keeps the first slot after a gap', () => {
+  const slots = createSlots('01-11T09:30', '01-11T14:45');
+  assert.deepEqual(listSpacedSlots(slots), slots);
 });
 
 test('finds the nearest slot to a start that is not listed', () => {

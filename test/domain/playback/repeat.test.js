@@ -26,7 +26,7 @@ test('does not seek between consecutive verses', () => {
   assert.equal(playUntil(state).state.requestId, state.requestId);
 });
 
-test('plays a verse three times in total for a count of 3, then stops', () => {
+test('plays a verse three times in total for a count of 3', () => {
   const plays = listPlays({ ...getSurahQueue('112:1'), repeat: VERSE_THREE_TIMES });
   assert.deepEqual(plays, ['112:1', '112:1', '112:1']);
 });

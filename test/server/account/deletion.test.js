@@ -104,12 +104,16 @@ test('the tutor keeps a past lesson without any name, label or note', async (t) 
   }
 });
 
-test('administrators are told what a deleted tutor is still owed, and where to pay it', async (t) => {
+test("the administrators' email about a deleted tutor", async (t) => {
   const { server, tutor } = await startWithHistory(t);
   const administrator = await signInAdministrator(server);
   await deleteAccount(tutor);
   await server.runDueJobs();
   const [{ text }] = server.mailbox.listEmails(administrator.user.email);
-  assert.match(text, /\$8\.00/);
-  assert.ok(text.includes(TUTOR_IDENTIFIERS.payoutAccountId));
+
+  await t.test('gives the unpaid balance', () => assert.match(text, /\$8\.00/));
+
+  await t.test('gives the payout account', () => {
+    assert.ok(text.includes(TUTOR_IDENTIFIERS.payoutAccountId));
+  });
 });

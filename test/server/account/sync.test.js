@@ -67,7 +67,7 @@ test('a reply omits what the device already has', async (t) => {
   assert.deepEqual(reply.changes, [createBookmark('3:7')]);
 });
 
-test('an older write loses, and its device receives the newer one', async (t) => {
+test('a device that sends an older write receives the newer one', async (t) => {
   const { account } = await startWithAccount(t);
   const { cursor } = await postSync(account, { changes: [createBookmark('2:255', -1)] });
   const reply = await postSync(account, { cursor, changes: [createBookmark('2:1', -2)] });

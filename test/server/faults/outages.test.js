@@ -38,14 +38,20 @@ async function startWithProcessor(testContext) {
   return { ...fixture, processor };
 }
 
-test('a sign-in code is refused without SMTP, and sent once SMTP returns', async (t) => {
+test('a sign-in code', async (t) => {
   const { server, smtp } = await startWithSmtp(t);
   const requestCode = () =>
     server.guest.post('/auth/request-code').send({ email: 'a@example.com' });
-  smtp.isOffline = true;
-  await requestCode().expect(503);
-  smtp.isOffline = false;
-  await requestCode().expect(204);
+
+  await t.test('is refused without SMTP', async () => {
+    smtp.isOffline = true;
+    await requestCode().expect(503);
+  });
+
+  await t.test('is sent once SMTP returns', async () => {
+    smtp.isOffline = false;
+    await requestCode().expect(204);
+  });
 });
 
 test('a lesson booked without SMTP is announced once SMTP returns', async (t) => {

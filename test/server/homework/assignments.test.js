@@ -20,15 +20,21 @@ function putCompletion(student, assignment) {
   return student.api.put(`/assignments/${assignment.id}/completion`).send({ isCompleted: true });
 }
 
-test("a completed assignment is last in the learner's list, and leaves it after three days", async (t) => {
+test('a completed assignment', async (t) => {
   const { server, student, assignment } = await createHomework(await startTestServer(t), [
     { kind: 'listen' },
     { kind: 'unit', unitId: 'madd' },
   ]);
   await putCompletion(student, assignment).expect(200);
-  assert.deepEqual(await listKinds(student), ['unit', 'listen']);
-  await server.advanceClock(3 * MINUTES_PER_DAY + 1);
-  assert.deepEqual(await listKinds(student), ['unit']);
+
+  await t.test("is last in the learner's list", async () => {
+    assert.deepEqual(await listKinds(student), ['unit', 'listen']);
+  });
+
+  await t.test('leaves the list after three days', async () => {
+    await server.advanceClock(3 * MINUTES_PER_DAY + 1);
+    assert.deepEqual(await listKinds(student), ['unit']);
+  });
 });
 
 test("the next lesson has the homework of the tutor's previous one", async (t) => {

@@ -63,13 +63,18 @@ test('a failed email does not fail the booking and is sent once later', async (t
   assert.equal((await listNoticeEmails(server, student)).length, 1);
 });
 
-test('unread messages cause one email, and a push notification each', async (t) => {
+test('two unread messages', async (t) => {
   const { server, tutor, student } = await startMarketplace(t);
   const thread = await openThread(student, tutor);
   await sendMessage(student, thread, 'Hello');
   await sendMessage(student, thread, 'Are you free?');
-  assert.equal((await listNoticeEmails(server, tutor)).length, 1);
-  assert.equal(server.context.pushService.listNotifications(tutor.user.id).length, 2);
+  const emails = await listNoticeEmails(server, tutor);
+
+  await t.test('cause one email', () => assert.equal(emails.length, 1));
+
+  await t.test('cause a push notification each', () => {
+    assert.equal(server.context.pushService.listNotifications(tutor.user.id).length, 2);
+  });
 });
 
 test('an absent student is told the deadline for reporting a problem', async (t) => {
