@@ -4,7 +4,13 @@ export const network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected,
   /** Calls `listener(isOnline)` on each change. Returns the function that unsubscribes. */
   subscribeToConnection(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected));
+    let wasConnected;
+    // Android also reports each change of signal strength or bandwidth.
+    const subscription = addNetworkStateListener(({ isConnected }) => {
+      if (isConnected === wasConnected) return;
+      wasConnected = isConnected;
+      listener(isConnected);
+    });
     return () => subscription.remove();
   },
 };

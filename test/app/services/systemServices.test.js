@@ -55,6 +55,16 @@ test('reports connection changes until it is unsubscribed', () => {
   expect(listener.mock.calls).toEqual([[false]]);
 });
 
+test('omits the events in which Android repeats the connection state', () => {
+  const listener = jest.fn();
+  const unsubscribe = network.subscribeToConnection(listener);
+  for (const isConnected of [true, true, false, true]) {
+    DeviceEventEmitter.emit('networkState', { isConnected });
+  }
+  unsubscribe();
+  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+});
+
 test('shares a file by the file URI that Android requires', async () => {
   await sharing.shareFile('export.json', 'application/json');
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:\/\/.*\/export\.json$/), {
