@@ -15,6 +15,7 @@ export function createFakeStream(kinds) {
   return {
     isReleased: false,
     getTracks: () => tracks,
+    getAudioTracks: () => tracks.filter(({ kind }) => kind === 'audio'),
     getVideoTracks: () => tracks.filter(({ kind }) => kind === 'video'),
     toURL: () => 'stream-tag',
     release() {
