@@ -13,10 +13,13 @@ const READ_CACHE_KIB = 64 * 1024;
 
 async function importDirectory(directoryName) {
   const fileNames = await readdir(path.join(import.meta.dirname, directoryName));
-  const imports = fileNames.sort().map(async (fileName) => ({
-    name: fileName,
-    ...(await import(`./${directoryName}/${fileName}`)),
-  }));
+  const imports = fileNames
+    .filter((fileName) => fileName.endsWith('.js'))
+    .sort()
+    .map(async (fileName) => ({
+      name: fileName,
+      ...(await import(`./${directoryName}/${fileName}`)),
+    }));
   return Promise.all(imports);
 }
 
