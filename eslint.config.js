@@ -3,6 +3,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const APP_FILES = ['index.js', 'App.js', 'src/**'];
+const REACT_FILES = [...APP_FILES, 'dev/index.js', 'dev/{browser,preview}/**', 'test/app/**'];
 const RELEASE_PATHS = ['index.js', 'App.js', 'src', 'domain', 'server', 'scripts'];
 
 // `target` must not import from `from`.
@@ -40,9 +41,37 @@ const HERMES_MISSING_PROPERTIES = [
   ].map((property) => ({ object: 'Intl', property })),
 ];
 
+const PAGE_GLOBALS = [
+  'document',
+  'HTMLMediaElement',
+  'HTMLVideoElement',
+  'localStorage',
+  'MutationObserver',
+  'NodeFilter',
+  'Range',
+  'requestAnimationFrame',
+  'RTCPeerConnection',
+  'window',
+];
+
+function narrowExpoConfig(config) {
+  // The React rules compile each file that they check.
+  if (config.plugins?.react) return { ...config, files: REACT_FILES };
+  // A phone lacks most of the browser's globals, and the import rules serialize them at each import.
+  if (config.languageOptions?.globals?.document !== undefined) {
+    return { ...config, languageOptions: { globals: globals['shared-node-browser'] } };
+  }
+  return config;
+}
+
+function defineGlobals(files, names) {
+  const entries = names.map((name) => [name, 'readonly']);
+  return { files, languageOptions: { globals: Object.fromEntries(entries) } };
+}
+
 export default defineConfig([
   globalIgnores(['**/.cache', '**/.expo', '**/generated', 'android', 'ios', '**/dist', 'data']),
-  expoConfig,
+  expoConfig.map(narrowExpoConfig),
   {
     // Libraries are not parsed, and each import is resolved once.
     settings: { 'import/ignore': ['node_modules'], 'import/cache': { lifetime: Infinity } },
@@ -79,5 +108,18 @@ export default defineConfig([
     files: ['server/**', 'scripts/**', 'dev/**', 'test/**', 'benchmarks/**', '*.cjs'],
     languageOptions: { globals: globals.node },
   },
+  {
+    files: ['dev/index.js', 'dev/{browser,preview}/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  defineGlobals(REACT_FILES, [
+    'process',
+    'requestAnimationFrame',
+    'cancelAnimationFrame',
+    'requestIdleCallback',
+    'cancelIdleCallback',
+  ]),
+  // For the functions that Playwright runs in the page.
+  defineGlobals(['test/{e2e,screenshots,support}/**', 'benchmarks/**'], PAGE_GLOBALS),
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 ]);
