@@ -9,6 +9,7 @@ import { createFakeClock } from '../fakes/fakeClock.js';
 import { createFakeMailer } from '../fakes/fakeMailer.js';
 import { createFakePushService } from '../fakes/fakePushService.js';
 import { createApiClient } from './apiClient.js';
+import { createEmptyDatabase } from './emptyDatabase.js';
 import { createTemporaryDirectory, removeDirectory } from './temporaryDirectory.js';
 
 // A Monday.
@@ -20,6 +21,7 @@ export async function startTestServer(
   { settings: settingOverrides, ...services } = {},
 ) {
   const dataDirectory = await createTemporaryDirectory();
+  await createEmptyDatabase(dataDirectory);
   const settings = createDevSettings({ dataDirectory, logLevel: 'info', ...settingOverrides });
   const logLines = [];
   const database = await openDatabase(settings);
