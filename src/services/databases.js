@@ -1,6 +1,14 @@
 import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { files, getFile } from './files';
+import { files, getFile, writeAtomically } from './files';
+
+const OPEN_OPTIONS = {
+  // The default also finalizes SQLite's internal statements, which can crash the app.
+  finalizeUnusedStatementsBeforeClosing: false,
+  // Android closes a shared connection when any one of its handles is garbage collected.
+  useNewConnection: true,
+};
 
 /** SQLite reads a file lazily. Removing a damaged one lets the next attempt install it again. */
 async function removeIfDamaged(database, path) {
@@ -18,8 +26,7 @@ async function openDatabaseFile(path) {
   const file = getFile(path);
   // SQLite would create a missing file as an empty database.
   if (!file.exists) throw new Error(`database file does not exist: ${path}`);
-  const options = { finalizeUnusedStatementsBeforeClosing: false };
-  const database = await openDatabaseAsync(file.name, options, file.parentDirectory.uri);
+  const database = await openDatabaseAsync(file.name, OPEN_OPTIONS, file.parentDirectory.uri);
   await removeIfDamaged(database, path);
   return {
     getRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
@@ -34,8 +41,11 @@ async function openBundledDatabase(assetModule) {
   const path = `${directory}/${asset.hash}.db`;
   if (!(await files.findFile(path))) {
     await files.removeDirectory(directory);
-    await asset.downloadAsync();
-    await files.importFile(asset.localUri, path);
+    await writeAtomically(path, async (file) => {
+      // On Android this extracts the asset into the cache, so it also fails on a full disk.
+      await asset.downloadAsync();
+      await new File(asset.localUri).copy(file);
+    });
   }
   return openDatabaseFile(path);
 }

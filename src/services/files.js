@@ -12,7 +12,7 @@ export function getFile(path) {
 }
 
 /** `path` appears only once `writeContents(temporaryFile)` has succeeded. */
-async function writeAtomically(path, writeContents) {
+export async function writeAtomically(path, writeContents) {
   const temporaryName = randomUUID();
   try {
     const temporaryFile = new File(Paths.cache, temporaryName);
