@@ -41,6 +41,14 @@ const HERMES_MISSING_PROPERTIES = [
   ].map((property) => ({ object: 'Intl', property })),
 ];
 
+// What both Node and a phone define. Expo or Hermes adds the first three to React Native's.
+const COMMON_GLOBALS = [
+  'structuredClone',
+  'TextDecoder',
+  'TextEncoder',
+  ...Object.keys(globals['react-native']).filter((name) => name in globals['shared-node-browser']),
+];
+
 const PAGE_GLOBALS = [
   'document',
   'HTMLMediaElement',
@@ -54,19 +62,22 @@ const PAGE_GLOBALS = [
   'window',
 ];
 
+function createLanguageOptions(globalNames) {
+  return { globals: Object.fromEntries(globalNames.map((name) => [name, 'readonly'])) };
+}
+
 function narrowExpoConfig(config) {
   // The React rules compile each file that they check.
   if (config.plugins?.react) return { ...config, files: REACT_FILES };
   // A phone lacks most of the browser's globals, and the import rules serialize them at each import.
   if (config.languageOptions?.globals?.document !== undefined) {
-    return { ...config, languageOptions: { globals: globals['shared-node-browser'] } };
+    return { ...config, languageOptions: createLanguageOptions(COMMON_GLOBALS) };
   }
   return config;
 }
 
 function defineGlobals(files, names) {
-  const entries = names.map((name) => [name, 'readonly']);
-  return { files, languageOptions: { globals: Object.fromEntries(entries) } };
+  return { files, languageOptions: createLanguageOptions(names) };
 }
 
 export default defineConfig([
@@ -92,12 +103,6 @@ export default defineConfig([
   {
     files: [...APP_FILES, 'domain/**'],
     rules: {
-      'no-restricted-globals': [
-        'error',
-        { name: 'crypto', message: HERMES_MESSAGE },
-        'window',
-        'document',
-      ],
       'no-restricted-properties': [
         'error',
         ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
