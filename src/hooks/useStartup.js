@@ -27,7 +27,8 @@ export function useStartup() {
   useEffect(() => {
     Promise.all([
       loadFonts({ ...Ionicons.font, ...QURAN_FONTS }),
-      loadStoredData(services).then(() => applyLanguagePreference(services)),
+      // The error screen needs the language too.
+      loadStoredData(services).finally(() => applyLanguagePreference(services)),
     ])
       .then(() => setIsReady(true), showBoundary)
       .finally(services.splashScreen.hideSplashScreen);

@@ -28,9 +28,7 @@ export async function applyLanguagePreference({ databases, locale }) {
   }
 }
 
-/** Applies each later change of `appLang`. Returns the function that unsubscribes. */
+/** Also retries a language that failed to load. Returns the function that unsubscribes. */
 export function followLanguagePreference(services) {
-  return usePreferencesStore.subscribe(({ appLang }, previousState) => {
-    if (appLang !== previousState.appLang) applyLanguagePreference(services);
-  });
+  return usePreferencesStore.subscribe(() => applyLanguagePreference(services));
 }

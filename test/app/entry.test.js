@@ -12,9 +12,6 @@ const TAB_NAMES = ['Read', 'Listen', 'Prayer', 'Shelf', 'Learn'];
 // Without these two, the app would open on onboarding and never read the account's items.
 const INTACT_KEYS = ['rehal/device/preferences', 'rehal/device/user'];
 
-// The first run transforms every module of the app.
-jest.setTimeout(300_000);
-
 async function pressButtons(names) {
   for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -1,6 +1,10 @@
 import '../../src/i18n';
+import { waitFor } from '@testing-library/react-native';
 import i18next, { t } from 'i18next';
-import { applyLanguagePreference } from '../../src/i18n/languagePreference';
+import {
+  applyLanguagePreference,
+  followLanguagePreference,
+} from '../../src/i18n/languagePreference';
 import { updatePreferences } from '../../src/store/preferences';
 import { useToastStore } from '../../src/store/toast';
 import { createFakeServices } from './support/fakeServices';
@@ -44,9 +48,11 @@ test('reports a language that cannot be loaded', async () => {
   expect(useToastStore.getState().toast.message).toBe(t('errors:storage_full', { lng: 'en' }));
 });
 
-test('loads a language after an earlier attempt failed', async () => {
+test('loads a language that is chosen again after a failure', async () => {
   failNextRead();
   await chooseLanguage('ur');
-  await chooseLanguage('ur');
-  expect(i18next.language).toBe('ur');
+  const unsubscribe = followLanguagePreference(services);
+  updatePreferences({ appLang: 'ur' });
+  unsubscribe();
+  await waitFor(() => expect(i18next.language).toBe('ur'));
 });

@@ -29,7 +29,6 @@ const PARENT_ROUTE_NAMES = ROUTE_NAMES.filter(
   (name) => ![...TUTOR_ROUTE_NAMES, ...ADMIN_ROUTE_NAMES].includes(name),
 );
 
-jest.setTimeout(300_000);
 let server;
 let api;
 let params;

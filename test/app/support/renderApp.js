@@ -6,6 +6,9 @@ const TEXT_TYPES = ['Text', 'TextInput'];
 // One query's result can start the next, so the app is idle only after several quiet checks.
 const IDLE_CHECK_COUNT = 3;
 
+// The first run transforms every module of the app.
+jest.setTimeout(300_000);
+
 // The cache's garbage collection timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
