@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@rehal/domain/textInput';
 import { DataTypes } from 'sequelize';
 
 const DEFAULT_NOTICE_MINUTES = 120;
@@ -43,23 +42,6 @@ export function defineModel(sequelize) {
   });
 }
 
-/** Families rely on the name and gender that an administrator checked against the certificate. */
-function revokeOutdatedVerification(profile) {
-  const hasIdentityChanged = profile.changed('searchName') || profile.changed('gender');
-  if (profile.isVerified && hasIdentityChanged) {
-    const certificateStatus = profile.certificateKey ? 'pending' : 'none';
-    profile.set({ isVerified: false, verifiedIjazah: null, certificateStatus });
-  }
-}
-
 export function defineAssociations({ TutorProfile, User }) {
   TutorProfile.belongsTo(User, { as: 'user', foreignKey: 'userId' });
-
-  User.afterUpdate('updateTutorSearchName', async (user, { transaction }) => {
-    if (!user.changed('displayName')) return;
-    const searchName = normalizeSearchText(user.displayName ?? '');
-    const profile = await TutorProfile.findByPk(user.id, { transaction });
-    await profile?.update({ searchName }, { transaction });
-  });
-  TutorProfile.beforeUpdate(revokeOutdatedVerification);
 }

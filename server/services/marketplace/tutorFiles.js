@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { deleteStoredFile, storeFile } from '../../fileStorage.js';
-import { notifyAdministrators } from '../notices/notifyAdministrators.js';
-import { findTutorProfile } from './tutorProfiles.js';
+import { applyProfileChanges, findTutorProfile } from './tutorProfiles.js';
 
 const PHOTO_SIZE_PIXELS = 512;
 // A small compressed file can describe an image that fills the memory.
@@ -26,11 +25,7 @@ async function convertPhoto(buffer) {
 async function swapFileKey(context, { tutorId, keyAttribute, changes }, transaction) {
   const profile = await findTutorProfile(context, tutorId, transaction);
   const previousKey = profile[keyAttribute];
-  if (changes.certificateStatus === 'pending' && profile.certificateStatus !== 'pending') {
-    const notice = { namespace: 'marketplace', kind: 'certificateSubmitted' };
-    await notifyAdministrators(context, notice, transaction);
-  }
-  await profile.update(changes, { transaction });
+  await applyProfileChanges(context, profile, changes, transaction);
   return previousKey;
 }
 

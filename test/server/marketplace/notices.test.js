@@ -11,6 +11,7 @@ import {
   reportProblem,
   sendMessage,
   signInAdministrator,
+  TUTOR_PROFILE,
 } from '../../support/marketplace.js';
 import { startMarketplace, startWithLesson } from '../../support/marketplaceServer.js';
 import { uploadCertificate } from '../../support/teachingSteps.js';
@@ -109,6 +110,27 @@ test('an administrator is emailed once about a certificate that is uploaded twic
     ['A certificate is waiting for review'],
   );
 });
+
+for (const [fieldName, changeField] of Object.entries({
+  name: ({ api }) => api.patch('/me').send({ displayName: 'Huda Salem' }),
+  gender: ({ api }) => api.put('/me/tutor-profile').send({ ...TUTOR_PROFILE, gender: 'male' }),
+})) {
+  test(`an administrator is emailed when a verified tutor's ${fieldName} changes`, async (t) => {
+    const { server, tutor } = await startMarketplace(t);
+    await uploadCertificate(tutor);
+    const administrator = await signInAdministrator(server);
+    await administrator.api
+      .post(`/admin/tutors/${tutor.user.id}/verification`)
+      .send({ isApproved: true })
+      .expect(200);
+    await changeField(tutor).expect(200);
+    const emails = await listNoticeEmails(server, administrator);
+    assert.deepEqual(
+      emails.map(({ subject }) => subject),
+      ['A certificate is waiting for review'],
+    );
+  });
+}
 
 test('a device token belongs to the account that registered it last', async (t) => {
   const { server, tutor, student } = await startMarketplace(t);
