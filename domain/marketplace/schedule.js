@@ -45,6 +45,15 @@ export function getLessonInterval({ startAt, durationMin }) {
   return { startMs, endMs: startMs + durationMin * MINUTE_MS };
 }
 
+/** True when one of `lessons` overlaps `draft` and has its learner, who can also be a tutor. */
+export function hasLearnerConflict(draft, lessons) {
+  const { startMs, endMs } = getLessonInterval(draft);
+  return lessons
+    .filter(({ learnerId, tutorId }) => [learnerId, tutorId].includes(draft.learnerId))
+    .map(getLessonInterval)
+    .some((interval) => interval.startMs < endMs && startMs < interval.endMs);
+}
+
 /** A rule whose endMin is less than its startMin ends on the next day. */
 function splitRuleAtMidnight({ weekday, startMin, endMin }) {
   if (startMin < endMin) return [{ weekday, startMin, endMin }];

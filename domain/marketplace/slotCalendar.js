@@ -54,6 +54,13 @@ export function findNearestSlot(slots, instant) {
   return slots[distancesMs.indexOf(Math.min(...distancesMs))];
 }
 
+/** Returns the spaced slot of `day`, an item of `groupSlotsByDay`, nearest to the time of `slot`. */
+export function findSlotAtSameTime(day, slot, tz) {
+  const timeOfDayMs = convertToWallClockMs(slot, tz) % DAY_MS;
+  const wallClockMs = getWallClockDateMs(day.dayStartMs, tz) + timeOfDayMs;
+  return findNearestSlot(listSpacedSlots(day.slots), convertFromWallClockMs(wallClockMs, tz));
+}
+
 /** The first later slot with the weekday and local time of `previousStartAt`, or else the first slot. */
 export function suggestRepeatSlot(slots, previousStartAt, tz) {
   const previousMs = getEpochMs(previousStartAt);

@@ -1,9 +1,11 @@
 import { SCHEDULED_NOTIFICATIONS_KEY } from '../../dev/browser/storedNotifications.js';
 import { submitCheckoutPage, test } from '../support/bookingSteps.js';
 import { expect } from '../support/browserFixtures.js';
-import { createStudent, createTutor } from '../support/marketplace.js';
-import { getButton, getVisibleText } from '../support/pageControls.js';
+import { bookLesson, createBooking, createStudent, createTutor } from '../support/marketplace.js';
+import { getButton, getVisibleText, pressDialogButton } from '../support/pageControls.js';
 import { completeSignIn } from '../support/signInSteps.js';
+
+const WEDNESDAY_START_AT = '2028-03-15T17:00:00.000Z';
 
 function getTutorPath(tutor) {
   return `/tutors/${tutor.user.id}`;
@@ -92,6 +94,59 @@ test('lists a lesson with its time left, Pay and Cancel after a declined card', 
   await expect(getButton(page, 'Cancel')).toBeEnabled();
   await payAndConfirm(page, 'Pay $8', 'Lesson booked');
   expect(listCapturedAmounts(server)).toEqual([800]);
+});
+
+test('offers the same slot again after its hold has expired', async ({
+  openPhone,
+  server,
+  tutor,
+  student,
+}) => {
+  const booking = await createBooking(server, student, tutor, { startAt: WEDNESDAY_START_AT });
+  await server.setClock(booking.expiresAt);
+  const page = await openPhone(`/lessons/${booking.lessons[0].id}`, { email: student.user.email });
+  await getButton(page, 'Book again').click();
+  await expect(getButton(page, /^Wed,? 15 Mar, 17:00.*Change$/)).toBeVisible();
+});
+
+test('says that the learner has a lesson with another tutor at that time', async ({
+  openPhone,
+  server,
+  tutor,
+  student,
+}) => {
+  await bookLesson(server, student, await createTutor(server), { startAt: WEDNESDAY_START_AT });
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await chooseWednesdaySlot(page);
+  await expect(getVisibleText(page, 'This learner has a lesson then')).toBeVisible();
+});
+
+test('says beside the Pay button that a field is invalid', async ({
+  openPhone,
+  tutor,
+  student,
+  t,
+}) => {
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await chooseWednesdaySlot(page);
+  await page.getByLabel('Goal for the lesson').fill('a'.repeat(501));
+  await getButton(page, 'Pay $8').click();
+  await expect(getVisibleText(page, t('errors:invalid_input'))).toBeInViewport();
+});
+
+test('replaces the confirmation after its lesson is cancelled', async ({
+  openPhone,
+  tutor,
+  student,
+}) => {
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+  await chooseWednesdaySlot(page);
+  await payAndConfirm(page, 'Pay $8', 'Lesson booked');
+  await getButton(page, /^Lesson with Fatima Zahra/).click();
+  await getButton(page, 'Cancel lesson').click();
+  await pressDialogButton(page, 'Cancel lesson');
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Lesson cancelled' })).toBeVisible();
 });
 
 test('a parent in London books two children with a female tutor in Cairo', async ({

@@ -124,6 +124,13 @@ test('says on the dashboard that the listing is paused', async ({ openPhone, tut
   await expect(getVisibleText(page, 'Your listing is paused')).toBeVisible();
 });
 
+test("shows the open slots on the tutor's own public profile", async ({ openPhone, tutor }) => {
+  const page = await openPhone('/learn', { email: tutor.user.email });
+  await getButton(page, 'How students see you').click();
+  await expect(page.getByRole('radio', { name: '17:00', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Book lesson')).toBeHidden();
+});
+
 test('uploads a photo and a certificate', async ({ openPhone, tutor }) => {
   const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await createSamplePhoto() };
   const page = await openProfileEditor(openPhone, tutor);

@@ -31,7 +31,14 @@ export function LessonMainButton({ lesson, ...buttonProps }) {
       />
     );
   }
-  const params = { tutorId, durationMin, learnerId, speciality, previousStartAt: startAt };
+  const params = {
+    tutorId,
+    durationMin,
+    learnerId,
+    speciality,
+    previousStartAt: startAt,
+    wasUnpaid: lesson.state === 'expired',
+  };
   return (
     <Button
       label={t('bookAgain')}

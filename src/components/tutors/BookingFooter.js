@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useBookingRefusal } from '../../hooks/tutors/useBookingRefusal';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Button, Notice } from '../kit';
+import { Button } from '../kit';
 import { CancellationPolicy } from '../lessons/CancellationPolicy';
+import { ConflictNotice } from './ConflictNotice';
 import { RefusalNotice } from './RefusalNotice';
 
 /** The total and its terms or, when the booking would be refused, the reason. */
@@ -21,11 +22,7 @@ export function BookingFooter({ tutor, bookingForm, onChangeTime }) {
   if (weeks.some(({ isAvailable }) => !isAvailable)) {
     return (
       <>
-        <Notice
-          tone="warning"
-          title={t(weeks[0].isAvailable ? 'repeat.conflictTitle' : 'errors.slot_unavailable')}
-          message={t(weeks[0].isAvailable ? 'repeat.conflictMessage' : 'booking.notCharged')}
-        />
+        <ConflictNotice bookingForm={bookingForm} />
         <Button label={t('booking.chooseAnotherTime')} onPress={onChangeTime} />
       </>
     );

@@ -11,6 +11,7 @@ import { BookingFooter } from './BookingFooter';
 import { BookingLearnerFields } from './BookingLearnerFields';
 import { BookingSchedule } from './BookingSchedule';
 import { ChangeTimeSheet } from './ChangeTimeSheet';
+import { InvalidFormHint } from './InvalidFormHint';
 import { PaymentsUnavailableDialog } from './PaymentsUnavailableDialog';
 
 export function BookingForm({ tutor, learners, draft }) {
@@ -28,11 +29,14 @@ export function BookingForm({ tutor, learners, draft }) {
     if (booking) navigation.replace('Checkout', { bookingId: booking.id });
   }, [booking, navigation]);
 
+  const footer = (
+    <>
+      <InvalidFormHint form={form} />
+      <BookingFooter {...sectionProps} />
+    </>
+  );
   return (
-    <Screen
-      header={<Header title={t('booking.title')} />}
-      footer={<BookingFooter {...sectionProps} />}
-    >
+    <Screen header={<Header title={t('booking.title')} />} footer={footer}>
       <BookingSchedule {...sectionProps} />
       <BookingLearnerFields form={form} learners={learners} />
       {subjects.length > 0 && (

@@ -1,4 +1,5 @@
 import {
+  findSlotAtSameTime,
   groupSlotsByDay,
   groupSlotsByTimeOfDay,
   listSpacedSlots,
@@ -70,7 +71,11 @@ export function SlotPicker({ slots, tutor, value, onChange }) {
   );
   return (
     <Column gap="sm">
-      <SlotWeek days={days} selectedDay={selectedDay} onSelect={(day) => onChange(day.slots[0])} />
+      <SlotWeek
+        days={days}
+        selectedDay={selectedDay}
+        onSelect={(day) => onChange(findSlotAtSameTime(day, value, viewerTz))}
+      />
       <ZoneCaption slot={value} tutor={tutor} />
       {groupSlotsByTimeOfDay(visibleSlots, viewerTz).map((group) => (
         <Column key={group.timeOfDay}>

@@ -45,28 +45,28 @@ export function TutorDetail({ tutor, selection, onSelect }) {
   const slots = slotsQuery.data?.slots ?? [];
   const startAt = findNearestSlot(slots, selection.startAt) ?? slots[0];
   const person = useTutorLabels().getTutorPerson(tutor);
+  const showsSlots = tutor.active && !tutor.viewer.isBlocked;
 
-  const footer = startAt && !refusal && (
+  const slotFooter = startAt && (
     <SlotFooter
       startAt={startAt}
       tutor={person}
       label={t('bookLesson')}
+      isDisabled={slotsQuery.isPlaceholderData}
       onPress={() => navigation.navigate('Booking', { tutorId: tutor.id, startAt, durationMin })}
     />
   );
   return (
     <Screen
       header={<TutorDetailHeader person={person} />}
-      footer={footer}
+      footer={refusal ? <RefusalNotice code={refusal} /> : slotFooter}
       onRefresh={useRefreshActiveQueries()}
     >
       <TutorProfileHeader tutor={tutor} />
       {!tutor.isVerified && (
         <Notice tone={isChild ? 'warning' : 'neutral'} message={t('errors.tutor_not_verified')} />
       )}
-      {refusal ? (
-        <RefusalNotice code={refusal} />
-      ) : (
+      {showsSlots && (
         <>
           {tutor.viewer.isTrialAvailable && (
             <Notice

@@ -9,16 +9,24 @@ export function CheckoutScreen({ navigation, route }) {
 
   function renderBooking(booking) {
     if (booking.state === 'pending_payment') return <BookingPayment booking={booking} />;
-    if (booking.state === 'confirmed') return <BookingConfirmation booking={booking} />;
+
+    // The confirmation links to each lesson, so the user can return to it after cancelling one.
+    const lessons = booking.lessons.filter(({ cancelledAt }) => !cancelledAt);
+    const isExpired = booking.state === 'expired';
+    if (!isExpired && lessons.length > 0) {
+      return <BookingConfirmation booking={{ ...booking, lessons }} />;
+    }
+
+    const [{ tutorId, startAt, durationMin }] = booking.lessons;
     return (
-      <Screen header={<Header title={t('payment.title')} />}>
+      <Screen header={<Header title={t('tutors:booking.title')} />}>
         <EmptyState
-          icon="time-outline"
+          icon={isExpired ? 'time-outline' : 'close-circle-outline'}
           tone="warning"
-          title={t('payment.expiredTitle')}
-          message={t('payment.expiredMessage')}
+          title={t(isExpired ? 'payment.expiredTitle' : 'cancel.done')}
+          message={isExpired && t('payment.expiredMessage')}
           actionLabel={t('tutors:booking.chooseAnotherTime')}
-          onAction={() => navigation.popTo('TutorDetail', { tutorId: booking.lessons[0].tutorId })}
+          onAction={() => navigation.popTo('TutorDetail', { tutorId, startAt, durationMin })}
         />
       </Screen>
     );

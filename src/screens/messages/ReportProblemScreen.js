@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
 } from '../../components/kit';
+import { InvalidFormHint } from '../../components/tutors/InvalidFormHint';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 
@@ -48,12 +49,15 @@ export function ReportProblemScreen({ navigation, route: { params } }) {
     );
   }
   const footer = (
-    <Button
-      label={t('report.submit')}
-      isDisabled={!form.values.reason}
-      isLoading={form.isSubmitting}
-      onPress={form.submitForm}
-    />
+    <>
+      <InvalidFormHint form={form} />
+      <Button
+        label={t('report.submit')}
+        isDisabled={!form.values.reason}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
   );
   return (
     <Screen header={header} footer={footer}>

@@ -7,11 +7,17 @@ import { BookingForm } from '../../components/tutors/BookingForm';
 import { useSelectedLearner } from '../../hooks/lessons/useSelectedLearner';
 import { useFormatters } from '../../hooks/useFormatters';
 
+function suggestStartAt({ previousStartAt, wasUnpaid }, slots, viewerTz) {
+  if (wasUnpaid && slots.includes(previousStartAt)) return previousStartAt;
+  // With no slot to suggest, the form shows `previousStartAt` as unavailable.
+  return suggestRepeatSlot(slots, previousStartAt, viewerTz) ?? previousStartAt;
+}
+
 function BookingDraft({ params, learners }) {
   const { t } = useTranslation('tutors');
   const { viewerTz } = useFormatters();
   const selectedLearner = useSelectedLearner();
-  const { tutorId, durationMin, previousStartAt } = params;
+  const { tutorId, durationMin } = params;
   const requestedLearnerId = params.learnerId ?? selectedLearner.learnerId;
   // The learner of a past lesson can have been removed.
   const { id: learnerId } = learners.find(({ id }) => id === requestedLearnerId) ?? learners[0];
@@ -23,9 +29,7 @@ function BookingDraft({ params, learners }) {
   });
 
   function renderForm({ slots }) {
-    // With no slot to suggest, the form shows `previousStartAt` as unavailable.
-    const startAt =
-      params.startAt ?? suggestRepeatSlot(slots, previousStartAt, viewerTz) ?? previousStartAt;
+    const startAt = params.startAt ?? suggestStartAt(params, slots, viewerTz);
     return (
       <BookingForm
         tutor={tutorQuery.data}
@@ -44,7 +48,7 @@ function BookingDraft({ params, learners }) {
 
 /**
  * Takes `tutorId`, `durationMin` and either `startAt` or, to book a past lesson again, its
- * `previousStartAt`, `learnerId` and `speciality`.
+ * `previousStartAt`, `learnerId`, `speciality` and `wasUnpaid`.
  */
 export function BookingScreen({ route }) {
   const { t } = useTranslation('tutors');

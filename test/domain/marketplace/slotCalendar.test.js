@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   findNearestSlot,
+  findSlotAtSameTime,
   groupSlotsByDay,
   groupSlotsByTimeOfDay,
   listSpacedSlots,
@@ -76,4 +77,10 @@ test('marks the weeks that are unavailable or moved by a clock change', () => {
     { startAt: createSlot('03-24T17:00'), isAvailable: false, isMoved: false },
     { startAt: createSlot('03-31T17:00'), isAvailable: true, isMoved: true },
   ]);
+});
+
+test('keeps the local time of a slot on a day when the clocks change', () => {
+  const slots = ['2027-03-28T09:00:00Z', '2027-03-28T16:00:00Z', '2027-03-28T17:00:00Z'];
+  const [day] = groupSlotsByDay(slots, '2027-03-28T00:00:00Z', 'Europe/London');
+  assert.equal(findSlotAtSameTime(day, '2027-03-26T17:00:00Z', 'Europe/London'), slots[1]);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isWithinSchedule } from '@rehal/domain/marketplace/schedule';
+import { hasLearnerConflict, isWithinSchedule } from '@rehal/domain/marketplace/schedule';
 import { groupSlotRuns, listSlots, SLOT_STEP_MS } from '@rehal/domain/marketplace/slots';
 
 const MONDAY = 1;
@@ -122,3 +122,17 @@ test('a lesson is within a schedule only when all of it is', () => {
   assert.equal(isWithinSchedule(SCHEDULE, { startAt, durationMin: 30 }), true);
   assert.equal(isWithinSchedule(SCHEDULE, { startAt, durationMin: 45 }), false);
 });
+
+for (const [description, draft, expected] of [
+  ['an overlapping lesson', { learnerId: 'maryam', startAt: '2027-03-01T09:45Z' }, true],
+  ['a lesson that the learner teaches', { learnerId: 'amina', startAt: '2027-03-01T10:00Z' }, true],
+  ['an adjacent lesson', { learnerId: 'maryam', startAt: '2027-03-01T10:30Z' }, false],
+  ["another learner's lesson", { learnerId: 'yusuf', startAt: '2027-03-01T10:00Z' }, false],
+]) {
+  test(`hasLearnerConflict is ${expected} for ${description}`, () => {
+    const lessons = [
+      { learnerId: 'maryam', tutorId: 'amina', startAt: '2027-03-01T10:00Z', durationMin: 30 },
+    ];
+    assert.equal(hasLearnerConflict({ ...draft, durationMin: 30 }, lessons), expected);
+  });
+}

@@ -32,7 +32,7 @@ export function TimePicker({ value, onChange }) {
               key={hourStart}
               isSelected={isSelected}
               onPress={() => onChange(hourStart)}
-              style={[styles.hour, hasLargeText && styles.wideHour]}
+              style={hasLargeText ? styles.wideHour : styles.hour}
             >
               <AppText
                 isCentered
@@ -57,6 +57,6 @@ export function TimePicker({ value, onChange }) {
 
 const styles = StyleSheet.create({
   // Four columns, or fewer with large text.
-  hour: { flexGrow: 1, minWidth: '23%' },
-  wideHour: { minWidth: '30%' },
+  hour: { flexGrow: 1, flexBasis: '23%' },
+  wideHour: { flexGrow: 1, minWidth: '30%' },
 });
