@@ -55,6 +55,20 @@ test('a declined guest merge can be made later', async ({ openPhone, server, t }
   await expect.poll(() => pullPlaylists(account)).toEqual([{ name: 'Evening' }]);
 });
 
+test('asks the merge question of a new user who skips the name', async ({
+  openPhone,
+  server,
+  t,
+}) => {
+  const page = await openPhone('/listen');
+  await createPlaylist(page, t, 'Evening');
+  await page.goto('/sign-in');
+  await completeSignIn(page, server, EMAIL);
+  await page.getByLabel('Your name').waitFor();
+  await pressBack(page, t);
+  await expect(page.getByText(MERGE_QUESTION)).toBeVisible();
+});
+
 test('the merge question waits until the task that needed the account is left', async ({
   openPhone,
   server,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUser } from '../../hooks/useSession';
-import { joinDetails } from '../../utils/joinDetails';
+import { isolateText } from '../../utils/joinDetails';
 import { addLineBreakOpportunities } from '../../utils/lineBreaks';
 import { AppText, Avatar, Button, Column, HeroCard, Row } from '../kit';
 
@@ -35,11 +35,13 @@ export function AccountCard() {
       <Row gap="md">
         {!hasLargeText && <Avatar size="large" name={user.displayName ?? user.email} />}
         <Column isFlexible>
-          <AppText variant="header" color="onHero">
-            {joinDetails([user.displayName])}
-          </AppText>
+          {user.displayName && (
+            <AppText variant="header" color="onHero">
+              {isolateText(user.displayName)}
+            </AppText>
+          )}
           <AppText variant={hasLargeText ? 'caption' : 'body'} color="onHeroMuted">
-            {joinDetails([addLineBreakOpportunities(user.email)])}
+            {isolateText(addLineBreakOpportunities(user.email))}
           </AppText>
         </Column>
       </Row>

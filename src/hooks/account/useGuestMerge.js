@@ -5,15 +5,15 @@ import { moveGuestEntries, useGuestMergeStore } from '../../store/guestData';
 import { readStoredEntries } from '../../store/records';
 import { GUEST_SCOPE } from '../../store/storage';
 import { showToast } from '../../store/toast';
-import { useHasCompletedSignIn, useUser } from '../useSession';
+import { useIsSignedIn, useUser } from '../useSession';
 
 export function useGuestMerge() {
   const { t } = useTranslation('account');
-  const hasCompletedSignIn = useHasCompletedSignIn();
+  const isSignedIn = useIsSignedIn();
   const { data: guestEntries = [], refetch } = useQuery({
     queryKey: ['guestEntries', useUser()?.id],
     queryFn: () => readStoredEntries(GUEST_SCOPE),
-    enabled: hasCompletedSignIn,
+    enabled: isSignedIn,
     staleTime: Infinity,
   });
 
@@ -31,5 +31,5 @@ export function useGuestMerge() {
     }
   }
 
-  return { canMerge: hasCompletedSignIn && guestEntries.length > 0, offerMerge };
+  return { canMerge: isSignedIn && guestEntries.length > 0, offerMerge };
 }
