@@ -24,6 +24,15 @@ test('shows an incomplete code as an error beside the field', async ({ openPhone
   await expect(page.getByRole('alert')).toHaveText('Enter the six digits from the email.');
 });
 
+test('requesting a new code clears the previous one', async ({ openPhone }) => {
+  const page = await openPhone('/sign-in');
+  await submitEmail(page, EMAIL);
+  await submitCode(page, '123');
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await expect(page.getByLabel('Code')).toBeEmpty();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test('returns from the code step with the typed email, to correct it', async ({ openPhone }) => {
   const page = await openPhone('/sign-in');
   await submitEmail(page, EMAIL);

@@ -33,7 +33,10 @@ export function CodeStep({ email, onChangeEmail }) {
 
   function handleResend() {
     requestCode.mutate(email, {
-      onSuccess: () => showToast(t('code.resent')),
+      onSuccess() {
+        form.resetForm();
+        showToast(t('code.resent'));
+      },
       onError: showErrorToast,
     });
   }
@@ -41,9 +44,7 @@ export function CodeStep({ email, onChangeEmail }) {
   return (
     <SignInStep
       title={t('code.title')}
-      message={t('code.message', {
-        minutes: SIGN_IN_CODE_LIFETIME_MINUTES,
-      })}
+      message={t('code.message', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
       form={form}
       submitLabel={t('code.submit')}
       onBack={onChangeEmail}
