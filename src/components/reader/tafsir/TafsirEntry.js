@@ -16,7 +16,7 @@ function getBlockLanguage(block, work) {
   return isLatinWork && ARABIC_QUOTATION_PATTERN.test(block.text) ? 'ar' : work.language;
 }
 
-function EntryNavigation({ entry, work, onVerseChange }) {
+function EntryNavigation({ entry, onVerseChange }) {
   const { t } = useTranslation();
   const { formatVerseRange } = useVerseLabels();
 
@@ -38,9 +38,6 @@ function EntryNavigation({ entry, work, onVerseChange }) {
       <Column isFlexible>
         <AppText isCentered role="heading" variant="header">
           {formatVerseRange(entry)}
-        </AppText>
-        <AppText isCentered variant="caption" color="mutedText">
-          {work.title}
         </AppText>
       </Column>
       {renderButton('chevron-forward', t('next'), getNextVerseKey(entry.lastVerseKey))}
@@ -84,7 +81,7 @@ export function TafsirEntry({ work, verseKey, onVerseChange }) {
     }
     return (
       <>
-        <EntryNavigation entry={entry} work={work} onVerseChange={onVerseChange} />
+        <EntryNavigation entry={entry} onVerseChange={onVerseChange} />
         {verses && <VerseExcerpt verse={verses[0]} />}
         {entry.blocks.map(renderBlock)}
       </>

@@ -1,4 +1,5 @@
 import { getTafsirPackId } from '@rehal/domain/packs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTafsirWorks } from '../../../data/tafsir';
 import { useInstalledPacksStore } from '../../../store/packs';
@@ -15,10 +16,23 @@ export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
   } = useTranslation('reader');
   const installedPacks = useInstalledPacksStore();
   const chosenWorkId = useReadingStore((state) => state.tafsirWorkId);
+  const [hasChosenSinceOpening, setHasChosenSinceOpening] = useState(false);
   const works = listTafsirWorks(language);
   const isOnDevice = ({ id, isBundled }) =>
     isBundled || Boolean(installedPacks[getTafsirPackId(id)]);
-  const currentWork = works.find(({ id }) => id === chosenWorkId) ?? works.find(isOnDevice);
+  // The sheet opens at a readable work, even if the last one chosen was never downloaded.
+  const eligibleWorks = hasChosenSinceOpening ? works : works.filter(isOnDevice);
+  const currentWork = eligibleWorks.find(({ id }) => id === chosenWorkId) ?? works.find(isOnDevice);
+
+  function chooseWork({ id }) {
+    setHasChosenSinceOpening(true);
+    useReadingStore.setState({ tafsirWorkId: id });
+  }
+
+  function handleClose() {
+    setHasChosenSinceOpening(false);
+    onClose();
+  }
 
   function renderChip(work) {
     const otherLanguageName = work.language !== language && t(`languages.${work.language}`);
@@ -29,7 +43,7 @@ export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
         label={joinLabels([work.title, otherLanguageName])}
         icon={isOnDevice(work) ? undefined : 'arrow-down-circle-outline'}
         isSelected={work === currentWork}
-        onPress={() => useReadingStore.setState({ tafsirWorkId: work.id })}
+        onPress={() => chooseWork(work)}
       />
     );
   }
@@ -39,7 +53,7 @@ export function TafsirSheet({ verseKey, isOpen, onVerseChange, onClose }) {
       isTall
       title={joinLabels([t('tafsir.title'), currentWork.title])}
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={handleClose}
     >
       <ChipGroup isScrollable>{works.map(renderChip)}</ChipGroup>
       {currentWork.language !== language && (
