@@ -44,14 +44,23 @@ export function SizeSettings({ settings }) {
 export function VisibilitySettings({ settings }) {
   const { t } = useTranslation('reader');
   const { script } = useQuranTypography();
+  const captionHint = settings.layout === 'page' && t('settings.notOnPage');
   const getSwitchProps = (name) => ({
     value: settings[name],
     onChange: (value) => updatePreferences({ [name]: value }),
   });
   return (
     <ListCard>
-      <SwitchRow title={t('settings.translation')} {...getSwitchProps('showTranslation')} />
-      <SwitchRow title={t('settings.transliteration')} {...getSwitchProps('showTranslit')} />
+      <SwitchRow
+        title={t('settings.translation')}
+        subtitle={captionHint}
+        {...getSwitchProps('showTranslation')}
+      />
+      <SwitchRow
+        title={t('settings.transliteration')}
+        subtitle={captionHint}
+        {...getSwitchProps('showTranslit')}
+      />
       <SwitchRow
         title={t('settings.tajweed')}
         subtitle={script !== 'uthmani' && t('settings.tajweedScript')}
