@@ -6,11 +6,13 @@ import { getLocationLabel } from '../locationLabels';
 
 function describePrayerReminder({ prayerKey, time, offsetMin }, formatters, prayerSettings) {
   const prayer = t(`prayer:names.${prayerKey}`);
+  // "It is time for" would call to prayer at sunrise, so such an event has a title of its own.
+  const onTimeKeys = [`prayer:notification.eventNow.${prayerKey}`, 'prayer:notification.prayerNow'];
   const offsetKey = offsetMin < 0 ? 'prayerBefore' : 'prayerAfter';
   return {
     title:
       offsetMin === 0
-        ? t('prayer:notification.prayerNow', { prayer })
+        ? t(onTimeKeys, { prayer })
         : t(`prayer:notification.${offsetKey}`, { prayer, count: Math.abs(offsetMin) }),
     body: joinLabels([
       formatters.formatTime(time, prayerSettings.tz),

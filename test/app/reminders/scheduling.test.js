@@ -59,6 +59,15 @@ test('keeps only the last of several rapid changes', async () => {
   expect([...titles]).toEqual(['Asr began 1 minute ago']);
 });
 
+test.each([
+  ['fajr', 'It is time for Fajr'],
+  ['sunrise', 'The sun is rising'],
+])('titles an on-time %s reminder "%s"', async (prayerKey, expectedTitle) => {
+  updatePrayerReminder(prayerKey, { on: true });
+  const { notifications } = await renderScheduler();
+  expect(notifications.listPending()[0].title).toBe(expectedTitle);
+});
+
 test('reschedules for a new location', async () => {
   updatePrayerReminder('fajr', { on: true });
   const { notifications } = await renderScheduler();
