@@ -10,7 +10,11 @@ const NUMBERED_KINDS = [
 ];
 const VERSE_WORD_PATTERN = / (verset?|aya[ht]?|(?:ال)?ايه|ايت) (?=\d)/;
 const TRAILING_NUMBER_PATTERN = /^(.*?) ?(\d+)$/;
-const AYAT_AL_KURSI = { verseKey: '2:255', namePattern: /ko?urs[iy]|[هت] (ال)?كرسي/ };
+// Ayat al-Kursi and Juz Amma.
+const NAMED_LOCATIONS = [
+  { location: { kind: 'verse', verseKey: '2:255' }, namePattern: /ko?urs[iy]|[هت] (ال)?كرسي/ },
+  { location: { kind: 'juz', number: 30 }, namePattern: /^(juzz? ?amma|جزء عم)$/ },
+];
 
 function listNumberedLocations(kinds, number) {
   return kinds
@@ -30,8 +34,8 @@ function createVerseLocation(surah, verse) {
  */
 export function searchLocations(queryText, surahNames) {
   const text = normalizeSearchText(queryText).replace(VERSE_WORD_PATTERN, ' ');
-  if (AYAT_AL_KURSI.namePattern.test(text))
-    return [{ kind: 'verse', verseKey: AYAT_AL_KURSI.verseKey }];
+  const namedLocation = NAMED_LOCATIONS.find(({ namePattern }) => namePattern.test(text));
+  if (namedLocation) return [namedLocation.location];
   const [, prefix, digits] = TRAILING_NUMBER_PATTERN.exec(text) ?? [];
   if (!digits)
     return searchSurahNames(queryText, surahNames).map((number) => ({ kind: 'surah', number }));
@@ -40,7 +44,9 @@ export function searchLocations(queryText, surahNames) {
     ({ wordPattern }) => text.replace(wordPattern, '') === digits,
   );
   if (kinds.length > 0) return listNumberedLocations(kinds, Number(digits));
-  return searchLocations(prefix, surahNames)
-    .filter(({ kind }) => kind === 'surah')
-    .map(({ number }) => createVerseLocation(number, Number(digits)));
+  return searchLocations(prefix, surahNames).flatMap((location) => {
+    if (location.kind === 'surah') return createVerseLocation(location.number, Number(digits));
+    // After a verse, the number ends a range such as "2:1-5".
+    return location.kind === 'verse' ? location : [];
+  });
 }

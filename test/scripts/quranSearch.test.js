@@ -70,6 +70,8 @@ for (const text of [
   'Baqarah 255',
   'surah 2 verse 255',
   'ayatul kursi',
+  '2:255-257',
+  'Al-Baqarah 255–257',
 ]) {
   test(`"${text}" finds verse 2:255`, () => {
     assert.deepEqual(searchLocations(text, surahNames), [{ kind: 'verse', verseKey: '2:255' }]);
@@ -85,6 +87,10 @@ test('a number finds the surah, the juz and the page', () => {
 
 test('a word before a number selects its kind', () => {
   assert.deepEqual(searchLocations('page 30', surahNames), [{ kind: 'page', number: 30 }]);
+});
+
+test('the last juz is found by its name', () => {
+  assert.deepEqual(searchLocations("Juz 'Amma", surahNames), [{ kind: 'juz', number: 30 }]);
 });
 
 test('a verse past the end of its surah is reported', () => {
