@@ -66,6 +66,16 @@ test('a child can hear the letter that an exercise asks for', async ({ openPhone
   expect((await audioResponse).ok()).toBe(true);
 });
 
+test("in the alphabet's recall chart, a tap reveals a letter's name", async ({ openPhone }) => {
+  const page = await openPhone('/courses/letters');
+  await getButton(page, 'Continue').waitFor();
+  while (await getButton(page, 'Continue').isVisible()) await getButton(page, 'Continue').click();
+  const tile = page.getByRole('radio', { name: 'jim' });
+  await expect(tile).toContainText('?');
+  await tile.click();
+  await expect(tile).toContainText('jim');
+});
+
 test('a double tap on Check does not skip the feedback', async ({ openPhone }) => {
   const page = await openPhone('/courses/letters');
   await getButton(page, 'Go to the exercises').click();

@@ -34,7 +34,7 @@ pages:
       en: The soft “ay”
       ar: الياء اللينة
     text:
-      en: After a fathah, a resting ya makes a soft “ay”. Glide through it without stretching.
+      en: A ya with a little hook above it is resting. After a fathah it makes a soft “ay”. Glide through it without stretching.
       ar: الياء الساكنة بعد الفتحة حرف لين. انطقها بسهولة دون مد.
     sign: softYa
 

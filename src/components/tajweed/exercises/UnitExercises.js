@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useExerciseAttempt } from '../../../hooks/tajweed/useExerciseAttempt';
 import { useExerciseText } from '../../../hooks/tajweed/useExerciseText';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useHasSpareHeight } from '../../../hooks/useHasSpareHeight';
 import { useVerseLabels } from '../../../hooks/useVerseLabels';
 import { AppText, Button, Card, Column, Notice, Row } from '../../kit';
 import { UnitLayout } from '../courses/UnitLayout';
@@ -16,12 +17,15 @@ import { SoundHint } from './SoundHint';
 import { VersePractice } from './VersePractice';
 
 const GLYPHS_FONT_SIZE = 64;
+// Leaves room for the options on a short screen.
+const COMPACT_GLYPHS_FONT_SIZE = 46;
 // Continue replaces Check under the finger, so a double tap would skip the feedback.
 const MIN_FEEDBACK_DURATION_MS = 400;
 
 function QuestionCard({ attempt, prompt, glyphs, sound }) {
   const { formatVerseRange } = useVerseLabels();
   const { type, verse } = attempt.exercise;
+  const fontSize = useHasSpareHeight() ? GLYPHS_FONT_SIZE : COMPACT_GLYPHS_FONT_SIZE;
   const Prompt = type === 'quiz' ? CourseText : AppText;
   return (
     <Card>
@@ -33,9 +37,7 @@ function QuestionCard({ attempt, prompt, glyphs, sound }) {
         </Column>
         {sound && <SoundHint {...sound} />}
       </Row>
-      {glyphs && (
-        <Glyphs text={glyphs} fontSize={GLYPHS_FONT_SIZE} color="primary" style={styles.glyphs} />
-      )}
+      {glyphs && <Glyphs text={glyphs} fontSize={fontSize} color="primary" style={styles.glyphs} />}
       {verse && (
         <>
           <ExerciseVerse attempt={attempt} />

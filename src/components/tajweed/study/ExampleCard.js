@@ -55,7 +55,7 @@ export function ExampleCard({ example, item, selection, canRecord }) {
         )}
       </Row>
       <Touchable aria-selected={isSelected} onPress={() => selection.selectItem(item, passage)}>
-        <ExampleWords words={words} />
+        <ExampleWords words={words} isLarge={words.length === 1} />
       </Touchable>
       <ExampleExplanation example={example} />
       <PracticeSheet

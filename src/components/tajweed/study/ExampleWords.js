@@ -4,9 +4,10 @@ import { DirectionView } from '../../kit';
 import { QuranWord } from '../../quran/QuranWord';
 
 const FONT_SIZE = 38;
+const LARGE_FONT_SIZE = 48;
 
-export function ExampleWords({ words }) {
-  const typography = useCourseTypography(FONT_SIZE);
+export function ExampleWords({ words, isLarge }) {
+  const typography = useCourseTypography(isLarge ? LARGE_FONT_SIZE : FONT_SIZE);
   return (
     <DirectionView direction="rtl" style={styles.words}>
       {words.map((word) => (

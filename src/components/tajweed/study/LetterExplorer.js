@@ -18,8 +18,8 @@ function getGridLayout(letterCount) {
 export function LetterExplorer({ letterIds = LETTER_IDS, details = [], selection }) {
   const { getLetterName } = useRuleLabels();
   const { columnCount, fontSize } = getGridLayout(letterIds.length);
-  // A hint names the selected letter, so the learner can first try to recall it.
-  const showsNames = !details.includes('hint');
+  // The whole alphabet with hints is a recall exercise, in which a tap reveals a letter's name.
+  const hidesNames = letterIds === LETTER_IDS && details.includes('hint');
   const pointedId = letterIds.find(
     (letterId) => letterId === getSelectedValue(selection, 'letter'),
   );
@@ -35,7 +35,7 @@ export function LetterExplorer({ letterIds = LETTER_IDS, details = [], selection
                 ref={letterId === pointedId ? selection.itemRef : null}
                 aria-label={getLetterName(letterId)}
                 text={LETTER_CHARACTERS[letterId]}
-                caption={showsNames && getLetterName(letterId)}
+                caption={hidesNames && letterId !== selectedId ? '?' : getLetterName(letterId)}
                 fontSize={fontSize}
                 isSelected={letterId === selectedId}
                 onPress={() =>
