@@ -35,9 +35,14 @@ export async function restoreSession({ tokenStorage }) {
   // Continuing as a guest would remove the token. The error screen offers another attempt instead.
   if (hasUnreadableItem(userKey)) throw new Error(`storage item ${userKey} could not be read`);
   const { user } = useUserStore.getState();
-  // The iOS keychain survives an uninstall, so a token without a stored user is obsolete.
-  if (!user) await tokenStorage.removeToken();
-  await activateAccount(user, user ? await tokenStorage.getToken() : null);
+  if (user) {
+    // A stored user can lack `role`. The next reply to GET /me replaces this default.
+    await activateAccount({ role: ['student'], ...user }, await tokenStorage.getToken());
+  } else {
+    // The iOS keychain survives an uninstall, so a token without a stored user is obsolete.
+    await tokenStorage.removeToken();
+    await activateAccount(null, null);
+  }
 }
 
 let storedDataPromise = null;

@@ -81,7 +81,7 @@ export const FIELD_SCHEMAS_BY_STORE = {
     user: object({
       id: requiredText,
       displayName: string().nullable(),
-      roles: array(requiredText),
+      role: array(requiredText),
       tz: string().nullable(),
     }).nullable(),
   },

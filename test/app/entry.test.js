@@ -3,7 +3,6 @@ import './support/nativeModules';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { loadDeviceStores } from '../../src/store/persistence';
 import { restoreSession } from '../../src/store/session';
-import { createFakeServices } from './support/fakeServices';
 import { VERSION_1_ITEMS, writeItems } from './support/phoneStorage';
 import { listBareStrings, renderApp, waitForIdle } from './support/renderApp';
 
@@ -28,7 +27,7 @@ async function expectTabsToRender() {
 async function renderWithStorage(itemsByKey) {
   await writeItems(itemsByKey);
   await loadDeviceStores();
-  await restoreSession(createFakeServices());
+  await restoreSession({ tokenStorage: { getToken: async () => 'token' } });
   renderApp(SERVER_URL);
 }
 
