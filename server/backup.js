@@ -5,8 +5,7 @@ import { Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
 import { DATABASE_FILE_NAME, OWNER_ONLY_MODE } from './database.js';
 import { clearDatabaseId } from './databaseId.js';
-
-const UPLOAD_DIRECTORY_NAME = 'uploads';
+import { UPLOAD_DIRECTORY_NAME } from './fileStorage.js';
 
 function createConnection(storage, mode) {
   return new Sequelize({ dialect: 'sqlite', storage, dialectOptions: { mode }, logging: false });

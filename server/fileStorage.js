@@ -3,9 +3,10 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 // A file key is "<owner's user id>/<random name>", so one directory holds all of a user's uploads.
+export const UPLOAD_DIRECTORY_NAME = 'uploads';
 
 function getUploadDirectory({ settings }) {
-  return path.join(settings.dataDirectory, 'uploads');
+  return path.join(settings.dataDirectory, UPLOAD_DIRECTORY_NAME);
 }
 
 /** `fileKey` can also be a user id, which deletes every file that the user uploaded. */
