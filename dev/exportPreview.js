@@ -14,6 +14,8 @@ const INPUT_PATHS = [
   'src',
   'domain',
   'dev/browser',
+  'dev/index.js',
+  'dev/metro.config.cjs',
   'dev/preview',
   'dev/testLogins.js',
   'metro.config.cjs',
