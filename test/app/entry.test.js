@@ -1,6 +1,7 @@
 import './support/hermes';
 import './support/nativeModules';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { tokenStorage } from '../../src/services/tokenStorage';
 import { loadDeviceStores } from '../../src/store/persistence';
 import { restoreSession } from '../../src/store/session';
 import { VERSION_1_ITEMS, writeItems } from './support/phoneStorage';
@@ -27,7 +28,8 @@ async function expectTabsToRender() {
 async function renderWithStorage(itemsByKey) {
   await writeItems(itemsByKey);
   await loadDeviceStores();
-  await restoreSession({ tokenStorage: { getToken: async () => 'token' } });
+  await tokenStorage.setToken('token');
+  await restoreSession({ tokenStorage });
   renderApp(SERVER_URL);
 }
 
