@@ -57,7 +57,8 @@ async function updateTarget(fileName) {
 }
 
 await mkdir(STAMP_DIRECTORY, { recursive: true });
-for (const fileName of await readdir(path.join(ROOT_DIRECTORY, TARGETS_PATH))) {
+const fileNames = await readdir(path.join(ROOT_DIRECTORY, TARGETS_PATH));
+for (const fileName of fileNames.filter((name) => name.endsWith('.js'))) {
   await updateTarget(fileName);
 }
 
