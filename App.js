@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { createApiClient } from './src/api/client';
 import { createQueryClient } from './src/api/queryClient';
@@ -14,22 +13,26 @@ function AppContent() {
   return useStartup() ? <AppNavigation /> : null;
 }
 
-/** `services` has `serverUrl` and one object per device boundary; see src/services. */
-export function App({ services }) {
-  const [queryClient] = useState(createQueryClient);
-  const appServices = useMemo(() => ({ ...services, api: createApiClient(services) }), [services]);
+/** `deviceServices` has `serverUrl` and one object per device boundary; see src/services. */
+export function createApp(deviceServices) {
+  // These outlive the component. Android mounts it again with each new activity, and a recitation
+  // that is playing belongs to `services`.
+  const services = { ...deviceServices, api: createApiClient(deviceServices) };
+  const queryClient = createQueryClient();
 
-  return (
-    <ServicesContext value={appServices}>
-      <QueryClientProvider client={queryClient}>
-        <ThemeProvider>
-          <RootLayout>
-            <ErrorBoundary FallbackComponent={CrashFallback}>
-              <AppContent />
-            </ErrorBoundary>
-          </RootLayout>
-        </ThemeProvider>
-      </QueryClientProvider>
-    </ServicesContext>
-  );
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <RootLayout>
+              <ErrorBoundary FallbackComponent={CrashFallback}>
+                <AppContent />
+              </ErrorBoundary>
+            </RootLayout>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    );
+  };
 }

@@ -1,7 +1,7 @@
 import './src/i18n';
 import { registerRootComponent } from 'expo';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { App } from './App';
+import { createApp } from './App';
 import { registerPeriodicTask } from './src/services/backgroundTasks';
 import { NATIVE_SERVICES } from './src/services/nativeServices';
 import { parseServerUrl } from './src/services/serverUrl';
@@ -11,11 +11,12 @@ const services = {
   ...NATIVE_SERVICES,
   serverUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
 };
+const App = createApp(services);
 
 function Root() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
+      <App />
     </SafeAreaProvider>
   );
 }

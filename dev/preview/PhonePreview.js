@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { App } from '../../App';
+import { createApp } from '../../App';
 import { BROWSER_SERVICES } from '../browser/browserServices';
 import { SERVER_URL } from './serverUrl';
 
@@ -12,7 +12,7 @@ const TALL_PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const SHORT_PHONE_INSETS = { top: 24, right: 0, bottom: 0, left: 0 };
 const MIN_TALL_PHONE_HEIGHT = 780;
 
-const services = { ...BROWSER_SERVICES, serverUrl: SERVER_URL };
+const App = createApp({ ...BROWSER_SERVICES, serverUrl: SERVER_URL });
 
 export function PhonePreview() {
   const { language } = useTranslation().i18n;
@@ -28,7 +28,7 @@ export function PhonePreview() {
     <View dir={APP_LANGUAGES[language].direction} style={styles.phone}>
       <SafeAreaFrameContext value={frame}>
         <SafeAreaInsetsContext value={insets}>
-          <App services={services} />
+          <App />
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
     </View>
