@@ -73,6 +73,8 @@ test('with verse repeat set to 3, a verse plays three times and stops', async ({
 test('offers the next surah once a surah has ended', async ({ openPhone }) => {
   const page = await openPhone('/listen');
   await playSurah(page, 108);
+  // A search hides the card.
+  await clickButton(page, 'Clear');
   await expect(getButtonContaining(page, /^Continue listening Al-Kafirun/)).toBeVisible();
 });
 
