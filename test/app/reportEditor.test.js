@@ -48,10 +48,10 @@ test('a grade is enough to queue the report with its recited range', async () =>
   await waitFor(() => expect(useWriteQueueStore.getState().writes).toMatchObject([expectedWrite]));
 });
 
-test('asks for a missing grade', async () => {
+test('asks for a missing grade at its field and beside the send button', async () => {
   await openEditor();
   fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
-  expect(await screen.findByText('Choose a grade.')).toBeOnTheScreen();
+  expect(await screen.findAllByText('Choose a grade.')).toHaveLength(2);
 });
 
 test('keeps an unsent note for the next visit', async () => {
