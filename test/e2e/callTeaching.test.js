@@ -17,6 +17,7 @@ function expectWordOpacity(page, wordKey, opacity) {
 }
 
 test("the tutor's tools act on the student's screen", async ({ server, openPhone }) => {
+  test.slow();
   const { pages, tutorPage, studentPage } = await startCall({ server, openPhone });
 
   await test.step('the pointer scrolls a word of a long surah into view', async () => {
@@ -76,6 +77,10 @@ test("the tutor's tools act on the student's screen", async ({ server, openPhone
     await getButton(tutorPage, 'Reveal next word').click();
     await expectWordOpacity(studentPage, '113:1:1', '1');
     await expectWordOpacity(studentPage, '113:1:2', '0');
+  });
+
+  await test.step("hidden text also hides the student's notes", async () => {
+    await expect(getButton(studentPage, '0 notes')).toBeHidden();
   });
 
   await test.step('the board replaces the mushaf', async () => {

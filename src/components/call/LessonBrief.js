@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { usePreviousHomeworkQuery } from '../../api/homework';
 import { useLastLessonText } from '../../hooks/reports/useLastLessonText';
 import { AssignmentStatusRow } from '../homework/AssignmentRow';
-import { ListCard, ListRow } from '../kit';
+import { ListCard, ListRow, Section } from '../kit';
 
-/** The goal note, where the learner stopped, and the status of the previous lesson's homework. */
-export function LessonBrief({ lesson: { id, goalNote, learnerId } }) {
+function GoalCard({ lesson: { goalNote, learnerId } }) {
   const { t } = useTranslation('call');
   const lastLessonText = useLastLessonText(learnerId);
-  const { data: homework = [] } = usePreviousHomeworkQuery(id);
-  if (!goalNote && !lastLessonText && homework.length === 0) return null;
+  if (!goalNote && !lastLessonText) return null;
   return (
     <ListCard>
       {Boolean(goalNote) && (
@@ -18,9 +16,31 @@ export function LessonBrief({ lesson: { id, goalNote, learnerId } }) {
       {lastLessonText && (
         <ListRow icon="bookmark-outline" title={t('brief.position')} subtitle={lastLessonText} />
       )}
-      {homework.map((assignment) => (
-        <AssignmentStatusRow key={assignment.id} assignment={assignment} />
-      ))}
     </ListCard>
+  );
+}
+
+function PreviousHomework({ lessonId }) {
+  const { t } = useTranslation('homework');
+  const { data: homework = [] } = usePreviousHomeworkQuery(lessonId);
+  if (homework.length === 0) return null;
+  return (
+    <Section title={t('title')}>
+      <ListCard>
+        {homework.map((assignment) => (
+          <AssignmentStatusRow key={assignment.id} assignment={assignment} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** The goal note, where the learner stopped, and the status of the previous lesson's homework. */
+export function LessonBrief({ lesson }) {
+  return (
+    <>
+      <GoalCard lesson={lesson} />
+      <PreviousHomework lessonId={lesson.id} />
+    </>
   );
 }

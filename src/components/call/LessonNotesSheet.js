@@ -44,7 +44,6 @@ export function LessonNotesSheet({ lesson, corrections, actions, isOpen, onClose
   const hintKey = corrections.length === 0 ? 'notes.empty' : actions && 'notes.resolveHint';
   return (
     <Sheet title={t('notes.title')} isOpen={isOpen} onClose={onClose}>
-      <LessonBrief lesson={lesson} />
       {hintKey && <AppText color="mutedText">{t(hintKey)}</AppText>}
       <NoteList
         title={t('notes.today')}
@@ -56,6 +55,7 @@ export function LessonNotesSheet({ lesson, corrections, actions, isOpen, onClose
         corrections={earlierCorrections.reverse()}
         renderAction={renderAction}
       />
+      <LessonBrief lesson={lesson} />
     </Sheet>
   );
 }

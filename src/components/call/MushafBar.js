@@ -8,7 +8,7 @@ import { VersePickerSheet } from '../quran/VersePickerSheet';
 import { LessonNotesSheet } from './LessonNotesSheet';
 
 /** `status` has a Badge's props. The remaining props go to the notes sheet. */
-export function MushafBar({ verseKey, onNavigate, status, ...sheetProps }) {
+export function MushafBar({ verseKey, onNavigate, status, showsNotes = true, ...sheetProps }) {
   const { t } = useTranslation('call');
   const styles = useStyles();
   const [openSheet, setOpenSheet] = useState(null);
@@ -33,12 +33,14 @@ export function MushafBar({ verseKey, onNavigate, status, ...sheetProps }) {
             <Badge {...status} />
           </Column>
         )}
-        <Touchable onPress={() => setOpenSheet('notes')} style={styles.notes}>
-          <Badge
-            label={t('mushaf.noteCount', { count: noteCount })}
-            tone={noteCount > 0 ? 'danger' : 'neutral'}
-          />
-        </Touchable>
+        {showsNotes && (
+          <Touchable onPress={() => setOpenSheet('notes')} style={styles.notes}>
+            <Badge
+              label={t('mushaf.noteCount', { count: noteCount })}
+              tone={noteCount > 0 ? 'danger' : 'neutral'}
+            />
+          </Touchable>
+        )}
         <VersePickerSheet
           isOpen={openSheet === 'picker'}
           initialVerseKey={verseKey}

@@ -37,6 +37,7 @@ export function StudentWorkspace({ call, lesson, view, corrections }) {
             lesson={lesson}
             verseKey={pointer.verseKey}
             corrections={listedCorrections}
+            showsNotes={!view.concealment.isHidden}
             onNavigate={setOwnVerseKey}
           />
           <SharedMushaf
