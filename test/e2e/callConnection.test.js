@@ -6,6 +6,7 @@ import {
   expectPointer,
   getMushafWord,
   joinCall,
+  joinWithoutMedia,
   listConnectionStats,
   prepareLesson,
   startCall,
@@ -100,7 +101,9 @@ test('another phone takes over a call with its pointer and notes', async ({
   server,
   openPhone,
 }) => {
-  const { openCall, tutorPage, studentPage } = await startCall({ server, openPhone });
+  const { openCall } = await prepareLesson({ server, openPhone });
+  const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
+  await Promise.all([joinCall(tutorPage), joinWithoutMedia(studentPage)]);
   await getMushafWord(tutorPage, '1:2:1').click();
   await getButton(tutorPage, 'Vowel').click();
   await expect(getButton(studentPage, '1 note')).toBeVisible();
@@ -141,8 +144,7 @@ test('a view-only tutor receives media and can turn the microphone on', async ({
 }) => {
   const { openCall } = await prepareLesson({ server, openPhone });
   const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
-  await tutorPage.getByRole('radio', { name: 'View only' }).click();
-  await joinCall(tutorPage, { buttonName: 'Join to watch and listen' });
+  await joinWithoutMedia(tutorPage);
   await joinCall(studentPage);
   await expectIncomingVideo(tutorPage);
   await expect(studentPage.getByText('Fatima Zahra · muted')).toBeVisible();

@@ -1,9 +1,9 @@
 import { listUserRecords } from '../../server/services/account/records.js';
 import { expect, test } from '../support/browserFixtures.js';
-import { getMushafWord, joinCall, prepareLesson } from '../support/callSteps.js';
+import { getMushafWord, joinWithoutMedia, prepareLesson } from '../support/callSteps.js';
 import { createSurahPlan, getVerseCell, openCurrentSurah } from '../support/hifzSteps.js';
 import { createStudent } from '../support/marketplace.js';
-import { getButton, getVisibleText } from '../support/pageControls.js';
+import { getButton, getVisibleText, pressButton } from '../support/pageControls.js';
 import { setPhoneOffline } from '../support/preview.js';
 
 function expectSyncedKeys(server, { user }, collection, expectedKeys) {
@@ -91,6 +91,16 @@ test("a learner practises today's new verses", async ({ server, openPhone }) => 
   });
 });
 
+test("the overview opens a long surah's grid at the chosen juz", async ({ server, openPhone }) => {
+  const { user } = await createStudent(server);
+  const page = await openPhone('/hifz', { email: user.email });
+  await createSurahPlan(page, '2. Al-Baqarah');
+  await pressButton(page, 'Overview by juz');
+  await pressButton(page, 'Juz 2');
+  await pressButton(page, 'Al-Baqarah 142–252');
+  await expect(getVerseCell(page, 142)).toBeInViewport();
+});
+
 test('opening Hifz fetches the plan that was made on another phone', async ({
   server,
   openPhone,
@@ -138,7 +148,7 @@ test("a tutor's confirmation and correction reach the learner's grid", async ({
 
   const tutorPage = await openCall('tutor');
   await studentPage.goto(tutorPage.url());
-  await Promise.all([joinCall(tutorPage), joinCall(studentPage)]);
+  await Promise.all([joinWithoutMedia(tutorPage), joinWithoutMedia(studentPage)]);
   await getButton(tutorPage, 'Hifz').click();
   await expect(tutorPage.getByText('1 of 564 verses')).toBeVisible();
   await tutorPage.getByRole('button', { name: /New.*An-Nas 1/ }).click();

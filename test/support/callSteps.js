@@ -24,6 +24,12 @@ export async function joinCall(page, { buttonName = 'Join now', configuration } 
   await page.getByTestId('shared-mushaf').waitFor();
 }
 
+/** Encoding video takes most of a call's CPU time, so a test that needs none joins this way. */
+export async function joinWithoutMedia(page) {
+  await page.getByRole('radio', { name: 'View only' }).click();
+  await joinCall(page, { buttonName: 'Join to watch and listen' });
+}
+
 /** Books a lesson that starts now. `openCall(role, options)` opens a phone on its pre-join screen. */
 export async function prepareLesson({ server, openPhone }) {
   const accounts = await createStartingLesson(server);

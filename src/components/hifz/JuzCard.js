@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatVerseKey } from '@rehal/domain/verseKeys';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useVerseLabels } from '../../hooks/useVerseLabels';
+import { useHifzLabels } from '../../hooks/hifz/useHifzLabels';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText, Column, Icon, ListCard, ListRow, ProgressBar, Row, Touchable } from '../kit';
@@ -18,18 +19,22 @@ function describeCounts(t, { knownCount, verseCount, revisionCount }) {
 const SegmentRow = memo(function SegmentRow({ segment }) {
   const { t } = useTranslation('hifz');
   const { navigate } = useNavigation();
-  const { getSurahName } = useVerseLabels();
-  const { surah, knownCount, verseCount, revisionCount } = segment;
+  const { formatPassage } = useHifzLabels();
+  const { surah, firstVerse, lastVerse, knownCount, verseCount, revisionCount } = segment;
+  const range = {
+    firstVerseKey: formatVerseKey({ surah, verse: firstVerse }),
+    lastVerseKey: formatVerseKey({ surah, verse: lastVerse }),
+  };
   const isSecure = knownCount === verseCount && revisionCount === 0;
   return (
     <ListRow
       leading={<NumberStar number={surah} />}
-      title={getSurahName(surah)}
+      title={formatPassage(range)}
       subtitle={describeCounts(t, segment)}
       trailing={
         isSecure ? <Icon name="checkmark-circle" size="large" color="primary" /> : undefined
       }
-      onPress={() => navigate('HifzSurah', { surah })}
+      onPress={() => navigate('HifzSurah', { surah, verse: firstVerse })}
     />
   );
 });

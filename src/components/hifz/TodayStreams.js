@@ -21,10 +21,10 @@ function StreamRow({ name, ranges, isDone, onOpen }) {
       {...STREAM_TILES[name]}
       title={joinDetails([t(`streams.${name}.title`), rangeText])}
       subtitle={joinDetails([
+        ranges.length > 1 && t('streams.morePassages', { count: ranges.length - 1 }),
         isDone && t('streams.done'),
-        ranges.length > 1 && t('streams.passageCount', { count: ranges.length }),
         !isDone && ranges.length === 1 && t(`streams.${name}.hint`),
-        wordCount && t('streams.wordCount', { count: wordCount }),
+        !isDone && wordCount && t('streams.wordCount', { count: wordCount }),
       ])}
       trailing={isDone ? <Icon name="checkmark-circle" size="large" color="primary" /> : undefined}
       onPress={() => onOpen(ranges, name)}

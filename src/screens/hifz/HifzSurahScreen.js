@@ -3,6 +3,7 @@ import { listVerseStates } from '@rehal/domain/hifz/records';
 import { isKnown } from '@rehal/domain/hifz/scheduling';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GridScrollView } from '../../components/hifz/grid/GridScrollView';
 import { SelectionActions } from '../../components/hifz/grid/SelectionActions';
 import { StatusLegend } from '../../components/hifz/grid/StatusLegend';
 import { VerseGrid } from '../../components/hifz/grid/VerseGrid';
@@ -27,8 +28,9 @@ function MilestoneNotice({ surah }) {
   return <Notice icon="ribbon" tone="accent" message={message} />;
 }
 
+/** The grid of `surah`, which opens at the optional `verse`. */
 export function HifzSurahScreen({ route }) {
-  const { surah } = route.params;
+  const { surah, verse } = route.params;
   const { t } = useTranslation('hifz');
   const { getSurahName } = useVerseLabels();
   const { label } = useSelectedLearner();
@@ -64,17 +66,23 @@ export function HifzSurahScreen({ route }) {
     />
   );
   return (
-    <Screen header={<Header title={getSurahName(surah)} subtitle={subtitle} />} footer={footer}>
-      <SurahBanner surah={surah} />
-      <MilestoneNotice surah={surah} />
-      <AppText color="mutedText">{t('grid.instruction')}</AppText>
-      <VerseGrid
-        states={states}
-        heardVerses={heardVerses}
-        selection={selection}
-        onPress={selectVerse}
-      />
-      <StatusLegend showsHeard />
+    <Screen
+      header={<Header title={getSurahName(surah)} subtitle={subtitle} />}
+      footer={footer}
+      isScrollable={false}
+    >
+      <GridScrollView initialVerse={verse}>
+        <SurahBanner surah={surah} />
+        <MilestoneNotice surah={surah} />
+        <AppText color="mutedText">{t('grid.instruction')}</AppText>
+        <VerseGrid
+          states={states}
+          heardVerses={heardVerses}
+          selection={selection}
+          onPress={selectVerse}
+        />
+        <StatusLegend showsHeard />
+      </GridScrollView>
       <MilestoneDialog {...milestone} />
     </Screen>
   );

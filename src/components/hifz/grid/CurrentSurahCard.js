@@ -14,7 +14,7 @@ export function CurrentSurahCard({ surah, verse }) {
       verse={verse}
       states={states}
       confirmations={confirmations}
-      onPress={() => navigate('HifzSurah', { surah })}
+      onPress={() => navigate('HifzSurah', { surah, verse })}
     />
   );
 }

@@ -9,6 +9,7 @@ export const COLUMN_COUNT = 7;
 // Rounded down, so that the last column never wraps.
 const CELL_WIDTH = '14.28%';
 const SELECTION_WIDTH = 2;
+export const CELL_HEIGHT = MIN_TARGET_SIZE + SELECTION_WIDTH;
 // Three digits must fit in a cell.
 const MAX_FONT_SCALE = 1.4;
 
@@ -56,7 +57,7 @@ export const VerseCell = memo(function VerseCell({ verse, status, isHeard, isSel
 const useStyles = createStyleHook((colors) => ({
   cell: {
     width: CELL_WIDTH,
-    height: MIN_TARGET_SIZE + SELECTION_WIDTH,
+    height: CELL_HEIGHT,
     borderWidth: SELECTION_WIDTH,
     borderRadius: RADIUS.small + SELECTION_WIDTH,
     borderColor: 'transparent',
