@@ -1,7 +1,7 @@
 import { TEST_TONES_RECITER } from '../../dev/audio/testTones.js';
 import { expect, test } from '../support/browserFixtures.js';
 import { addCorrection } from '../support/calls.js';
-import { getMushafWord, goToVerse, joinCall, prepareLesson } from '../support/callSteps.js';
+import { getMushafWord, goToVerse, joinWithoutMedia, prepareLesson } from '../support/callSteps.js';
 import { createHomework, putHomework } from '../support/homework.js';
 import { getPassageWord, recordAudio } from '../support/homeworkSteps.js';
 import { attendLesson, bookLesson } from '../support/marketplace.js';
@@ -34,7 +34,7 @@ test('a correction leads through homework and a review to the progress chart', a
   const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
 
   await test.step('the tutor corrects a word in a lesson', async () => {
-    await Promise.all([joinCall(tutorPage), joinCall(studentPage)]);
+    await Promise.all([joinWithoutMedia(tutorPage), joinWithoutMedia(studentPage)]);
     await goToVerse(tutorPage, '113:1', 'Al-Falaq 1');
     await getMushafWord(tutorPage, '113:1:4').click();
     await getButton(tutorPage, 'Qalqalah').click();
@@ -165,6 +165,24 @@ test('corrected words can be practised offline after a restart', async ({ server
   await page.reload();
   await row.click();
   await expect(page.getByText('Further back than kaf.')).toBeVisible();
+});
+
+test('practice waits for new corrections when the saved list is empty', async ({
+  server,
+  openPhone,
+}) => {
+  const { student, tutor, lesson } = await createHomework(server);
+  const listUrl = `**/learners/${lesson.learnerId}/corrections`;
+  const page = await openPhone('/', { email: student.user.email });
+  await Promise.all([page.waitForResponse(listUrl), page.goto('/learn')]);
+  await getButtonContaining(page, 'Record Al-Falaq').waitFor();
+  await addCorrection(tutor, lesson);
+  // The request stays pending.
+  await page.route(listUrl, () => {});
+  await page.goto(`/progress/${lesson.learnerId}`);
+  await getButton(page, 'Practise corrected words').click();
+  await page.getByRole('heading', { name: 'Practice', exact: true }).waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
 test('a refused recording stays playable after a restart', async ({ server, openPhone }) => {

@@ -14,8 +14,11 @@ function LessonPractice({ lessonId, title }) {
 }
 
 function LearnerPractice({ learnerId, title }) {
+  const query = usePracticeCorrectionsQuery(learnerId);
+  // A saved empty list can predate the tutor's latest corrections.
+  const isAwaitingList = query.isFetching && query.data?.length === 0;
   return (
-    <QueryScreen query={usePracticeCorrectionsQuery(learnerId)} title={title}>
+    <QueryScreen query={isAwaitingList ? { ...query, data: undefined } : query} title={title}>
       {(corrections) => <PracticeSession corrections={corrections} />}
     </QueryScreen>
   );

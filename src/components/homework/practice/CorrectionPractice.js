@@ -22,13 +22,13 @@ export function CorrectionPractice({ correction }) {
   const unitId = getCorrectionUnitId(correction);
   return (
     <>
-      <CorrectionCard correction={correction} showsVerse={scope === 'verse'} />
       <SegmentedControl
         label={t('practice.title')}
         options={SCOPES.map((value) => ({ value, label: t(`practice.scopes.${value}`) }))}
         value={scope}
         onChange={setScope}
       />
+      <CorrectionCard correction={correction} showsVerse={scope === 'verse'} />
       <RecordAndCompare passage={passages[scope]} />
       {unitId && (
         <ListCard>
