@@ -8,7 +8,7 @@ import { AppText, EmptyState, QueryView } from '../kit';
 import { ArticleCard } from './ArticleCard';
 import { ArticleList } from './ArticleList';
 
-function Excerpt({ text, terms }) {
+function MatchedParagraph({ text, terms }) {
   const styles = useStyles();
   return createExcerpt(text, terms).map((word, index) => (
     <Text key={index} style={word.isMatch && styles.match}>{`${word.text} `}</Text>
@@ -20,7 +20,9 @@ function ResultCard({ article, match, terms }) {
   return (
     <ArticleCard
       article={article}
-      description={match ? <Excerpt text={match.blockText} terms={terms} /> : article.summary}
+      description={
+        match ? <MatchedParagraph text={match.blockText} terms={terms} /> : article.summary
+      }
       onPress={() =>
         navigation.navigate('Article', { articleId: article.id, blockIndex: match?.blockIndex })
       }

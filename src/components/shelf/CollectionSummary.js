@@ -2,7 +2,7 @@ import { hasProgress } from '@rehal/domain/shelf/progress';
 import { useTranslation } from 'react-i18next';
 import { usePositionRecords } from '../../hooks/shelf/useReadingPositions';
 import { AppText, Column, HeroCard, ProgressBar } from '../kit';
-import { LanguageNotice } from './ShelfNotices';
+import { UntranslatedNotice } from './ShelfNotices';
 
 export function CollectionSummary({ collectionId, articles }) {
   const { t } = useTranslation('shelf');
@@ -26,7 +26,7 @@ export function CollectionSummary({ collectionId, articles }) {
           />
         </Column>
       </HeroCard>
-      <LanguageNotice articles={articles} />
+      <UntranslatedNotice articles={articles} />
     </Column>
   );
 }

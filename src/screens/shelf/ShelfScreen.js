@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListCard, ListRow, QueryView, Screen, TabHeader } from '../../components/kit';
 import { CollectionGrid } from '../../components/shelf/CollectionGrid';
-import { AuthorshipNotice, LanguageNotice } from '../../components/shelf/ShelfNotices';
+import { AuthorshipNotice, UntranslatedNotice } from '../../components/shelf/ShelfNotices';
 import { SuggestionCard } from '../../components/shelf/SuggestionCard';
 import { useArticlesQuery } from '../../data/shelf';
 
@@ -24,7 +24,7 @@ function ShelfContents({ articles }) {
           />
         </ListCard>
       ))}
-      <LanguageNotice articles={articles} />
+      <UntranslatedNotice articles={articles} />
       <AuthorshipNotice />
     </>
   );

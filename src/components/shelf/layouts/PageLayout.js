@@ -13,7 +13,7 @@ import { ArticleHeader } from '../ArticleHeader';
 import { ArticleText } from '../ArticleText';
 import { ArticleBlock } from '../blocks/ArticleBlock';
 import { Illustration } from '../Illustration';
-import { LanguageNotice } from '../ShelfNotices';
+import { UntranslatedNotice } from '../ShelfNotices';
 
 // A block with only its last line on screen has been read.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 20 };
@@ -36,7 +36,7 @@ function TitlePage() {
         </ArticleText>
         <ArticleText color="mutedText">{article.summary}</ArticleText>
       </Column>
-      <LanguageNotice articles={[article]} />
+      <UntranslatedNotice articles={[article]} />
     </Column>
   );
 }

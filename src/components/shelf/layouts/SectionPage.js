@@ -3,7 +3,7 @@ import { useArticle } from '../../../hooks/shelf/useArticle';
 import { SPACING } from '../../../theme';
 import { Column } from '../../kit';
 import { ArticleBlock } from '../blocks/ArticleBlock';
-import { LanguageNotice } from '../ShelfNotices';
+import { UntranslatedNotice } from '../ShelfNotices';
 
 /** The blocks of one section, between `header` and `footer`. A new section starts at its top. */
 export function SectionPage({ section, header, footer }) {
@@ -11,7 +11,7 @@ export function SectionPage({ section, header, footer }) {
   return (
     <ScrollView key={section.blockIndex} contentContainerStyle={styles.content}>
       <Column gap="sm">
-        {section.blockIndex === 0 && <LanguageNotice articles={[article]} />}
+        {section.blockIndex === 0 && <UntranslatedNotice articles={[article]} />}
         {header}
       </Column>
       {section.blocks.map((block, index) => (

@@ -10,7 +10,7 @@ import { ArticleHeader } from '../ArticleHeader';
 import { ArticleText } from '../ArticleText';
 import { SectionPage } from './SectionPage';
 
-function StepButtons({ stepIndex, isLastStep, onSelect }) {
+function StepNavigation({ stepIndex, isLastStep, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -48,7 +48,7 @@ export function StepsLayout({ tracker }) {
       isScrollable={false}
       header={<ArticleHeader title={article.title} subtitle={stepLabel} />}
       footer={
-        <StepButtons stepIndex={sectionIndex} isLastStep={isLastStep} onSelect={handleSelect} />
+        <StepNavigation stepIndex={sectionIndex} isLastStep={isLastStep} onSelect={handleSelect} />
       }
     >
       <ProgressBar
