@@ -1,5 +1,9 @@
-import { longPressWord } from '../support/pageControls.js';
-import { findPrintedLine, pressPrintedWord } from '../support/printedPageSteps.js';
+import { longPressWord, waitForScrollIdle } from '../support/pageControls.js';
+import {
+  findPrintedLine,
+  longPressPrintedWord,
+  pressPrintedWord,
+} from '../support/printedPageSteps.js';
 import { test } from '../support/screenshotFixtures.js';
 
 function getButton(page, name) {
@@ -13,7 +17,11 @@ test('Read tab, search and bookmarks', async ({ openPhone, captureScreen, t }) =
 
   for (const verseKey of ['18:10', '67:12']) {
     await page.goto(`/reader/${verseKey}`);
-    await getButton(page, t('reader:verse.actions', { verseKey })).click();
+    const actionsButton = getButton(page, t('reader:verse.actions', { verseKey }));
+    // The list reuses a card for another verse while it scrolls to the opening one.
+    await actionsButton.waitFor();
+    await waitForScrollIdle(page);
+    await actionsButton.click();
     await captureScreen(page, 'reader-verse-actions');
     await getButton(page, t('reader:actions.bookmark')).click();
   }
@@ -90,11 +98,14 @@ test('settings and downloads', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'reader-packs');
 });
 
-for (const layout of ['word', 'page']) {
+for (const [layout, longPress] of [
+  ['word', longPressWord],
+  ['page', longPressPrintedWord],
+]) {
   test(`recitation in the ${layout} layout`, async ({ openPhone, captureScreen, t }) => {
     const page = await openPhone('/reader/113:3', { preferences: { layout } });
     await page.waitForLoadState('networkidle');
-    await longPressWord(page, '113:3:1');
+    await longPress(page, '113:3:1');
     await getButton(page, t('reader:actions.repeat')).click();
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await captureScreen(page, `reader-recitation-${layout}`);
