@@ -44,7 +44,7 @@ export function CodeStep({ email, onChangeEmail }) {
   return (
     <SignInStep
       title={t('code.title')}
-      message={t('code.message', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+      message={t('code.message')}
       form={form}
       submitLabel={t('code.submit')}
       onBack={onChangeEmail}
@@ -57,6 +57,7 @@ export function CodeStep({ email, onChangeEmail }) {
         form={form}
         name="code"
         label={t('code.label')}
+        hint={t('code.hint', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={form.submitForm}
