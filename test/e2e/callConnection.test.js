@@ -44,7 +44,9 @@ test('media flows both ways through coturn with a relay-only ICE policy', async 
   try {
     server.context.settings.turnUrls = [turnUrl];
     const configuration = { iceTransportPolicy: 'relay' };
-    const { pages } = await startCall({ server, openPhone }, { configuration });
+    const { pages } = await startCall({ server, openPhone }, (page) =>
+      joinCall(page, { configuration }),
+    );
     await expectIncomingVideo(...pages);
     await expectIncomingAudio(...pages);
     const candidates = (await listConnectionStats(pages[0])).filter(
@@ -151,6 +153,20 @@ test('a view-only tutor receives media and can turn the microphone on', async ({
 
   await getButton(tutorPage, 'Unmute').click();
   await expectIncomingAudio(studentPage);
+});
+
+test('leaving releases the camera and the microphone', async ({ server, openPhone }) => {
+  const { tutorPage, studentPage } = await startCall({ server, openPhone });
+  const stream = await studentPage
+    .getByTestId('local-video')
+    .evaluateHandle((video) => video.srcObject);
+  await getButton(studentPage, 'Leave').click();
+  await getButton(studentPage.getByRole('dialog'), 'Leave').click();
+  await expect(tutorPage.getByText('Not here yet')).toBeVisible();
+  const states = await stream.evaluate((media) =>
+    media.getTracks().map(({ readyState }) => readyState),
+  );
+  expect(states).toEqual(['ended', 'ended']);
 });
 
 test('offers to rejoin after 30 s without a connection', async ({ server, openPhone }) => {

@@ -41,12 +41,16 @@ export async function prepareLesson({ server, openPhone }) {
   return { ...accounts, openCall };
 }
 
-/** Like `prepareLesson`, and both people have joined. */
-export async function startCall(fixtures, joinOptions) {
+/** Like `prepareLesson`, and both people have joined through `joinPage(page)`. */
+export async function startCall(fixtures, joinPage = joinCall) {
   const call = await prepareLesson(fixtures);
   const pages = await Promise.all([call.openCall('tutor'), call.openCall('student')]);
-  await Promise.all(pages.map((page) => joinCall(page, joinOptions)));
+  await Promise.all(pages.map((page) => joinPage(page)));
   return { ...call, pages, tutorPage: pages[0], studentPage: pages[1] };
+}
+
+export function startCallWithoutMedia(fixtures) {
+  return startCall(fixtures, joinWithoutMedia);
 }
 
 export function listConnectionStats(page) {
