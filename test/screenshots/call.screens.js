@@ -58,6 +58,7 @@ test('live lesson', async ({ openPhone, server, captureScreen, t }) => {
 
   await pressButton('call:tools.board');
   await tutorPage.getByRole('dialog').getByRole('button').nth(1).click();
+  await tutorPage.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen(tutorPage, 'call-board');
   await pressButton('call:tools.mushaf');
 

@@ -21,6 +21,9 @@ test("Maryam's Hifz", async ({ openPhone, server, captureScreen, t }) => {
   const page = await openPhone('/learn', { email: parent.email });
   await page.getByRole('radio', { name: 'Maryam' }).click();
   const tile = page.getByRole('button', { name: '13–15' });
+  // The homework loads above the tile, and moves it.
+  await page.getByText(t('homework:practice.hint')).waitFor();
+  await page.getByText(t('homework:statuses.submitted')).waitFor();
   await tile.scrollIntoViewIfNeeded();
   await captureScreen(page, 'hifz-tile');
   await tile.click();
