@@ -22,7 +22,7 @@ function useLearnerKey() {
   return getLearnerKey(useSelectedLearner().learnerId, useUser()?.id ?? null);
 }
 
-function useToday() {
+function useCurrentDayNumber() {
   const { viewerTz } = useFormatters();
   const nowMs = useServerNow(MINUTE_MS);
   return useMemo(() => getDayNumber(nowMs, viewerTz), [nowMs, viewerTz]);
@@ -33,7 +33,7 @@ export function useHifzSource() {
   const learnerKey = useLearnerKey();
   const partitions = useRecordStore((state) => state.collections[HIFZ_VERSES_COLLECTION.name]);
   const { correctedAtByVerseKey } = useHifzFeedback();
-  const today = useToday();
+  const today = useCurrentDayNumber();
   return useMemo(
     () => ({ learnerKey, partitions, correctedAtByVerseKey, today }),
     [learnerKey, partitions, correctedAtByVerseKey, today],
@@ -72,7 +72,7 @@ export function useMilestones() {
 
 export function usePracticeDays() {
   const records = usePartitionRecords(HIFZ_DAYS_COLLECTION.name, useLearnerKey());
-  const today = useToday();
+  const today = useCurrentDayNumber();
   return useMemo(
     () => summarizePracticeDays(new Set(records.map(({ key }) => getKeySuffix(key))), today),
     [records, today],

@@ -7,7 +7,7 @@ import { findCollection } from '@rehal/domain/sync/registry';
 
 const COLLECTIONS_URL = new URL('../../../domain/sync/collections/', import.meta.url);
 
-for (const fileName of readdirSync(COLLECTIONS_URL)) {
+for (const fileName of readdirSync(COLLECTIONS_URL).filter((name) => name.endsWith('.js'))) {
   test(`the registry lists the collections of ${fileName}`, async () => {
     const moduleExports = Object.values(await import(new URL(fileName, COLLECTIONS_URL)));
     const collections = moduleExports.filter((value) => value.valueSchema);
