@@ -37,7 +37,7 @@ export function useSaveDraftMutation(assignment) {
       await files.importFile(uri, draft.file.path);
       await replaceDraft(files, assignment.id, draft);
     },
-    onError: () => showErrorToast({ code: 'storage_full' }),
+    onError: showErrorToast,
   });
 }
 
