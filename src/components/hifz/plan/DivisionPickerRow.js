@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocationSearch } from '../../../data/search';
 import { useHifzLabels } from '../../../hooks/hifz/useHifzLabels';
 import { useLocationLabels } from '../../../hooks/useLocationLabels';
-import { Button, Column, EmptyState, ListRow, OptionRow, Row, SearchField, Sheet } from '../../kit';
+import { Button, Column, EmptyState, ListRow, OptionRow, SearchField, Sheet } from '../../kit';
 
 // Most learners begin at the end of the Quran, so the lists do too.
 const LISTED_NUMBERS = { juz: [...JUZ_NUMBERS].reverse(), surah: [...SURAH_NUMBERS].reverse() };
@@ -17,7 +17,7 @@ function toggleNumber(numbers, number) {
     : [...numbers, number].sort((first, second) => first - second);
 }
 
-function DivisionOptions({ kind, value, onChange, onDone }) {
+function DivisionOptions({ kind, value, onChange }) {
   const { t } = useTranslation();
   const { describeLocation } = useLocationLabels();
   const [queryText, setQueryText] = useState('');
@@ -25,12 +25,7 @@ function DivisionOptions({ kind, value, onChange, onDone }) {
   const numbers = queryText.trim() ? matches.map(({ number }) => number) : LISTED_NUMBERS[kind];
   return (
     <>
-      <Row>
-        <Column isFlexible>
-          <SearchField placeholder={t('search')} value={queryText} onChangeText={setQueryText} />
-        </Column>
-        <Button isCompact label={t('done')} onPress={onDone} />
-      </Row>
+      <SearchField placeholder={t('search')} value={queryText} onChangeText={setQueryText} />
       {numbers.length === 0 && (
         <EmptyState icon="search-outline" title={t('reader:search.noResults')} />
       )}
@@ -68,8 +63,14 @@ export function DivisionPickerRow({ title, kind, value, onChange }) {
         subtitle={value.length > 0 ? formatValue(value) : t('plan.noneChosen')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isTall title={title} isOpen={isOpen} onClose={closeSheet}>
-        <DivisionOptions kind={kind} value={value} onChange={onChange} onDone={closeSheet} />
+      <Sheet
+        isTall
+        title={title}
+        footer={<Button label={t('common:done')} onPress={closeSheet} />}
+        isOpen={isOpen}
+        onClose={closeSheet}
+      >
+        <DivisionOptions kind={kind} value={value} onChange={onChange} />
       </Sheet>
     </>
   );
