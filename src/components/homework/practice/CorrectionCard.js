@@ -41,12 +41,14 @@ export function CorrectionCard({ correction, showsVerse }) {
         </Row>
       )}
       <Column gap="xs">
-        <AppText isCentered variant="header">
-          {getCorrectionTitle(correction)}
-        </AppText>
-        <AppText isCentered variant="caption" color="mutedText">
-          {describeCorrection(correction)}
-        </AppText>
+        <Row isWrapping style={styles.title}>
+          <AppText isCentered variant="header">
+            {getCorrectionTitle(correction)}
+          </AppText>
+          <AppText isCentered variant="caption" color="mutedText">
+            {describeCorrection(correction)}
+          </AppText>
+        </Row>
         {Boolean(correction.note) && <UserText isCentered>{correction.note}</UserText>}
         {span && (
           <AppText isCentered color="mutedText">
@@ -60,4 +62,5 @@ export function CorrectionCard({ correction, showsVerse }) {
 
 const styles = StyleSheet.create({
   word: { minHeight: 2 * WORD_FONT_SIZE, justifyContent: 'center' },
+  title: { justifyContent: 'center', rowGap: 0 },
 });
