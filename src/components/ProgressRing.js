@@ -4,7 +4,14 @@ import { useTheme } from '../theme';
 import { getProgressProps } from './ProgressBar';
 
 /** `fraction` is from 0 to 1, the sizes are in points, and `children` are centred in the ring. */
-export function ProgressRing({ label, fraction, diameter, strokeWidth, children }) {
+export function ProgressRing({
+  label,
+  fraction,
+  diameter,
+  strokeWidth,
+  trackColor = 'selectedFill',
+  children,
+}) {
   const { colors } = useTheme();
   const center = diameter / 2;
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, fill: 'none', strokeWidth };
@@ -13,7 +20,7 @@ export function ProgressRing({ label, fraction, diameter, strokeWidth, children 
   return (
     <View {...getProgressProps(label, fraction)} style={[styles.ring, size]}>
       <Svg aria-hidden {...size} style={styles.circles}>
-        <Circle {...circle} stroke={colors.selectedFill} />
+        <Circle {...circle} stroke={colors[trackColor]} />
         <Circle
           {...circle}
           stroke={colors.primary}

@@ -29,7 +29,7 @@ export function SurahDownloadButton({ item, transfer, title }) {
   if (actionName === 'cancel') {
     return (
       <Touchable aria-label={label} onPress={() => cancelDownload(item)} style={styles.cancel}>
-        <ProgressRing label={title} fraction={transfer.fraction} {...RING_SIZE}>
+        <ProgressRing label={title} fraction={transfer.fraction} trackColor="border" {...RING_SIZE}>
           <Icon name="stop" size="tiny" color="primary" />
         </ProgressRing>
       </Touchable>
