@@ -102,3 +102,15 @@ export function isWithinSchedule(schedule, lesson) {
     (interval) => interval.startMs <= startMs && endMs <= interval.endMs,
   );
 }
+
+function isOnBlockedDate({ tz, blockedDates = [] }, { startAt }) {
+  return blockedDates.map(getEpochMs).includes(getWallClockDateMs(startAt, tz));
+}
+
+/** True when the change of schedule puts `lesson` outside the hours, or blocks its date. */
+export function isAffectedByChange(lesson, oldSchedule, newSchedule) {
+  return (
+    (isWithinSchedule(oldSchedule, lesson) && !isWithinSchedule(newSchedule, lesson)) ||
+    (!isOnBlockedDate(oldSchedule, lesson) && isOnBlockedDate(newSchedule, lesson))
+  );
+}

@@ -1,4 +1,4 @@
-import { isWithinSchedule } from '@rehal/domain/marketplace/schedule';
+import { isAffectedByChange } from '@rehal/domain/marketplace/schedule';
 import { normalizeSearchText } from '@rehal/domain/textInput';
 import { findRecord } from '../../queries.js';
 import { notifyAdministrators } from '../notices/notifyAdministrators.js';
@@ -63,10 +63,12 @@ export function saveAvailability(context, tutorId, schedule) {
   return context.database.runTransaction(async (transaction) => {
     const profile = await findTutorProfile(context, tutorId, transaction);
     const lessons = await listDetailedLessons(context, { tutorId, state: 'booked' }, transaction);
-    const coveredLessons = lessons.filter((lesson) => isWithinSchedule(profile, lesson));
+    const oldSchedule = profile.toJSON();
     await profile.update(schedule, { transaction });
     await rebuildSlotIndex(context, profile, transaction);
-    const affectedLessons = coveredLessons.filter((lesson) => !isWithinSchedule(profile, lesson));
+    const affectedLessons = lessons.filter((lesson) =>
+      isAffectedByChange(lesson, oldSchedule, profile),
+    );
     return { profile, affectedLessons };
   });
 }

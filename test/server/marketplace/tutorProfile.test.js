@@ -107,6 +107,19 @@ test('new hours do not list a lesson that was already outside the old ones', asy
   assert.deepEqual(body.affectedLessons, []);
 });
 
+test('a new day off lists a lesson that was already outside the hours', async (t) => {
+  const { tutor, lesson } = await startWithLesson(t);
+  const schedule = { ...ALWAYS_AVAILABLE, rules: [] };
+  await tutor.api.put('/me/availability').send(schedule).expect(200);
+  const { body } = await tutor.api
+    .put('/me/availability')
+    .send({ ...schedule, blockedDates: ['2027-03-03'] });
+  assert.deepEqual(
+    body.affectedLessons.map(({ id }) => id),
+    [lesson.id],
+  );
+});
+
 test('refuses a rule that is empty or malformed', async (t) => {
   const { tutor } = await startMarketplace(t);
   for (const rule of [
