@@ -113,6 +113,7 @@ test('the Learn tab and lessons', async ({ openPhone, server, captureScreen, t }
 
   const page = await openPhone('/learn', AS_PARENT);
   await page.getByText(t('lessons:rating.prompt')).waitFor();
+  await page.getByRole('radio', { name: 'Yusuf' }).waitFor();
   await captureScreen(page, 'learn');
   await pressFirstButton(page, t('lessons:learners.addTitle'));
   await captureScreen(page, 'learner-add');

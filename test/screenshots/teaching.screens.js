@@ -25,6 +25,13 @@ test('dashboard', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'teaching-unfinished-reports');
 });
 
+test('public profile', async ({ openPhone, captureScreen, t }) => {
+  const page = await openPhone('/learn', { email: TEST_LOGINS.tutor.email });
+  await pressFirstButton(page, t('teaching:today.publicProfile'));
+  await getButton(page, t('tutors:slots.nextWeek')).waitFor();
+  await captureScreen(page, 'teaching-public-profile');
+});
+
 test('profile editor', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone('/learn', { email: TEST_LOGINS.tutor.email });
   await pressFirstButton(page, t('teaching:profile.hint'));

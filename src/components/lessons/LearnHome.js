@@ -20,7 +20,7 @@ export function LearnHome() {
       <AdminCard />
       {user && <LearnerSwitcher />}
       {isSignedIn ? <LessonOverview /> : <GuestWelcome />}
-      <Section title={t('home.keepGoing')}>
+      <Section title={t(isSignedIn ? 'home.keepGoing' : 'home.selfStudy')}>
         <AdaptiveRow gap="md" style={styles.tiles}>
           <AdaptiveColumn>
             <TajweedProgressTile />

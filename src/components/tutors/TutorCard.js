@@ -43,14 +43,22 @@ function NextSlotRow({ nextSlotAt }) {
   );
 }
 
+/** The number is isolated by itself, so that it stays beside the star from right to left. */
+function AverageRating({ rating }) {
+  const { formatRating } = useTutorLabels();
+  return (
+    <>
+      <Icon name="star" size="tiny" color="star" /> {joinDetails([formatRating(rating)])}{' '}
+    </>
+  );
+}
+
 export function TutorCard({ tutor, onPress }) {
   const { t } = useTranslation('tutors');
   const { formatDuration } = useFormatters();
-  const { formatLanguages, formatPrice, formatRating, getTutorName } = useTutorLabels();
+  const { formatLanguages, formatPrice, getTutorName } = useTutorLabels();
   const isRated = tutor.ratingCount > 0;
-  const ratingText = isRated
-    ? `${formatRating(tutor.ratingAvg)} (${tutor.ratingCount})`
-    : t('newTutor');
+  const ratingCountText = isRated ? `(${tutor.ratingCount})` : t('newTutor');
   return (
     <Card onPress={onPress} style={styles.card}>
       <AdaptiveRow gap="md">
@@ -58,9 +66,8 @@ export function TutorCard({ tutor, onPress }) {
         <AdaptiveColumn>
           <TutorName variant="header" tutor={tutor} />
           <AppText variant="caption" color="mutedText">
-            {isRated && <Icon name="star" size="tiny" color="star" />}
-            {isRated && ' '}
-            {joinDetails([ratingText, formatLanguages(tutor.languages)])}
+            {isRated && <AverageRating rating={tutor.ratingAvg} />}
+            {joinDetails([ratingCountText, formatLanguages(tutor.languages)])}
           </AppText>
         </AdaptiveColumn>
         <Column style={styles.price}>
