@@ -35,6 +35,21 @@ async function controlNetwork(page) {
   return setOffline;
 }
 
+function setCameraPermission(page, cameraState) {
+  return page.evaluate((state) => {
+    navigator.permissions.query = async ({ name }) => ({
+      state: name === 'camera' ? state : 'granted',
+    });
+  }, cameraState);
+}
+
+/** Starts on the pre-join screen, and makes it request the camera again. */
+async function denyCamera(page) {
+  await page.getByRole('radio', { name: 'View only' }).click();
+  await setCameraPermission(page, 'denied');
+  await page.getByRole('radio', { name: 'Video' }).click();
+}
+
 test('media flows both ways through coturn with a relay-only ICE policy', async ({
   server,
   openPhone,
@@ -123,13 +138,7 @@ test('another phone takes over a call with its pointer and notes', async ({
 test('a student whose camera is denied joins with audio only', async ({ server, openPhone }) => {
   const { openCall } = await prepareLesson({ server, openPhone });
   const [tutorPage, studentPage] = await Promise.all([openCall('tutor'), openCall('student')]);
-  await studentPage.getByRole('radio', { name: 'View only' }).click();
-  await studentPage.evaluate(() => {
-    navigator.permissions.query = async ({ name }) => ({
-      state: name === 'camera' ? 'denied' : 'granted',
-    });
-  });
-  await studentPage.getByRole('radio', { name: 'Video' }).click();
+  await denyCamera(studentPage);
   await expect(studentPage.getByText("Rehal can't use your camera")).toBeVisible();
   await expect(studentPage.getByText('Your microphone is working')).toBeVisible();
 
@@ -138,6 +147,19 @@ test('a student whose camera is denied joins with audio only', async ({ server, 
   await expectIncomingAudio(tutorPage, studentPage);
   await expectIncomingVideo(studentPage);
   await expect(tutorPage.getByText('Camera off')).toBeVisible();
+});
+
+test('the camera starts on the return from allowing it in the settings', async ({
+  server,
+  openPhone,
+}) => {
+  const { openCall } = await prepareLesson({ server, openPhone });
+  const page = await openCall('student');
+  await denyCamera(page);
+  await getButton(page, 'Open settings').click();
+  await setCameraPermission(page, 'granted');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByTestId('local-video')).toBeVisible();
 });
 
 test('a view-only tutor receives media and can turn the microphone on', async ({

@@ -7,6 +7,7 @@ import { RADIUS } from '../../theme';
 import { Button, Header, Notice, Screen, SegmentedControl } from '../kit';
 import { LessonBrief } from './LessonBrief';
 import { MicrophoneCheck } from './MicrophoneCheck';
+import { MissingMediaNotice } from './MissingMediaNotice';
 import { SelfView } from './SelfView';
 
 const KINDS_BY_MODE = { video: ['audio', 'video'], audioOnly: ['audio'], viewOnly: [] };
@@ -42,12 +43,7 @@ export function PreJoin({ call, lesson, onJoin }) {
         onChange={(mode) => call.openMedia(KINDS_BY_MODE[mode])}
       />
       {isMediaReady && missingKinds.length > 0 && (
-        <Notice
-          tone="warning"
-          message={t(`unavailable.${missingKinds.length > 1 ? 'both' : missingKinds[0]}`)}
-          actionLabel={t('openSettings')}
-          onAction={call.openSettings}
-        />
+        <MissingMediaNotice call={call} missingKinds={missingKinds} />
       )}
       {chosenKinds.length === 0 && <Notice icon="eye" message={t('preview.viewOnlyHint')} />}
       {capturedKinds.includes('audio') && <MicrophoneCheck call={call} stream={localStream} />}
