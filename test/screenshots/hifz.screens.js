@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { joinCall } from '../support/callSteps.js';
 import { getButton, pressLastButton } from '../support/pageControls.js';
-import { test } from '../support/screenshotFixtures.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const { parent, student, tutor } = TEST_LOGINS;
 
@@ -12,7 +12,10 @@ test('a first Hifz plan', async ({ openPhone, captureScreen, t }) => {
   await pressLastButton(page, t('hifz:welcome.action'));
   await captureScreen(page, 'hifz-plan');
   await pressLastButton(page, t('hifz:plan.known.surah'));
-  await page.getByRole('checkbox', { name: '114.' }).click();
+  const option = page.getByRole('checkbox', { name: '114.' });
+  // A click while the sheet is still below the screen would scroll its container.
+  await expect(option).toBeInViewport({ ratio: 1 });
+  await option.click();
   await captureScreen(page, 'hifz-plan-known');
 });
 
