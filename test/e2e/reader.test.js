@@ -78,6 +78,11 @@ test('keeps the scrolled position after a visit to the settings', async ({ openP
   await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
 });
 
+test('the settings say that the printed page has no captions', async ({ openPhone }) => {
+  const page = await openPhone('/reader-settings', { preferences: { layout: 'page' } });
+  await expect(page.getByText('Not shown on the printed page')).toHaveCount(2);
+});
+
 test('a link renders the tabs only after going back to them', async ({ openPhone }) => {
   const page = await openPhone('/reader/1:1');
   const listenTab = page.getByRole('tab', { name: 'Listen', includeHidden: true });
