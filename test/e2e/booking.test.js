@@ -184,6 +184,21 @@ test('a parent in London books two children with a female tutor in Cairo', async
   ]);
 });
 
+test('a student with five upcoming lessons', async ({ openPhone, server, tutor, student }) => {
+  await bookLesson(server, student, tutor, { startAt: WEDNESDAY_START_AT, weekCount: 4 });
+  await bookLesson(server, student, tutor, { startAt: '2028-03-16T17:00:00Z' });
+  const page = await openPhone(getTutorPath(tutor), { email: student.user.email });
+
+  await test.step("sees the tutor's slots", async () => {
+    await expect(page.getByRole('radio', { name: /^17:00/ })).toBeVisible();
+  });
+
+  await test.step('sees the limit in place of the Book button', async () => {
+    await expect(getVisibleText(page, 'You can have 5 upcoming lessons')).toBeVisible();
+    await expect(getButton(page, 'Book lesson')).toBeHidden();
+  });
+});
+
 test('a free trial', async ({ openPhone, server }) => {
   const tutor = await createTutor(server, {
     profile: { offersTrial: true },

@@ -57,6 +57,19 @@ lessonTest(
   },
 );
 
+test("suggests a lesson's own time of day on another day", async ({
+  openPhone,
+  server,
+  student,
+  tutor,
+}) => {
+  const lesson = await bookLesson(server, student, tutor, { startAt: '2028-03-15T17:00:00Z' });
+  const page = await openPhone(`/lessons/${lesson.id}`, { email: student.user.email });
+  await getButton(page, /^Reschedule/).click();
+  await page.getByRole('radio', { name: /Thursday,? 16 March/ }).click();
+  await expect(page.getByRole('radio', { name: /^17:00/ })).toBeChecked();
+});
+
 lessonTest('saves a rating with its review', async ({ openLesson, server, student, lesson }) => {
   await attendLesson(server, lesson);
   const page = await openLesson();

@@ -55,8 +55,11 @@ function ZoneCaption({ slot, tutor }) {
   );
 }
 
-/** `value` is one of `slots`, unless there are none. `tutor` is `{ name, tz }`. */
-export function SlotPicker({ slots, tutor, value, onChange }) {
+/**
+ * `value` is one of `slots`, unless there are none. `tutor` is `{ name, tz }`. Choosing a day
+ * selects its slot nearest to the time of day of `preferredStartAt`.
+ */
+export function SlotPicker({ slots, tutor, value, preferredStartAt = value, onChange }) {
   const { t } = useTranslation('tutors');
   const { viewerTz } = useFormatters();
   const [showsAllTimes, setShowsAllTimes] = useState(false);
@@ -74,7 +77,7 @@ export function SlotPicker({ slots, tutor, value, onChange }) {
       <SlotWeek
         days={days}
         selectedDay={selectedDay}
-        onSelect={(day) => onChange(findSlotAtSameTime(day, value, viewerTz))}
+        onSelect={(day) => onChange(findSlotAtSameTime(day, preferredStartAt, viewerTz))}
       />
       <ZoneCaption slot={value} tutor={tutor} />
       {groupSlotsByTimeOfDay(visibleSlots, viewerTz).map((group) => (

@@ -62,7 +62,13 @@ function RescheduleForm({ lesson }) {
       />
       <QueryView query={slotsQuery}>
         {() => (
-          <SlotPicker slots={slots} tutor={tutor} value={startAt} onChange={setPreferredStartAt} />
+          <SlotPicker
+            slots={slots}
+            tutor={tutor}
+            value={startAt}
+            preferredStartAt={preferredStartAt}
+            onChange={setPreferredStartAt}
+          />
         )}
       </QueryView>
     </Screen>
