@@ -11,8 +11,10 @@ const STAMP_PATH = path.join(PREVIEW_DIRECTORY, 'input-hash.txt');
 const INPUT_PATHS = [
   'App.js',
   'assets',
+  'babel.config.cjs',
   'src',
   'domain',
+  'dev/babel.config.cjs',
   'dev/browser',
   'dev/index.js',
   'dev/metro.config.cjs',
