@@ -1,21 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import which from 'which';
+import { findFreePort } from './freePort.js';
 
 // null when coturn is not installed.
 export const COTURN_PATH = which.sync('turnserver', { nothrow: true });
 const LOOPBACK_ADDRESS = '127.0.0.1';
-
-async function findFreePort() {
-  const server = createServer().listen(0, LOOPBACK_ADDRESS);
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function probePort(port) {
   const socket = connect(port, LOOPBACK_ADDRESS);

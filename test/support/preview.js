@@ -18,7 +18,7 @@ export async function startPreviewServer() {
   };
 }
 
-async function createStorageItems({ server, email, preferences }) {
+export async function createStorageItems({ server, email, preferences }) {
   const state = { hasCompletedOnboarding: true, ...preferences };
   const items = {
     'rehal/device/preferences': JSON.stringify({ version: 1, state }),
