@@ -26,7 +26,7 @@ for (const [surah, verse, pageNumber, juz] of PRINTED_LOCATIONS) {
 
 test('verification names a verse that differs from its source', async () => {
   const database = await readDatabaseFile(DATABASE_PATH);
-  database.run("UPDATE verses SET text_uthmani = '' WHERE surah = 112 AND number = 1");
+  database.run("UPDATE words SET text_uthmani = '' WHERE (surah, verse, position) = (112, 1, 2)");
   assert.throws(() => verifyText(database), /112:1 differs from its source/);
 });
 

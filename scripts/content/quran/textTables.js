@@ -17,8 +17,6 @@ const SCHEMA = `
   CREATE TABLE verses (
     surah INTEGER NOT NULL,
     number INTEGER NOT NULL,
-    text_uthmani TEXT NOT NULL,
-    text_indopak TEXT,
     marker_uthmani TEXT NOT NULL,
     marker_indopak TEXT,
     quarter_mark TEXT,
@@ -57,13 +55,11 @@ function createSurahRows() {
 
 function createVerseRows({ uthmaniVerses, indoPakVerses }, wordData) {
   const translations = readTranslation('en');
-  return uthmaniVerses.map(({ surah, verse, text, quarterMark }, verseIndex) => {
+  return uthmaniVerses.map(({ surah, verse, quarterMark }, verseIndex) => {
     const { juz, hizbId } = getAyahMeta(verseIndex + 1);
     return {
       surah,
       number: verse,
-      text_uthmani: text,
-      text_indopak: indoPakVerses?.[verseIndex].words.join(' '),
       marker_uthmani: MARKER_FORMAT.format(verse),
       marker_indopak: indoPakVerses?.[verseIndex].marker,
       quarter_mark: quarterMark,
