@@ -15,8 +15,13 @@ const MIN_LINE_HEIGHT = 1.8;
 const OPENING_PAGE_LINE_COUNT = 11;
 // On each side, for glyphs that overhang the end of a line.
 const LINE_MARGIN = 4;
-// Glyphs are rasterised once per font size, so pages share a few sizes.
-const FONT_SIZE_STEP = 0.5;
+// Keeps a floating-point error from raising a font size above its whole number of pixels.
+const FONT_SIZE_MARGIN = 0.0001;
+
+/** Android rounds a font size up to whole pixels, which would draw a line wider than its frames. */
+function floorFontSize(fontSize, pixelRatio) {
+  return Math.floor(fontSize * pixelRatio) / pixelRatio - FONT_SIZE_MARGIN;
+}
 
 function measureLine(itemWidths, gapWidth) {
   return sumNumbers(itemWidths) + (itemWidths.length - 1) * gapWidth;
@@ -25,6 +30,7 @@ function measureLine(itemWidths, gapWidth) {
 /**
  * React Native has no word spacing. A line is therefore justified by the whole number of spaces per
  * gap that comes closest to `targetWidth`, in em, and by a horizontal scale for the remainder.
+ * Every printed line has at least two items.
  */
 function justifyLine(itemWidths, targetWidth, spaceWidth) {
   const gapWidth = (targetWidth - sumNumbers(itemWidths)) / (itemWidths.length - 1);
@@ -61,7 +67,7 @@ function fitLines(lineWidths, area, settings) {
     lineHeight / MIN_LINE_HEIGHT,
   );
   return {
-    fontSize: Math.floor(maxFontSize / FONT_SIZE_STEP) * FONT_SIZE_STEP * sizeFactor,
+    fontSize: floorFontSize(maxFontSize * sizeFactor, settings.pixelRatio),
     lineWidth: lineWidth * sizeFactor,
     lineHeight: lineHeight * settings.spacing,
   };
@@ -71,7 +77,7 @@ function fitLines(lineWidths, area, settings) {
  * Returns `{ fontSize, lineWidth, lineHeight, lines }`. A line of text gains `spaceCount`, `scaleX`,
  * `textWidth` and its `items`, each with a `frame`. With the default settings the lines fill `area`,
  * a `{ width, height }`. A smaller `fontSize` scales the text down, and a larger `spacing` makes the
- * page taller than `area`.
+ * page taller than `area`. `settings.pixelRatio` is the screen's number of pixels per point.
  */
 export function layOutPage({ lines, verses }, area, settings) {
   const { script } = settings;

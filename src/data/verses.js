@@ -27,6 +27,7 @@ export function listVerseRows(database, range) {
 }
 
 function createWords(row) {
+  const verseKey = formatVerseKey(row);
   const translatedMeanings = JSON.parse(row.word_meanings ?? '[]');
   return JSON.parse(row.words).map((values) => {
     const [position, uthmani, indopak, transliteration, meaning, lineNumber, tajweedSegments] =
@@ -34,7 +35,7 @@ function createWords(row) {
     const translatedMeaning = translatedMeanings[position - 1];
     return {
       wordKey: formatWordKey({ surah: row.surah, verse: row.verse, position }),
-      verseKey: formatVerseKey(row),
+      verseKey,
       position,
       text: { uthmani, indopak },
       transliteration,

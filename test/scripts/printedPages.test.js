@@ -19,6 +19,7 @@ import {
 
 // Inside the frame on a 360-point phone that is tall enough for the width to set the size.
 const TEXT_AREA = { width: 332, height: 700 };
+const SETTINGS = { ...DEFAULT_READER_PREFERENCES, pixelRatio: 2 };
 // In em. The stored widths omit IndoPak's kerning of 0.1 before a marker, up to four times a line.
 const WIDTH_TOLERANCE = 0.45;
 const MAX_SCALE_DEVIATION = 0.1;
@@ -59,7 +60,7 @@ async function readPage(pageNumber) {
 
 function listTextLines(script) {
   return pages.flatMap((page) => {
-    const layout = layOutPage(page, TEXT_AREA, { ...DEFAULT_READER_PREFERENCES, script });
+    const layout = layOutPage(page, TEXT_AREA, { ...SETTINGS, script });
     return layout.lines
       .filter(({ kind }) => kind === 'text')
       .map((line) => ({ ...line, fontSize: layout.fontSize }));

@@ -44,12 +44,15 @@ function ReaderText({ settings }) {
   );
 }
 
-function PositionRecorder() {
-  const verseKey = useReaderView((view) => view.verseKey);
+function savePosition({ verseKey }, previousView) {
+  if (verseKey !== previousView?.verseKey) useReadingStore.setState({ lastVerseKey: verseKey });
+}
+
+function usePositionSaving(store) {
   useEffect(() => {
-    useReadingStore.setState({ lastVerseKey: verseKey });
-  }, [verseKey]);
-  return null;
+    savePosition(store.getState());
+    return store.subscribe(savePosition);
+  }, [store]);
 }
 
 function PlayerDock() {
@@ -69,9 +72,10 @@ export function ReaderView({ verseKey }) {
   const insets = useSafeAreaInsets();
   const settings = useReaderSettings();
   const [readerView] = useState(() => createReaderView(verseKey));
-  const { viewportRef } = readerView;
+  const { store, viewportRef } = readerView;
   const showsTranslation = settings.showTranslation && settings.layout !== 'page';
   useKeepAwake();
+  usePositionSaving(store);
   return (
     <ReaderViewContext value={readerView}>
       <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -87,7 +91,6 @@ export function ReaderView({ verseKey }) {
         <PlayerDock />
       </View>
       <ReaderSheets />
-      <PositionRecorder />
     </ReaderViewContext>
   );
 }

@@ -3,15 +3,19 @@ import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReaderViewContext } from './useReaderView';
 
+// In points. The Pressable covers the page, so a vertical swipe never leaves it and ends as a press.
+const MAX_TAP_DISTANCE = 10;
+
 /**
  * A printed word has no view of its own. `pressableProps`, for the Pressable that holds the lines,
- * find the item under a touch in `layout`. `getLineProps(line)` give a screen reader one action for
- * each word of the line, and one for each of its verses.
+ * find the item under a touch in `layout`. `getAccessibilityProps(line)` give a screen reader one
+ * action for each word of the line, and one for each of its verses.
  */
 export function usePageInteraction(layout) {
   const { t } = useTranslation('reader');
   const { selectWord, openVerseActions } = useContext(ReaderViewContext);
   const viewRef = useRef(null);
+  const touchStartYRef = useRef(null);
   const verseActionsLabel = t('word.verseActions');
 
   function selectItem({ kind, word, frame }) {
@@ -27,6 +31,15 @@ export function usePageInteraction(layout) {
     });
   }
 
+  function handlePressIn({ nativeEvent }) {
+    touchStartYRef.current = nativeEvent.pageY;
+  }
+
+  function handlePress(event) {
+    const isSwipe = Math.abs(event.nativeEvent.pageY - touchStartYRef.current) > MAX_TAP_DISTANCE;
+    if (!isSwipe) handleTouch(event, selectItem);
+  }
+
   // An action is named by a word key or a verse key.
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
     const item = findWordItem(layout, actionName);
@@ -34,7 +47,7 @@ export function usePageInteraction(layout) {
     else openVerseActions({ verseKey: actionName });
   }
 
-  function getLineProps({ items }) {
+  function getAccessibilityProps({ items }) {
     const wordActions = items
       .filter(({ kind }) => kind === 'word')
       .map(({ word, text }) => ({ name: word.wordKey, label: text }));
@@ -54,8 +67,9 @@ export function usePageInteraction(layout) {
     ref: viewRef,
     accessible: false,
     tabIndex: -1,
-    onPress: (event) => handleTouch(event, selectItem),
+    onPressIn: handlePressIn,
+    onPress: handlePress,
     onLongPress: (event) => handleTouch(event, ({ word }) => openVerseActions(word)),
   };
-  return { pressableProps, getLineProps };
+  return { pressableProps, getAccessibilityProps };
 }

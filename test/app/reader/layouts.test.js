@@ -15,6 +15,7 @@ beforeEach(() => {
   usePlayerStore.setState(usePlayerStore.getInitialState());
   // Every view fills the same frame, so every word is in view.
   View.prototype.measureInWindow = (reportFrame) => reportFrame(0, 0, 390, 660);
+  View.prototype.measure = (reportFrame) => reportFrame(0, 0, 390, 660, 0, 0);
 });
 
 test('shows the Arabic, transliteration and translation of the 7 verses of surah 1', async () => {
@@ -80,7 +81,25 @@ describe('the printed layout', () => {
     fireEvent(line, 'accessibilityAction', { nativeEvent: { actionName: name } });
   }
 
+  /** The touch ends on 112:1:1, at the right end of line 3. */
+  async function touchFirstWord(verticalDistance) {
+    const lines = screen.getByTestId('printed-lines');
+    const end = { pageX: 350, pageY: 105 };
+    fireEvent(lines, 'pressIn', { nativeEvent: { ...end, pageY: end.pageY + verticalDistance } });
+    await act(async () => fireEvent.press(lines, { nativeEvent: end }));
+  }
+
   beforeEach(() => renderReader('112:1', { preferences: { layout: 'page' } }));
+
+  test('a tap selects the word under it', async () => {
+    await touchFirstWord(0);
+    expect(screen.getByTestId('selected-fill')).toBeOnTheScreen();
+  });
+
+  test('a vertical swipe selects no word', async () => {
+    await touchFirstWord(80);
+    expect(screen.queryByTestId('selected-fill')).toBeNull();
+  });
 
   test('highlights only the recited word', async () => {
     await setHighlight('112:1', '112:1:2');

@@ -8,7 +8,7 @@ import {
   useOpeningVerseKey,
   useScrollTracking,
 } from '../../../hooks/reader/useRecitationFollowing';
-import { PrintedPage } from './PrintedPage';
+import { PageNumberContext, PrintedPage } from './PrintedPage';
 
 // In pages, on each side of the current one.
 const RENDER_DISTANCE = 1;
@@ -32,8 +32,7 @@ function PagePreloader({ offset }) {
 }
 
 /** Shows every third page, while that is within `distance` of the current page. */
-function PageSlot({ slotIndex, distance, ...pageProps }) {
-  const { size } = pageProps;
+function PageSlot({ slotIndex, distance, size, children }) {
   const pageNumber = useReaderView((view) => findSlotPage(slotIndex, view.pageNumber, distance));
   const isCurrent = useReaderView((view) => view.pageNumber === pageNumber);
   if (!pageNumber) return null;
@@ -43,7 +42,7 @@ function PageSlot({ slotIndex, distance, ...pageProps }) {
       aria-hidden={!isCurrent}
       style={[styles.page, size, { left: getPageOffset(pageNumber, size) }]}
     >
-      <PrintedPage pageNumber={pageNumber} {...pageProps} />
+      <PageNumberContext value={pageNumber}>{children}</PageNumberContext>
     </View>
   );
 }
@@ -87,14 +86,9 @@ export function PageList({ ref, size, settings }) {
         {...scrollProps}
       >
         {SLOT_INDEXES.map((slotIndex) => (
-          <PageSlot
-            key={slotIndex}
-            slotIndex={slotIndex}
-            distance={distance}
-            size={size}
-            settings={settings}
-            openingVerseKey={openingVerseKey}
-          />
+          <PageSlot key={slotIndex} slotIndex={slotIndex} distance={distance} size={size}>
+            <PrintedPage size={size} settings={settings} openingVerseKey={openingVerseKey} />
+          </PageSlot>
         ))}
       </ScrollView>
       {isPositioned &&

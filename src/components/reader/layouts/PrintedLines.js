@@ -1,12 +1,12 @@
 import { layOutPage } from '@rehal/domain/pageLayout';
 import { useMemo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet } from 'react-native';
 import { usePageInteraction } from '../../../hooks/reader/usePageInteraction';
 import { createQuranTypography, getInstalledScript } from '../../../hooks/useQuranTypography';
 import { Basmala } from '../../quran/Basmala';
 import { SurahBanner } from '../../quran/SurahBanner';
 import { PageHighlights } from './PageHighlights';
-import { PrintedTextLine } from './PrintedTextLine';
+import { ColoredLine, PlainLine } from './PrintedTextLines';
 
 // The banner's font size as a fraction of the line height, which leaves room for its border.
 const BANNER_FONT_FRACTION = 0.44;
@@ -24,10 +24,11 @@ function useLineStyles({ script, showTajweed }, { fontSize, lineHeight }) {
 /** A page with the line breaks of the print, sized to fit `area`. */
 export function PrintedLines({ page, area, settings, openingVerseKey }) {
   const script = getInstalledScript(settings.script);
-  const layout = layOutPage(page, area, { ...settings, script });
+  const layout = layOutPage(page, area, { ...settings, script, pixelRatio: PixelRatio.get() });
   const { lineWidth, lineHeight } = layout;
   const { typography, lineStyle } = useLineStyles(settings, layout);
-  const { pressableProps, getLineProps } = usePageInteraction(layout);
+  const { pressableProps, getAccessibilityProps } = usePageInteraction(layout);
+  const TextLine = typography.showTajweed ? ColoredLine : PlainLine;
 
   function renderLine(line) {
     const { kind, lineNumber, surah } = line;
@@ -45,12 +46,12 @@ export function PrintedLines({ page, area, settings, openingVerseKey }) {
       return <Basmala key={lineNumber} surah={surah} typography={typography} style={lineStyle} />;
     }
     return (
-      <PrintedTextLine
+      <TextLine
         key={lineNumber}
         line={line}
         typography={typography}
-        style={lineStyle}
-        {...getLineProps(line)}
+        style={[lineStyle, { transform: [{ scaleX: line.scaleX }] }]}
+        accessibilityProps={getAccessibilityProps(line)}
       />
     );
   }

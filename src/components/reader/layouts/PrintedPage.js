@@ -1,5 +1,6 @@
+import { sumNumbers } from '@rehal/domain/numbers';
 import { MAX_PRINTED_FONT_SIZE } from '@rehal/domain/pageLayout';
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePrintedPageQuery } from '../../../data/printedPages';
 import { useReaderViewActions } from '../../../hooks/reader/useReaderView';
@@ -15,17 +16,31 @@ import { ReflowedPage } from './ReflowedPage';
 
 // In points, from the edge of the page inwards.
 const FRAME = { margin: 4, outerBorder: 2, gap: 2, innerBorder: 1, padding: 5 };
-const FRAME_WIDTH = Object.values(FRAME).reduce((total, width) => total + width);
+const FRAME_WIDTH = sumNumbers(Object.values(FRAME));
+
+/** The number of the page that a PrintedPage shows. A new number renders only the page's text. */
+export const PageNumberContext = createContext(null);
+
+function PageText({ onPageChange, ...textProps }) {
+  const pageNumber = useContext(PageNumberContext);
+  const isReflowed = textProps.settings.fontSize > MAX_PRINTED_FONT_SIZE;
+  useEffect(onPageChange, [onPageChange, pageNumber]);
+  return (
+    <QueryView query={usePrintedPageQuery(pageNumber)}>
+      {(page) =>
+        isReflowed ? (
+          <ReflowedPage key={pageNumber} page={page} {...textProps} />
+        ) : (
+          <PrintedLines page={page} {...textProps} />
+        )
+      }
+    </QueryView>
+  );
+}
 
 /** One framed page of `size`, a `{ width, height }`. It scrolls when its text is taller. */
-export const PrintedPage = memo(function PrintedPage({
-  pageNumber,
-  size,
-  settings,
-  openingVerseKey,
-}) {
+export function PrintedPage({ size, settings, openingVerseKey }) {
   const styles = useStyles();
-  const query = usePrintedPageQuery(pageNumber);
   const { markAutomaticScroll } = useReaderViewActions();
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
@@ -37,27 +52,11 @@ export const PrintedPage = memo(function PrintedPage({
       scrollViewRef.current?.scrollTo({ y: offsetRef.current + distance, animated });
     }, []),
   );
-  const area = { width: size.width - 2 * FRAME_WIDTH, height: size.height - 2 * FRAME_WIDTH };
-
-  // This instance is reused for another page, which must start at its top.
-  useEffect(() => {
+  const scrollToTop = useCallback(() => {
     if (offsetRef.current === 0) return;
     markAutomaticScroll();
     scrollViewRef.current.scrollTo({ y: 0, animated: false });
-  }, [pageNumber, markAutomaticScroll]);
-
-  function renderPage(page) {
-    return settings.fontSize > MAX_PRINTED_FONT_SIZE ? (
-      <ReflowedPage
-        key={pageNumber}
-        page={page}
-        settings={settings}
-        openingVerseKey={openingVerseKey}
-      />
-    ) : (
-      <PrintedLines page={page} area={area} settings={settings} openingVerseKey={openingVerseKey} />
-    );
-  }
+  }, [markAutomaticScroll]);
 
   return (
     <View style={styles.outerFrame}>
@@ -69,13 +68,18 @@ export const PrintedPage = memo(function PrintedPage({
           {...scrollProps}
         >
           <WordScrollerContext value={revealWord}>
-            <QueryView query={query}>{renderPage}</QueryView>
+            <PageText
+              area={{ width: size.width - 2 * FRAME_WIDTH, height: size.height - 2 * FRAME_WIDTH }}
+              settings={settings}
+              openingVerseKey={openingVerseKey}
+              onPageChange={scrollToTop}
+            />
           </WordScrollerContext>
         </ScrollView>
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createStyleHook((colors) => ({
   outerFrame: {
