@@ -1,4 +1,4 @@
-import { CORRECTION_CATEGORIES, SEVERITIES } from '../corrections.js';
+import { CORRECTION_CATEGORIES, MISTAKE_CATEGORIES, SEVERITIES } from '../corrections.js';
 import { MAX_RECORDING_DURATION_MS } from '../homework/assignments.js';
 import { LETTER_IDS } from '../tajweed/alphabet.js';
 import { TAJWEED_RULE_IDS, TAJWEED_RULES } from '../tajweed/rules.js';
@@ -9,6 +9,7 @@ import {
   createMultilineField,
   createWordKeyField,
 } from './fields.js';
+import { pageQuerySchema } from './paging.js';
 import { boolean, object, string } from './yup.js';
 
 export const MAX_CORRECTION_NOTE_LENGTH = 300;
@@ -39,3 +40,7 @@ export const correctionSchema = correctionNoteSchema.shape({
 });
 
 export const resolutionSchema = object({ isResolved: boolean().required() });
+
+export const correctionQuerySchema = pageQuerySchema.shape({
+  category: string().oneOf(MISTAKE_CATEGORIES),
+});

@@ -1,9 +1,9 @@
 import {
   correctionIdSchema,
+  correctionQuerySchema,
   correctionSchema,
   resolutionSchema,
 } from '@rehal/domain/schemas/corrections';
-import { pageQuerySchema } from '@rehal/domain/schemas/paging';
 import { Router } from 'express';
 import { requireUser } from '../../middleware/authentication.js';
 import { limitRequestsByUser } from '../../middleware/rateLimits.js';
@@ -45,8 +45,8 @@ export function createCorrectionRouter(context) {
 
   router.get('/learners/:id/corrections', requireUser, async (request, response) => {
     const { user, params, query } = request;
-    const { cursor } = parseInput(pageQuerySchema, query);
-    response.json(await listOpenCorrectionPage(context, user.id, params.id, cursor));
+    const filters = parseInput(correctionQuerySchema, query);
+    response.json(await listOpenCorrectionPage(context, user.id, params.id, filters));
   });
 
   return router;

@@ -118,10 +118,10 @@ export async function listCallCorrections(context, userId, lessonId) {
   return [...ownCorrections, ...carriedCorrections].reverse();
 }
 
-export async function listOpenCorrectionPage(context, userId, learnerId, cursor) {
+export async function listOpenCorrectionPage(context, userId, learnerId, { category, cursor }) {
   const learner = await findVisibleLearner(context, userId, learnerId);
   const { rows, nextCursor } = await findPage(context.database.models.Correction, {
-    where: { learnerId: learner.id, ...OPEN_CORRECTION_CONDITION },
+    where: { learnerId: learner.id, ...OPEN_CORRECTION_CONDITION, ...(category && { category }) },
     order: NEWEST_FIRST,
     cursor,
   });

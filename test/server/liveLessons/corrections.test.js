@@ -24,8 +24,8 @@ async function listCorrectionIds(participant, path) {
   return body.corrections.map(({ id }) => id);
 }
 
-function listOpenIds(participant, lesson) {
-  return listCorrectionIds(participant, `/learners/${lesson.learnerId}/corrections`);
+function listOpenIds(participant, lesson, query = '') {
+  return listCorrectionIds(participant, `/learners/${lesson.learnerId}/corrections${query}`);
 }
 
 function resolveCorrection(tutor, id) {
@@ -101,6 +101,13 @@ test('a correction without a lesson is carried into the call', async (t) => {
   const { tutor, lesson } = await createStartingLesson(await startTestServer(t));
   const { id } = await addCorrection(tutor, lesson, { lessonId: null });
   assert.deepEqual(await listCorrectionIds(tutor, `/lessons/${lesson.id}/corrections`), [id]);
+});
+
+test('filters open corrections by category', async (t) => {
+  const { tutor, student, lesson } = await createLiveLesson(await startTestServer(t));
+  await addCorrection(tutor, lesson);
+  const { id } = await addCorrection(tutor, lesson, { category: 'memorization' });
+  assert.deepEqual(await listOpenIds(student, lesson, '?category=memorization'), [id]);
 });
 
 test('the next lesson carries only the corrections that are still open', async (t) => {
