@@ -24,6 +24,12 @@ for (const [surah, verse, pageNumber, juz] of PRINTED_LOCATIONS) {
   });
 }
 
+test("the names of surahs 14 and 82 have the print's spelling of the alif", async () => {
+  const database = await readDatabaseFile(DATABASE_PATH);
+  const { values } = database.exec('SELECT name_arabic FROM surahs WHERE number IN (14, 82)')[0];
+  assert.deepEqual(values.flat(), ['إبراهيم', 'الانفطار']);
+});
+
 test('verification names a verse that differs from its source', async () => {
   const database = await readDatabaseFile(DATABASE_PATH);
   database.run("UPDATE words SET text_uthmani = '' WHERE (surah, verse, position) = (112, 1, 2)");
