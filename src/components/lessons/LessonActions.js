@@ -20,15 +20,21 @@ export function LessonActions({ lesson }) {
   const addToCalendar = useAddToCalendar(`/lessons/${lesson.id}`);
   const { id: lessonId, role, tutorId, studentId } = lesson;
   const formatDeadline = (instant) => t('detail.until', { deadline: formatDateTime(instant) });
+  const otherAccount = getOtherAccount(lesson);
+  const canReport = lesson.state === 'completed' && canReportLesson(lesson, nowMs);
+  // Deleting an account cancels its lessons, so a report is the only action that can remain.
+  if (otherAccount.isDeleted && !canReport) return null;
   return (
     <ListCard>
-      <ListRow
-        icon="chatbubble-outline"
-        title={t('messages:messagePerson', { name: getOtherAccount(lesson).name })}
-        onPress={() =>
-          navigation.navigate('Thread', role === 'tutor' ? { studentId } : { tutorId })
-        }
-      />
+      {!otherAccount.isDeleted && (
+        <ListRow
+          icon="chatbubble-outline"
+          title={t('messages:messagePerson', { name: otherAccount.name })}
+          onPress={() =>
+            navigation.navigate('Thread', role === 'tutor' ? { studentId } : { tutorId })
+          }
+        />
+      )}
       {lesson.state === 'booked' && (
         <ListRow icon="calendar-outline" title={t('addToCalendar')} onPress={addToCalendar} />
       )}
@@ -40,7 +46,7 @@ export function LessonActions({ lesson }) {
           onPress={() => navigation.navigate('Reschedule', { lessonId })}
         />
       )}
-      {lesson.state === 'completed' && canReportLesson(lesson, nowMs) && (
+      {canReport && (
         <ListRow
           icon="flag-outline"
           tone="warning"

@@ -8,7 +8,8 @@ export function useLessonLabels() {
 
   function getOtherAccount({ role, tutor, student }) {
     const { id, tz, photoUrl, displayName } = role === 'tutor' ? student : tutor;
-    return { id, tz, photoUrl, name: displayName ?? t('deletedAccount') };
+    const isDeleted = displayName === null;
+    return { id, tz, photoUrl, isDeleted, name: isDeleted ? t('deletedAccount') : displayName };
   }
 
   /** The other account, which for a tutor goes by the name of the lesson's learner. */
