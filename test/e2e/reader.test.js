@@ -114,6 +114,22 @@ test('downloads the French translation once and reads it without the server', as
   await expect(page.getByTestId('verse-1:2')).toContainText('Louange');
 });
 
+test('keeps the verse in view when its translation arrives', async ({ openPhone }) => {
+  const page = await openPhone('/metadata.json', { preferences: { appLang: 'ar' } });
+  const packRoute = new Promise((resolve) => page.route('**/api/packs/*', resolve));
+  await page.goto('/reader/67:10');
+  const card = page.getByTestId('verse-67:12');
+  await expect(card).toContainText('forgiveness');
+  await waitForScrollIdle(page);
+  await card.evaluate((element) => element.scrollIntoView());
+  await waitForScrollIdle(page);
+  await (await packRoute).continue();
+  await expect(card).not.toContainText('forgiveness');
+  await waitForScrollIdle(page);
+  await expect(page.getByTestId('word-67:12:1')).toBeInViewport();
+  await expect(page.getByTestId('word-67:11:1')).not.toBeInViewport();
+});
+
 test('shows the tooltip of a tapped word in airplane mode', async ({ openPhone }) => {
   const page = await openPhone('/reader/1:1');
   await page.getByTestId('word-1:2:3').waitFor();

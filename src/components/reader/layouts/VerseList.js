@@ -56,9 +56,12 @@ function PassageList({ surah, rows, settings }) {
 /** One surah in the card or the word-by-word layout. */
 export function VerseList({ settings }) {
   const { surah } = parseVerseKey(useOpeningVerseKey());
+  // A translation that is installed meanwhile changes every height. A new key keeps the verse in view.
   return (
     <QueryView query={useSurahRowsQuery(surah)}>
-      {(rows) => <PassageList surah={surah} rows={rows} settings={settings} />}
+      {(rows) => (
+        <PassageList key={rows[0].language} surah={surah} rows={rows} settings={settings} />
+      )}
     </QueryView>
   );
 }
