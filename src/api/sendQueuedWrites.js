@@ -1,4 +1,5 @@
 import { useTokenStore } from '../store/session';
+import { showTranslatedToast } from '../store/toast';
 import { DEFAULT_LANE, rejectUpload, removeWrite, useWriteQueueStore } from '../store/writeQueue';
 import { showErrorToast } from '../utils/errorMessages';
 import { isTransientError } from './ApiError';
@@ -18,7 +19,8 @@ async function sendWrite({ api, files, queryClient }, write) {
   } catch (error) {
     if (isTransientError(error) || error.status === 401) return false;
     // A rejected write is reported and leaves the queue, so that it never blocks the ones behind it.
-    showErrorToast(error);
+    if (write.file) showTranslatedToast('homework:uploadRejected');
+    else showErrorToast(error);
     errorCode = error.code ?? 'unknown';
   }
   const staleQueryKeys = write.staleQueryKeys ?? [];

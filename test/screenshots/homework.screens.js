@@ -72,7 +72,7 @@ test('setting and doing homework', async ({ openPhone, server, captureScreen, t 
   await putHomework(tutor, lesson, []).expect(200);
   await setPhoneOffline(page, false);
   await getButton(page, t('homework:upload.saveCopy')).waitFor();
-  await page.getByText(t('errors:not_found')).waitFor({ state: 'hidden' });
+  await page.getByText(t('homework:uploadRejected')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'homework-rejected');
 
   const tutorPage = await openPhone(`/lessons/${lesson.id}/report`, { email: tutor.user.email });
