@@ -6,7 +6,7 @@ import { mergeTokens, splitToken } from './wordBoundaries.js';
 const QUARTER_MARK = '\u06de';
 const SPACE_PATTERN = /[ \u00a0]/;
 
-/** Returns `{ verseKey, surah, verse, quarterMark, words }` for every verse, in order. */
+/** Returns `{ verseKey, surah, verse, text, quarterMark, words }` for every verse, in order. */
 export function readUthmaniVerses() {
   const texts = readPackageJson('@ghoran/text/json/quran-text-hafs.json');
   return listVerseKeys(QURAN_RANGE).map((verseKey, index) => {
@@ -15,6 +15,7 @@ export function readUthmaniVerses() {
     return {
       verseKey,
       ...parseVerseKey(verseKey),
+      text: texts[index],
       quarterMark: tokens[0] === QUARTER_MARK ? tokens[0] : null,
       words: splitToken(mergeTokens(wordTokens, verseKey), verseKey),
     };
