@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import initSqlJs from 'sql.js';
 
@@ -25,8 +25,4 @@ export async function writeDatabaseFile(outputPath, fillDatabase) {
   await mkdir(path.dirname(outputPath), { recursive: true });
   await writeFile(outputPath, database.export());
   database.close();
-}
-
-export async function readDatabaseFile(filePath) {
-  return new Database(await readFile(filePath));
 }

@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { IANAZone } from 'luxon';
-import { wrapSqlJsDatabase } from '../../dev/browser/sqlJsDatabase.js';
-import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
 import {
   findNearestCity,
   findZoneCity,
   listZoneCities,
   searchCities,
 } from '../../src/data/cityQueries.js';
+import { openBundledDatabase } from '../support/bundledDatabases.js';
 
-const database = wrapSqlJsDatabase(await readDatabaseFile('assets/generated/cities.db'));
+const database = await openBundledDatabase('cities.db');
 
 const SEARCH_TEXTS_BY_CITY = {
   'SA/Makkah': ['makkah', ' MECCA ', 'مكه', 'مَكَّة', 'مکہ', 'la mecque', 'Mekah'],

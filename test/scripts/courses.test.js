@@ -12,7 +12,7 @@ import { LETTER_IDS } from '@rehal/domain/tajweed/alphabet';
 import { TAJWEED_RULES } from '@rehal/domain/tajweed/rules';
 import { readCourseFile, selectLanguage } from '../../scripts/content/courses/courseFiles.js';
 import { createExampleResolver } from '../../scripts/content/courses/examples.js';
-import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
+import { readBundledDatabase } from '../support/bundledDatabases.js';
 import { getVerseOfWord, getWordText, listWordSpans } from '../support/tajweedText.js';
 
 const UNITS = UNIT_IDS.map((id) => ({ id, ...readCourseFile(`units/${id}`) }));
@@ -69,7 +69,7 @@ test('every letter has a hint', () => {
 });
 
 test('every letter has a sample word that contains it', async () => {
-  const database = await readDatabaseFile('assets/generated/courses.db');
+  const database = await readBundledDatabase('courses.db');
   const query = "SELECT letter_id, word ->> 'wordKey' FROM sample_words WHERE sign_id = ?";
   const sampledIds = database
     .exec(query, [NO_SIGN])[0]

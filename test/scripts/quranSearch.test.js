@@ -10,7 +10,8 @@ import {
 } from '@rehal/domain/search/verseSearch';
 import fc from 'fast-check';
 import { readPackageJson } from '../../scripts/content/packageFiles.js';
-import { listWordRows, openBundledDatabase, quranDatabase } from '../support/quranContent.js';
+import { openBundledDatabase } from '../support/bundledDatabases.js';
+import { listWordRows, quranDatabase } from '../support/quranContent.js';
 
 const searchDatabase = await openBundledDatabase('search.db');
 const surahNames = await searchDatabase.getRows(

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { TAJWEED_RULE_IDS } from '@rehal/domain/tajweed/rules';
-import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
+import { readBundledDatabase } from '../support/bundledDatabases.js';
 
-const database = await readDatabaseFile('assets/generated/quran.db');
+const database = await readBundledDatabase('quran.db');
 const MESSAGES = JSON.parse(readFileSync('src/i18n/locales/en/tajweed.json'));
 
 function listDistinctValues(column, condition = 'TRUE') {

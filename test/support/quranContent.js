@@ -1,9 +1,4 @@
-import { wrapSqlJsDatabase } from '../../dev/browser/sqlJsDatabase.js';
-import { readDatabaseFile } from '../../scripts/content/sqliteFiles.js';
-
-export async function openBundledDatabase(fileName) {
-  return wrapSqlJsDatabase(await readDatabaseFile(`assets/generated/${fileName}`));
-}
+import { openBundledDatabase } from './bundledDatabases.js';
 
 export const quranDatabase = await openBundledDatabase('quran.db');
 

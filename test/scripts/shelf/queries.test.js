@@ -3,11 +3,10 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { APP_LANGUAGE_CODES } from '@rehal/domain/languages';
 import { createSearchTerms } from '@rehal/domain/shelf/search';
-import { wrapSqlJsDatabase } from '../../../dev/browser/sqlJsDatabase.js';
-import { readDatabaseFile } from '../../../scripts/content/sqliteFiles.js';
 import { findArticle, searchArticles } from '../../../src/data/shelfQueries.js';
+import { openBundledDatabase } from '../../support/bundledDatabases.js';
 
-const database = wrapSqlJsDatabase(await readDatabaseFile('assets/generated/shelf.db'));
+const database = await openBundledDatabase('shelf.db');
 
 async function listMatchingIds(language, query) {
   const results = await searchArticles(database, language, createSearchTerms(query));
