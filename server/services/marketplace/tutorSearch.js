@@ -1,5 +1,6 @@
 import { listSearchIntervals } from '@rehal/domain/marketplace/timesOfDay';
 import { MAX_COUNTED_TUTORS } from '@rehal/domain/marketplace/tutors';
+import { clampNumber } from '@rehal/domain/numbers';
 import { literal, Op, where } from 'sequelize';
 import { findPage, PAGE_SIZE } from '../../queries.js';
 import { listBlockedUserIds } from './contacts.js';
@@ -8,6 +9,9 @@ import { listProfileConditions } from './tutorConditions.js';
 
 // `slotSearch` is `{ intervals, now }`: the times at which the viewer wants a lesson.
 
+// A larger sample takes longer to read, and leaves fewer of the other tutors to sort.
+const SAMPLED_TUTORS_PER_ROW = 16;
+const MAX_SAMPLE_SIZE = 5000;
 const UNLISTED_ATTRIBUTES = ['rules', 'blockedDates'];
 const RATING_ORDER = [
   ['ratingAvg', 'DESC NULLS LAST'],
@@ -39,13 +43,24 @@ async function listConditions(context, viewer, filters, slotSearch) {
   return conditions;
 }
 
+/** The rows up to the end of the page at `cursor`, and one that tells whether a page follows. */
+function countRequiredRows(cursor = 0) {
+  return cursor + PAGE_SIZE + 1;
+}
+
+/** How many of the best-rated tutors a search reads first. */
+function getSampleSize({ sort, cursor }) {
+  if (sort !== 'soonest') return MAX_COUNTED_TUTORS;
+  const sampleSize = SAMPLED_TUTORS_PER_ROW * countRequiredRows(cursor);
+  return clampNumber(sampleSize, MAX_COUNTED_TUTORS, MAX_SAMPLE_SIZE);
+}
+
 /**
  * Matches every tutor who can be among the soonest up to the page at `cursor`, so that the others
  * need not be sorted. Rating breaks ties, so only an earlier slot displaces one of `bestRatedRows`.
  */
-function matchSoonestCandidates(bestRatedRows, slotSearch, cursor = 0) {
-  // One more row tells whether there is a next page.
-  const rowCount = cursor + PAGE_SIZE + 1;
+function matchSoonestCandidates(bestRatedRows, slotSearch, cursor) {
+  const rowCount = countRequiredRows(cursor);
   const soonestRows = bestRatedRows
     .filter(({ nextSlotMs }) => nextSlotMs !== null)
     .sort((first, second) => first.nextSlotMs - second.nextSlotMs)
@@ -87,7 +102,7 @@ export async function searchTutors(context, viewer, filters) {
     attributes: ['userId', [selectNextSlotMs(slotSearch), 'nextSlotMs']],
     where: { [Op.and]: conditions },
     order: getSortOrder('rating', slotSearch),
-    limit: MAX_COUNTED_TUTORS,
+    limit: getSampleSize(filters),
     raw: true,
   });
   const { rows, nextCursor } = await findPage(TutorProfile, {
@@ -98,5 +113,6 @@ export async function searchTutors(context, viewer, filters) {
     raw: true,
   });
   const tutors = await loadTutors(context, rows, slotSearch);
-  return { tutors, totalCount: bestRatedRows.length, nextCursor };
+  const totalCount = Math.min(bestRatedRows.length, MAX_COUNTED_TUTORS);
+  return { tutors, totalCount, nextCursor };
 }

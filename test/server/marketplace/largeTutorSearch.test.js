@@ -43,14 +43,18 @@ test('with more tutors than a search counts', async (t) => {
   );
   const morningProfiles = soonestProfiles.filter(({ rules }) => rules[0].startMin >= 5 * 60);
 
-  await t.test('totalCount stops at the limit', async () => {
-    assert.equal((await server.guest.get('/tutors')).body.totalCount, MAX_COUNTED_TUTORS);
-  });
+  for (const cursor of [0, 60]) {
+    await t.test(`totalCount stops at the limit with cursor ${cursor}`, async () => {
+      const { body } = await server.guest.get('/tutors').query({ sort: 'soonest', cursor });
+      assert.equal(body.totalCount, MAX_COUNTED_TUTORS);
+    });
+  }
 
   for (const [query, expectedProfiles] of [
     [{ sort: 'soonest', cursor: 0 }, soonestProfiles],
     [{ sort: 'soonest', cursor: 60 }, soonestProfiles],
     [{ sort: 'soonest', cursor: 560 }, soonestProfiles],
+    [{ sort: 'soonest', cursor: 580 }, soonestProfiles],
     [{ sort: 'soonest', cursor: 20, timeOfDay: 'morning' }, morningProfiles],
     [{ sort: 'rating', cursor: 560 }, profiles],
   ]) {
