@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { createApiClient } from '../../../src/api/client';
 import { cancelPackDownload, installPack } from '../../../src/api/packs';
@@ -87,10 +87,11 @@ test('replaces the English once a retried download succeeds', async () => {
 
 test('keeps the open list while a newly installed pack is read', async () => {
   const services = createPackServices();
+  services.databases.openDatabaseFile = jest.fn(() => new Promise(() => {}));
   await renderReader('112:1', { services });
   const card = screen.getByTestId('verse-112:1');
   await act(() => installPack(services, FRENCH_PACK.id));
-  await findText(/Il est Allah/);
+  await waitFor(() => expect(services.databases.openDatabaseFile).toHaveBeenCalled());
   expect(card).toBeOnTheScreen();
 });
 
