@@ -1,7 +1,6 @@
 import { haptics } from '../../src/services/haptics';
 import { identifiers } from '../../src/services/identifiers';
 import { locale } from '../../src/services/locale';
-import { network } from '../../src/services/network';
 import { pickers } from '../../src/services/pickers';
 import { splashScreen } from '../../src/services/splashScreen';
 import { audio } from './audio';
@@ -11,6 +10,7 @@ import { databases } from './databases';
 import { files } from './files';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { network } from './network';
 import { notifications } from './notifications';
 import { push } from './push';
 import { recorder } from './recorder';
