@@ -11,6 +11,8 @@ import {
   pressButton,
   pressDialogButton,
 } from '../support/pageControls.js';
+import { LONDON } from '../support/prayerLocations.js';
+import { openPrayerPhone } from '../support/prayerSteps.js';
 import { setPhoneOffline } from '../support/preview.js';
 import { completeSignIn } from '../support/signInSteps.js';
 import { postSync } from '../support/syncDevice.js';
@@ -176,10 +178,15 @@ test("a guest exports the phone's data", async ({ openPhone, t }) => {
     phone: {
       records: [{ value: { name: 'Evening' } }],
       preferences: { script: 'uthmani' },
-      prayerSettings: { location: null },
     },
     server: null,
   });
+});
+
+test('the export includes the saved prayer location', async ({ openPhone }) => {
+  const settings = { location: LONDON };
+  const page = await openPrayerPhone(openPhone, '/settings', { settings, now: Date.now() });
+  expect((await exportData(page)).phone.prayerSettings).toMatchObject(settings);
 });
 
 test("offline, an account can still export the phone's data", async ({ openPhone }) => {
